@@ -10,6 +10,11 @@ export interface Rack {
   minPlateKg: number;
 }
 
+/** All that a member's targets depend on, besides their 1RMs. */
+export interface Lifter extends Rack {
+  bodyweightKg: number;
+}
+
 const KG_PER_UNIT = { kg: 1, lb: 0.45359237 };
 
 /** Four decimals are enough for every pound value to read back as typed. */
@@ -19,4 +24,19 @@ export function toKg(weight: number, from: Unit): number {
 
 export function fromKg(kg: number, to: Unit): number {
   return Math.round((kg / KG_PER_UNIT[to]) * 100) / 100;
+}
+
+/** Whole thousandths of `to`: sums and remainders of these are exact, where decimals drift. */
+export function toThousandths(kg: number, to: Unit): number {
+  return Math.round((kg / KG_PER_UNIT[to]) * 1000);
+}
+
+export function fromThousandths(thousandths: number, from: Unit): number {
+  // Adding zero turns -0 into 0.
+  return toKg(thousandths / 1000, from) + 0;
+}
+
+/** Drops the floating-point noise from a computed weight. */
+export function roundKg(kg: number): number {
+  return toKg(kg, "kg");
 }

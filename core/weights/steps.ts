@@ -1,0 +1,40 @@
+import type { Loading } from "../catalogue/exercise";
+import { assistanceLimit, setWeightLimit } from "./limits";
+import { fromThousandths, toThousandths, type Rack } from "./units";
+
+/** Dumbbells and stacks rise by the gym's steps, whatever plates the member has. */
+const FIXED_STEP = { kg: 2500, lb: 5000 };
+
+/** In thousandths of the member's unit. Loadable weights are counted from `bar`, or from zero below it. */
+function ladder(loading: Loading, { unit, barKg, minPlateKg }: Rack) {
+  const onBar = loading === "bar";
+  const bar = onBar ? toThousandths(barKg, unit) : 0;
+  const step = onBar ? 2 * toThousandths(minPlateKg, unit) : FIXED_STEP[unit];
+  const atOrBelow = (weight: number) => {
+    const start = weight < bar ? 0 : bar;
+    return start + Math.floor((weight - start) / step) * step;
+  };
+  const above = (weight: number) => {
+    const next = atOrBelow(weight) + step;
+    return weight < bar ? Math.min(next, bar) : next;
+  };
+  return { step, atOrBelow, above };
+}
+
+export function stepSizeKg(loading: Loading, rack: Rack): number {
+  return fromThousandths(ladder(loading, rack).step, rack.unit);
+}
+
+/** The heaviest weight, up to `kg`, that the member can load. */
+export function loadableKg(kg: number, loading: Loading, rack: Rack): number {
+  return fromThousandths(ladder(loading, rack).atOrBelow(toThousandths(kg, rack.unit)), rack.unit);
+}
+
+/** The next loadable weight up or down. At a limit, the weight stays. */
+export function stepKg(kg: number, direction: 1 | -1, loading: Loading, rack: Rack): number {
+  const { atOrBelow, above } = ladder(loading, rack);
+  const weight = toThousandths(kg, rack.unit);
+  const nextKg = fromThousandths(direction > 0 ? above(weight) : atOrBelow(weight - 1), rack.unit);
+  const lowestKg = loading === "bodyweight" ? -assistanceLimit.maxKg : setWeightLimit.minKg;
+  return nextKg < lowestKg || nextKg > setWeightLimit.maxKg ? kg : nextKg;
+}

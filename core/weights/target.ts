@@ -1,0 +1,18 @@
+import type { Exercise } from "../catalogue/exercise";
+import { loadableKg } from "./steps";
+import type { Lifter } from "./units";
+
+/**
+ * The member's weight for a workout item, or null without a 1RM. For a bodyweight lift the 1RM is
+ * the whole load, and the target is what to add, or assistance when negative.
+ */
+export function targetKg(
+  item: { pct1rm: number; exercise: Exercise },
+  oneRepMaxKg: number | null | undefined,
+  lifter: Lifter,
+): number | null {
+  if (oneRepMaxKg === null || oneRepMaxKg === undefined) return null;
+  const { loading } = item.exercise;
+  const ownKg = loading === "bodyweight" ? lifter.bodyweightKg : 0;
+  return loadableKg(item.pct1rm * oneRepMaxKg - ownKg, loading, lifter);
+}

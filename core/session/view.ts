@@ -1,0 +1,123 @@
+import { memberTargetKg, setsToCome, type PlannedSet } from "./next-set";
+import { currentItem, plannedSets, setsOf } from "./progress";
+import { setKey, type LoggedSet } from "./set";
+import {
+  assignmentOf,
+  isPresent,
+  type Adjustment,
+  type SessionItem,
+  type SessionMember,
+  type SessionState,
+} from "./state";
+
+export interface Viewer {
+  userId: string;
+  bodyweightKg: number | null;
+  connected: boolean;
+}
+
+/** One member's row in one exercise. */
+export interface LifterRow
+  extends
+    Pick<SessionMember, "userId" | "name" | "rack" | "presence" | "broughtAlong">,
+    Pick<Adjustment, "skipped" | "warmsUp" | "extraSets"> {
+  /** The viewer may log and correct this member's sets. */
+  mayLog: boolean;
+  targetKg: number | null;
+  plannedSets: number;
+  /** Working sets that stand, by set number. */
+  sets: LoggedSet[];
+  warmUps: LoggedSet[];
+  recordSetNos: number[];
+  /** Empty once they have finished or skipped the exercise. */
+  toCome: PlannedSet[];
+  nextSet: PlannedSet | null;
+}
+
+export interface ExerciseView {
+  item: SessionItem;
+  /** In lifting order: those present, and those who left after lifting it. */
+  rows: LifterRow[];
+  /** Null once nobody is waited for. */
+  nextUpId: string | null;
+}
+
+export interface SessionView {
+  exercises: ExerciseView[];
+  /** The first exercise that someone who is waited for has not finished. */
+  currentItemId: string | null;
+  /** The first exercise that the viewer has not finished. */
+  myItemId: string | null;
+}
+
+function rowOf(
+  state: SessionState,
+  member: SessionMember,
+  item: SessionItem,
+  viewer: Viewer,
+): LifterRow {
+  const { userId, name, rack, presence, broughtAlong } = member;
+  const { skipped, warmsUp, extraSets } = assignmentOf(member, item.id).adjustment;
+  const isViewer = userId === viewer.userId;
+  const targetKg = memberTargetKg(state, member, item, isViewer ? viewer.bodyweightKg : null);
+  const toCome = setsToCome(state, member, item, targetKg);
+  const done = setsOf(state, userId, item.id);
+  const sets = done.filter((set) => !set.warmUp);
+  const records = sets.filter((set) => member.recordSets.includes(setKey(set)));
+  return {
+    userId,
+    name,
+    rack,
+    presence,
+    broughtAlong,
+    skipped,
+    warmsUp,
+    extraSets,
+    mayLog: isViewer || member.crewMayLog,
+    targetKg,
+    plannedSets: Math.max(plannedSets(member, item), sets.at(-1)?.setNo ?? 0),
+    sets,
+    warmUps: done.filter((set) => set.warmUp),
+    recordSetNos: records.map((set) => set.setNo),
+    toCome,
+    nextSet: toCome[0] ?? null,
+  };
+}
+
+/** The first in lifting order with the fewest sets done. Warm-ups take turns too. */
+function nextUp(rows: LifterRow[]): string | null {
+  const [next] = rows
+    .filter((row) => row.nextSet)
+    .sort((a, b) => a.sets.length - b.sets.length || turnsWarmingUp(a) - turnsWarmingUp(b));
+  return next?.userId ?? null;
+}
+
+const turnsWarmingUp = (row: LifterRow) =>
+  row.nextSet?.warmUp ? row.warmUps.length : Number.MAX_SAFE_INTEGER;
+
+/** Works out everything that a phone shows of a session. */
+export function viewSession(state: SessionState, viewer: Viewer): SessionView {
+  const present = state.members.filter(isPresent);
+  const me = present.filter((member) => member.userId === viewer.userId);
+  // Offline, a phone waits only for those whose sets it logs itself.
+  const waitedFor = present.filter(
+    (member) => viewer.connected || member.userId === viewer.userId || member.broughtAlong,
+  );
+
+  const exercises = state.items.map((item) => {
+    const placeOf = (member: SessionMember) => assignmentOf(member, item.id).place ?? 0;
+    const rows = state.members
+      .filter((member) => member.presence !== "invited")
+      .sort((a, b) => placeOf(a) - placeOf(b))
+      .map((member) => rowOf(state, member, item, viewer))
+      .filter((row) => isPresent(row) || row.sets.length > 0);
+    const waiting = rows.filter((row) => waitedFor.some(({ userId }) => userId === row.userId));
+    return { item, rows, nextUpId: nextUp(waiting) };
+  });
+
+  return {
+    exercises,
+    currentItemId: currentItem(state, waitedFor)?.id ?? null,
+    myItemId: currentItem(state, me)?.id ?? null,
+  };
+}

@@ -1,0 +1,47 @@
+const dark = {
+  page: "#0A0A0F",
+  card: "#141419",
+  inset: "#1C1C24",
+  ink: "#F5F5F7",
+  muted: "#8E8E93",
+  accent: "#FF6B2C",
+  "accent-ink": "#FF6B2C",
+  "on-accent": "#0A0A0F",
+  success: "#30D158",
+  warning: "#FFD60A",
+  danger: "#FF453A",
+  info: "#0A84FF",
+  outline: "#68686D",
+};
+
+export type Palette = typeof dark;
+
+const light: Palette = {
+  page: "#FAFAFA",
+  card: "#FFFFFF",
+  inset: "#F4F4F5",
+  ink: "#18181B",
+  muted: "#6F6F78",
+  accent: "#E85D20",
+  "accent-ink": "#BD4C1A",
+  "on-accent": "#0A0A0F",
+  success: "#1D8036",
+  warning: "#846E05",
+  danger: "#D82525",
+  info: "#006BE0",
+  outline: "#8C8C8D",
+};
+
+export const PALETTES = { dark, light };
+export type Scheme = keyof typeof PALETTES;
+
+/** On a phone each weight of Inter is a family of its own. */
+export const FONTS = {
+  normal: "Inter_400Regular",
+  medium: "Inter_500Medium",
+  semibold: "Inter_600SemiBold",
+  bold: "Inter_700Bold",
+  extrabold: "Inter_800ExtraBold",
+} as const;
+
+export const SPRING = { damping: 20, stiffness: 300, mass: 0.8 };

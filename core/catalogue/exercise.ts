@@ -47,5 +47,7 @@ export const exercise = z.object({
   equipment,
   loading,
   isCompound: z.boolean(),
+  /** A bodyweight lift that a band or machine can lighten. */
+  assistable: z.literal(true).optional(),
 });
 export type Exercise = z.infer<typeof exercise>;

@@ -12,7 +12,8 @@ const GEAR = {
   cable: { equipment: "cable", loading: "single" },
   machine: { equipment: "machine", loading: "single" },
   body: { equipment: "bodyweight", loading: "bodyweight" },
-} satisfies Record<string, Pick<Exercise, "equipment" | "loading">>;
+  assistable: { equipment: "bodyweight", loading: "bodyweight", assistable: true },
+} satisfies Record<string, Pick<Exercise, "equipment" | "loading" | "assistable">>;
 
 interface CatalogueEntry {
   exercise: Exercise;

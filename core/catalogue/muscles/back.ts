@@ -11,7 +11,7 @@ export const back = [
     "Hinge until your chest is nearly level, back flat.",
     "Pull to your lower ribs without standing up.",
   ]),
-  pull("pull-up", "Pull-up", "body", [
+  pull("pull-up", "Pull-up", "assistable", [
     "Start from a full hang, palms facing away.",
     "Drive your elbows down until your chin clears the bar.",
   ]),
@@ -31,7 +31,7 @@ export const back = [
     "Keep your chest on the pad.",
     "Pull your elbows past your ribs and pause.",
   ]),
-  pull("chin-up", "Chin-up", "body", [
+  pull("chin-up", "Chin-up", "assistable", [
     "Take a shoulder-width grip, palms facing you.",
     "Lift your chest to the bar and lower all the way.",
   ]),
@@ -59,7 +59,7 @@ export const back = [
     "Set the seat so your arms stretch fully.",
     "Pull your elbows down to your sides.",
   ]),
-  pull("neutral-grip-pull-up", "Neutral-grip pull-up", "body", [
+  pull("neutral-grip-pull-up", "Neutral-grip pull-up", "assistable", [
     "Hang with your palms facing each other.",
     "Pull without kicking or swinging.",
   ]),

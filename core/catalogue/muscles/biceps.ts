@@ -63,7 +63,7 @@ export const biceps = [
     "Hold the straps with your palms facing.",
     "Step forward to make it harder.",
   ]),
-  curl("negative-chin-up", "Negative chin-up", "body", [
+  curl("negative-chin-up", "Negative chin-up", "assistable", [
     "Jump or step to the top of a chin-up.",
     "Take five seconds to reach a full hang.",
   ]),

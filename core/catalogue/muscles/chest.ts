@@ -41,7 +41,7 @@ export const chest = [
     "Sit with the handles at chest height.",
     "Squeeze for a second and open slowly.",
   ]),
-  press("chest-dip", "Chest dip", "body", [
+  press("chest-dip", "Chest dip", "assistable", [
     "Lean forward with your feet behind you.",
     "Sink until your shoulders are level with your elbows.",
   ]),

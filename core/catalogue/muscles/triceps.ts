@@ -21,7 +21,7 @@ export const triceps = [
     "Tilt your upper arms slightly back.",
     "Lower the bar just past your forehead.",
   ]),
-  press("triceps-dip", "Triceps dip", "body", [
+  press("triceps-dip", "Triceps dip", "assistable", [
     "Stay upright with your elbows close.",
     "Lower to a right angle and lock out.",
   ]),

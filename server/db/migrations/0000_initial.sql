@@ -1,0 +1,201 @@
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"has_profile" boolean DEFAULT false NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"name_key" text DEFAULT '' NOT NULL,
+	"unit" text DEFAULT 'kg' NOT NULL,
+	"bodyweight_kg" numeric(14, 4) DEFAULT 75 NOT NULL,
+	"goal" text DEFAULT 'strength' NOT NULL,
+	"days_per_week" smallint DEFAULT 3 NOT NULL,
+	"bar_kg" numeric(14, 4) DEFAULT 20 NOT NULL,
+	"min_plate_kg" numeric(14, 4) DEFAULT 1.25 NOT NULL,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"recap_opt_in" boolean DEFAULT false NOT NULL,
+	"findable_by_name" boolean DEFAULT true NOT NULL,
+	"warm_up_sets" boolean DEFAULT false NOT NULL,
+	"notify_records" boolean DEFAULT true NOT NULL,
+	"notify_invites" boolean DEFAULT true NOT NULL,
+	"notify_sessions" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_seen_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "devices_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"email" text NOT NULL,
+	"purpose" text NOT NULL,
+	"salt" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries_left" smallint NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "email_codes_email_purpose_pk" PRIMARY KEY("email","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "crew_members" (
+	"crew_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_at" timestamp with time zone NOT NULL,
+	"crew_may_log" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "crew_members_crew_id_user_id_pk" PRIMARY KEY("crew_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "crew_removals" (
+	"crew_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"removed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "crew_removals_crew_id_user_id_pk" PRIMARY KEY("crew_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "crews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"crew_id" uuid NOT NULL,
+	"from_id" uuid NOT NULL,
+	"to_id" uuid,
+	"code" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"times_used" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invites_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"user_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "blocks_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "session_members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"user_id" uuid,
+	"presence" text NOT NULL,
+	"joined_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workout_id" uuid NOT NULL,
+	"crew_id" uuid,
+	"host_id" uuid,
+	"status" text NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "set_logs" (
+	"session_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"warm_up" boolean DEFAULT false NOT NULL,
+	"set_no" smallint NOT NULL,
+	"exercise_id" text NOT NULL,
+	"target_kg" numeric(14, 4),
+	"actual_kg" numeric(14, 4) NOT NULL,
+	"reps" smallint NOT NULL,
+	"bodyweight_kg" numeric(14, 4),
+	"rpe" real,
+	"heart_rate" smallint,
+	"done_at" timestamp with time zone NOT NULL,
+	"edited_at" timestamp with time zone,
+	"undone" boolean DEFAULT false NOT NULL,
+	"settled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "set_logs_pk" PRIMARY KEY("session_id","user_id","item_id","warm_up","set_no")
+);
+--> statement-breakpoint
+CREATE TABLE "workout_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workout_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"exercise_id" text NOT NULL,
+	"sets" smallint NOT NULL,
+	"reps" smallint NOT NULL,
+	"pct_1rm" numeric(4, 3) NOT NULL,
+	"rest_sec" smallint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "workouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"crew_id" uuid,
+	"name" text,
+	"split" text NOT NULL,
+	"muscle_groups" text[] NOT NULL,
+	"equipment" text[] NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_members" ADD CONSTRAINT "crew_members_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_members" ADD CONSTRAINT "crew_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_removals" ADD CONSTRAINT "crew_removals_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_removals" ADD CONSTRAINT "crew_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crews" ADD CONSTRAINT "crews_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_members" ADD CONSTRAINT "session_members_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_members" ADD CONSTRAINT "session_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_workout_id_workouts_id_fk" FOREIGN KEY ("workout_id") REFERENCES "public"."workouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "set_logs" ADD CONSTRAINT "set_logs_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "set_logs" ADD CONSTRAINT "set_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workout_items" ADD CONSTRAINT "workout_items_workout_id_workouts_id_fk" FOREIGN KEY ("workout_id") REFERENCES "public"."workouts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workouts" ADD CONSTRAINT "workouts_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workouts" ADD CONSTRAINT "workouts_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "users_by_name" ON "users" USING btree (name_key collate "C") WHERE "users"."findable_by_name";--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_last_seen_at_index" ON "devices" USING btree ("last_seen_at");--> statement-breakpoint
+CREATE INDEX "crew_members_user_id_index" ON "crew_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "crew_removals_user_id_index" ON "crew_removals" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "crews_owner_id_index" ON "crews" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "invites_crew_id_created_at_index" ON "invites" USING btree ("crew_id","created_at");--> statement-breakpoint
+CREATE INDEX "invites_to_id_index" ON "invites" USING btree ("to_id");--> statement-breakpoint
+CREATE INDEX "invites_from_id_index" ON "invites" USING btree ("from_id");--> statement-breakpoint
+CREATE INDEX "invites_expires_at_index" ON "invites" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "session_members_session_id_user_id_index" ON "session_members" USING btree ("session_id","user_id");--> statement-breakpoint
+CREATE INDEX "session_members_user_id_index" ON "session_members" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_one_open_per_crew" ON "sessions" USING btree ("crew_id") WHERE "sessions"."status" in ('lobby', 'live');--> statement-breakpoint
+CREATE INDEX "sessions_crew_id_started_at_index" ON "sessions" USING btree ("crew_id","started_at");--> statement-breakpoint
+CREATE INDEX "sessions_workout_id_index" ON "sessions" USING btree ("workout_id");--> statement-breakpoint
+CREATE INDEX "sessions_host_id_index" ON "sessions" USING btree ("host_id");--> statement-breakpoint
+CREATE INDEX "set_logs_user_id_exercise_id_done_at_index" ON "set_logs" USING btree ("user_id","exercise_id","done_at");--> statement-breakpoint
+CREATE INDEX "set_logs_unsettled" ON "set_logs" USING btree ("user_id") WHERE not "set_logs"."settled";--> statement-breakpoint
+CREATE INDEX "workout_items_workout_id_index" ON "workout_items" USING btree ("workout_id");--> statement-breakpoint
+CREATE INDEX "workouts_crew_id_index" ON "workouts" USING btree ("crew_id");--> statement-breakpoint
+CREATE INDEX "workouts_created_by_index" ON "workouts" USING btree ("created_by");

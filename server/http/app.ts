@@ -1,0 +1,87 @@
+import { randomUUID } from "node:crypto";
+import cors from "@fastify/cors";
+import formbody from "@fastify/formbody";
+import helmet from "@fastify/helmet";
+import swagger from "@fastify/swagger";
+import { checked, Refusal, REFUSAL_STATUS } from "@samebar/core/contract/refusal";
+import {
+  fastify,
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+} from "fastify";
+import { jsonSchemaTransform, serializerCompiler } from "fastify-type-provider-zod";
+import type * as z from "zod";
+import type { Context } from "../context";
+import type { Feature } from "../feature";
+import { refusalFor } from "../refusals";
+import { serveRoute } from "./serve-route";
+
+const MAX_BODY_BYTES = 64 * 1024;
+
+function refuse(reply: FastifyReply, error: Error & { statusCode?: number }): void {
+  const refusal = unreadableRequest(error) ?? refusalFor(error, reply.log);
+  void reply.code(REFUSAL_STATUS[refusal.code]).send(refusal.body);
+}
+
+/** Fastify's own objections, in the contract's form. */
+function unreadableRequest(error: Error & { statusCode?: number }): Refusal | undefined {
+  if (error instanceof Refusal || (error.statusCode ?? 500) >= 500) return undefined;
+  return error.statusCode === 413
+    ? new Refusal("too_large", "That is more than the server takes in one request.")
+    : new Refusal("invalid", "The server couldn't read that request.");
+}
+
+export async function createHttpApp(ctx: Context, features: Feature[]): Promise<FastifyInstance> {
+  const { trustedProxies, browserOrigins } = ctx.settings;
+  const loggerInstance: FastifyBaseLogger = ctx.log;
+  const app = fastify({
+    loggerInstance,
+    // Its lines hold the URL, and so codes, names and positions.
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: (error, _request, reply) => refuse(reply, error),
+  });
+
+  app.decorateRequest("caller");
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => ({
+    value: checked(schema, input),
+  }));
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler<Error>((error, _request, reply) => refuse(reply, error));
+  app.setNotFoundHandler((_request, reply) =>
+    refuse(reply, new Refusal("not_found", "There is nothing at this address.")),
+  );
+  app.addHook("onResponse", ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info(
+      { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) },
+      "request",
+    );
+    done();
+  });
+
+  await app.register(helmet);
+  await app.register(cors, {
+    origin: browserOrigins,
+    methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+    maxAge: 7200,
+  });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      info: { title: "Samebar API", version: "1" },
+      components: { securitySchemes: { token: { type: "http", scheme: "bearer" } } },
+    },
+  });
+
+  for (const route of features.flatMap((feature) => feature.routes ?? []))
+    serveRoute(app, ctx, route);
+  await app.register(async (pages) => {
+    await pages.register(formbody);
+    for (const feature of features) feature.pages?.(pages, ctx);
+  });
+  return app;
+}

@@ -1,0 +1,13 @@
+import { readSettings, SettingsError } from "./settings";
+import { startServer } from "./start";
+
+try {
+  const server = await startServer({
+    settings: readSettings(process.env),
+    clock: { now: Date.now },
+  });
+  for (const signal of ["SIGTERM", "SIGINT"]) process.once(signal, () => void server.stop());
+} catch (error) {
+  console.error(error instanceof SettingsError ? error.message : error);
+  process.exit(1);
+}

@@ -1,0 +1,52 @@
+import type {
+  ReadEndpoint,
+  RequestArgs,
+  RequestOf,
+  ResponseOf,
+  WriteEndpoint,
+} from "@samebar/core/contract/endpoint";
+import type { Refusal } from "@samebar/core/contract/refusal";
+import {
+  useMutation,
+  useQuery,
+  type UseMutationOptions,
+  type UseQueryOptions,
+} from "@tanstack/react-query";
+import { useAccount, useAuth } from "./provider";
+
+type ReadOptions<E, Selected> = Pick<
+  UseQueryOptions<ResponseOf<E>, Refusal, Selected>,
+  "enabled" | "select" | "placeholderData" | "staleTime" | "gcTime"
+>;
+
+/** Reads from the cache first and then the server, and again whenever the endpoint's topic changes. */
+export function useRead<E extends ReadEndpoint, Selected = ResponseOf<E>>(
+  endpoint: E,
+  ...args: [...RequestArgs<E>, options?: ReadOptions<E, Selected>]
+) {
+  const [request, options] = args as unknown as [unknown, ReadOptions<E, Selected>?];
+  const { queryKey, queryFn, persister } = useAccount().cache.read(
+    endpoint,
+    ...([request] as RequestArgs<E>),
+  );
+  return useQuery<ResponseOf<E>, Refusal, Selected>({ queryKey, queryFn, persister, ...options });
+}
+
+type Variables<E> = keyof RequestOf<E> extends never ? void : RequestOf<E>;
+type ActionOptions<E> = Pick<
+  UseMutationOptions<ResponseOf<E>, Refusal, Variables<E>>,
+  "onSuccess" | "onError"
+>;
+
+/** A write. It succeeds once the topics that it changes are fresh, so the next screen is never stale. */
+export function useAction<E extends WriteEndpoint>(endpoint: E, options?: ActionOptions<E>) {
+  const { account, publicApi } = useAuth();
+  return useMutation<ResponseOf<E>, Refusal, Variables<E>>({
+    ...options,
+    async mutationFn(request) {
+      const answer = await (account?.api ?? publicApi)(endpoint, ...([request] as RequestArgs<E>));
+      await account?.cache.refresh(endpoint.changes ?? []);
+      return answer;
+    },
+  });
+}

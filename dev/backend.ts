@@ -1,0 +1,42 @@
+import { readSettings } from "@samebar/server/settings";
+import { startServer, type ServerParts } from "@samebar/server/start";
+import { LOOPBACK } from "./loopback";
+import { createMovableClock } from "./stand-ins/clock";
+import { startInbox } from "./stand-ins/inbox/inbox";
+import { startModel } from "./stand-ins/model/server";
+import { createMemoryNotifier } from "./stand-ins/notifier";
+
+export type Variables = Record<string, string | undefined>;
+export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
+
+export async function startStandIns(ports: { smtp?: number; model?: number } = {}) {
+  const inbox = await startInbox({ port: ports.smtp });
+  const model = await startModel({ port: ports.model });
+  return {
+    inbox,
+    model,
+    clock: createMovableClock(),
+    notifier: createMemoryNotifier(),
+    /** The settings that point a server at these stand-ins. */
+    variables: {
+      SMTP_URL: inbox.url,
+      MAIL_FROM: "Samebar <hello@samebar.test>",
+      AI_BASE_URL: model.url,
+      AI_MODEL: "standard",
+      AI_PRIORITY_MODEL: "priority",
+    },
+    close: async () => void (await Promise.all([inbox.close(), model.close()])),
+  };
+}
+
+/** The server's dev entry: the real server, with stand-ins for whatever `variables` don't name. */
+export async function startDevServer(
+  standIns: StandIns,
+  variables: Variables,
+  logTo?: ServerParts["logTo"],
+) {
+  const { clock, notifier } = standIns;
+  const settings = readSettings({ ...standIns.variables, ...variables });
+  const server = await startServer({ settings, clock, notifier, logTo });
+  return { ...server, url: `http://${LOOPBACK}:${server.port}` };
+}

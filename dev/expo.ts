@@ -1,0 +1,10 @@
+import { createRequire } from "node:module";
+
+export const EXPO_CLI = createRequire(import.meta.url).resolve("expo/bin/cli");
+
+/** Keeps Expo's tools off the internet. Without HEADLESS they download React Native DevTools. */
+export const QUIET_EXPO = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
+};

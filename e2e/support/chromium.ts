@@ -1,0 +1,13 @@
+import type { LaunchOptions } from "@playwright/test";
+import which from "which";
+
+const USUAL_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+export function chromiumOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    USUAL_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath)
+    throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
+  return { executablePath, args: ["--disable-gpu", "--disable-quic"] };
+}

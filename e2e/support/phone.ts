@@ -1,0 +1,31 @@
+import type { Browser, BrowserContextOptions, Page } from "@playwright/test";
+import type { SignedIn } from "@samebar/core/auth/contract";
+
+const TOKEN_KEY = "samebar-token";
+
+export interface PhoneSetup extends BrowserContextOptions {
+  appUrl: string;
+  apiUrl: string;
+  signedIn?: SignedIn;
+}
+
+/** A blank page in a browser context of its own, which stands for one member's phone. */
+export async function newPhone(
+  browser: Browser,
+  { appUrl, apiUrl, signedIn, ...options }: PhoneSetup,
+): Promise<Page> {
+  const localStorage = signedIn
+    ? [{ name: TOKEN_KEY, value: JSON.stringify({ token: signedIn.token, me: signedIn.me }) }]
+    : [];
+  const context = await browser.newContext({
+    baseURL: appUrl,
+    viewport: { width: 390, height: 844 },
+    colorScheme: "dark",
+    locale: "en-GB",
+    timezoneId: signedIn?.me.timeZone ?? "UTC",
+    storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
+    ...options,
+  });
+  await context.addInitScript({ content: `window.samebarApiUrl = ${JSON.stringify(apiUrl)}` });
+  return context.newPage();
+}

@@ -77,12 +77,12 @@ export function connectAccount(
 }
 
 /** Gives each account its own instance of a feature's state, made on first use. */
-export function perAccount<State extends object>(
-  create: (account: Account) => State,
-): (account: Account) => State {
+export function perAccount<State extends object, Needs extends unknown[] = []>(
+  create: (account: Account, ...needs: Needs) => State,
+): typeof create {
   const instances = new WeakMap<Account, State>();
-  return (account) => {
-    const instance = instances.get(account) ?? create(account);
+  return (account, ...needs) => {
+    const instance = instances.get(account) ?? create(account, ...needs);
     instances.set(account, instance);
     return instance;
   };

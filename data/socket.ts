@@ -66,6 +66,7 @@ export function openSocket({ apiUrl, token, onSignedOut, timing = USUAL_TIMING }
 
   return {
     connected,
+    timing,
     /** Replaces the link at once, for when the old one may be dead without knowing it. */
     reconnect,
     /** Resolves to the server's reply. Never buffered: without a link it rejects as `offline`. */

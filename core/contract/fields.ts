@@ -1,6 +1,7 @@
 import * as z from "zod";
 
-export const id = z.uuid();
+// Ids name rooms and map keys, and PostgreSQL would take upper case for the same row.
+export const id = z.uuid().toLowerCase();
 
 const YEAR_10000 = 253_402_300_800_000;
 

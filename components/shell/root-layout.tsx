@@ -1,0 +1,43 @@
+import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect, useMemo } from "react";
+import { Toasts } from "@/components/ui/toast";
+import { useAuth } from "@/data/provider";
+import { useServices } from "@/hooks/use-services";
+import { useTheme } from "@/hooks/use-theme";
+import { Gate, Guard } from "./guard";
+import { useInter } from "./use-inter";
+
+void SplashScreen.preventAutoHideAsync();
+
+export function RootLayout() {
+  const canDrawText = useInter();
+  const { status } = useAuth();
+  return canDrawText && status !== "loading" ? <Screens /> : null;
+}
+
+function Screens() {
+  const { alerts } = useServices();
+  useEffect(() => SplashScreen.hide(), []);
+  useEffect(() => alerts.onOpened((path) => router.navigate(path)), [alerts]);
+
+  return (
+    <ThemeProvider value={useNavigationTheme()}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => <Gate route={route.name}>{children}</Gate>}
+      />
+      <Guard />
+      <Toasts />
+    </ThemeProvider>
+  );
+}
+
+/** What shows behind two screens while one slides over the other. */
+function useNavigationTheme() {
+  const { scheme, colors } = useTheme();
+  return useMemo(() => {
+    const base = scheme === "dark" ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page } };
+  }, [scheme, colors]);
+}

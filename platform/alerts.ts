@@ -22,4 +22,6 @@ export interface Alerts {
   cancel: (id: string) => Promise<void>;
   /** Also reports the notification that launched the app, and pushed ones. */
   onOpened: (listener: (path: string) => void) => Unsubscribe;
+  /** Only on Android 12 and later, where alerts may be late until "Alarms & reminders" is allowed. */
+  openExactTimingSettings?: () => Promise<void>;
 }

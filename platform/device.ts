@@ -16,5 +16,7 @@ export interface Device {
   keepAwake: () => () => void;
   /** Has a screen reader say `message`. */
   announce: (message: string) => void;
+  /** Opens this app's page in the system's settings, where a denied permission can be granted. */
+  openSettings: () => void;
   onForeground: (listener: () => void) => Unsubscribe;
 }

@@ -18,4 +18,5 @@ export function detourFrom(route: string, stage: Stage): string | null {
 }
 
 /** Whether to come back to `link` after a detour. Home and the way there are reached anyway. */
-export const isWorthReturningTo = (link: string): boolean => !/^\/($|\?|sign-in|setup\/)/.test(link);
+export const isWorthReturningTo = (link: string): boolean =>
+  !/^\/($|\?|sign-in|setup\/)/.test(link);

@@ -9,8 +9,16 @@ import { Screen } from "@/components/ui/screen";
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   useEffect(() => SplashScreen.hide(), []);
   return (
-    <Screen title="Something broke" back={false} footer={<Button label="Try again" size="lg" onPress={retry} />}>
-      <EmptyState icon={TriangleAlert} title="Your sets are safe" message="This screen couldn't be shown. Try again, or close Samebar and open it again." />
+    <Screen
+      title="Something broke"
+      back={false}
+      footer={<Button label="Try again" size="lg" onPress={retry} />}
+    >
+      <EmptyState
+        icon={TriangleAlert}
+        title="Your sets are safe"
+        message="This screen couldn't be shown. Try again, or close Samebar and open it again."
+      />
     </Screen>
   );
 }

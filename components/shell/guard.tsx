@@ -37,7 +37,8 @@ export function Guard() {
       return;
     }
     // The screen that one member signed out on is no place to send the next.
-    if (lastShownAt.current !== "ready" && isWorthReturningTo(link)) void storage.setItem(LINK_KEY, link);
+    if (lastShownAt.current !== "ready" && isWorthReturningTo(link))
+      void storage.setItem(LINK_KEY, link);
     if (router.canDismiss()) router.dismissAll();
     router.replace(detour);
   }, [detour, link, stage, storage]);

@@ -18,7 +18,11 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
-    <View role="navigation" className="border-t border-line bg-card" style={{ paddingBottom: insets.bottom }}>
+    <View
+      role="navigation"
+      className="border-t border-line bg-card"
+      style={{ paddingBottom: insets.bottom }}
+    >
       <View role="tablist" className="w-full max-w-page flex-row self-center px-1">
         {TABS.map(({ name, label, icon }) => {
           const route = state.routes.find((candidate) => candidate.name === name);
@@ -38,11 +42,19 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               onPress={open}
               className="h-[72px] flex-1 items-center justify-center gap-1 active:opacity-70"
             >
-              <View className={cn("rounded-2xl px-4 py-1", selected ? "bg-accent/10" : "bg-accent/0")}>
+              <View
+                className={cn("rounded-2xl px-4 py-1", selected ? "bg-accent/10" : "bg-accent/0")}
+              >
                 <Icon as={icon} size={22} tone={selected ? "accent" : "muted"} />
               </View>
               {/* As in the system's tab bars, large text shows on a long press instead. */}
-              <Text maxFontSizeMultiplier={1.2} className={cn("font-semibold text-[12px]", selected ? "text-accent-ink" : "text-muted")}>
+              <Text
+                maxFontSizeMultiplier={1.2}
+                className={cn(
+                  "font-semibold text-[12px]",
+                  selected ? "text-accent-ink" : "text-muted",
+                )}
+              >
                 {label}
               </Text>
             </Pressable>

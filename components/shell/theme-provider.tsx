@@ -36,7 +36,9 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
         preference,
         setPreference: (chosen: ThemePreference) => {
           setPreference(chosen);
-          storage.setItem(STORAGE_KEY, chosen).catch(() => toast.error("Couldn't save the theme. Free some space on this phone."));
+          storage
+            .setItem(STORAGE_KEY, chosen)
+            .catch(() => toast.error("Couldn't save the theme. Free some space on this phone."));
         },
       },
     [preference, scheme, storage],

@@ -1,6 +1,6 @@
 import type { Alert, Alerts, Permission } from "@/platform/alerts";
 import { showBanner } from "./banner";
-import { keyOf } from "./storage";
+import { systemKey } from "./storage";
 
 declare global {
   interface Window {
@@ -9,8 +9,8 @@ declare global {
   }
 }
 
-const PERMISSION_KEY = keyOf("system", "alert-permission");
-const SCHEDULED_KEY = keyOf("system", "scheduled-alerts");
+const PERMISSION_KEY = systemKey("alert-permission");
+const SCHEDULED_KEY = systemKey("scheduled-alerts");
 
 const permission = () => (localStorage.getItem(PERMISSION_KEY) ?? "undetermined") as Permission;
 

@@ -11,14 +11,24 @@ const STREETS = Array.from({ length: 25 }, (_, index) => (index - 12) * 34)
 const PIN = "M0 0C-3-5-8-9-8-14a8 8 0 0 1 16 0C8-9 3-5 0 0Z";
 
 /** Pins at their true bearings and distances, over made-up streets. */
-export function DrawnMap({ center, radiusMeters, pins, scheme, onPinPress, onPress }: MapViewProps) {
+export function DrawnMap({
+  center,
+  radiusMeters,
+  pins,
+  scheme,
+  onPinPress,
+  onPress,
+}: MapViewProps) {
   const colors = PALETTES[scheme];
   const perLat = (METERS_PER_DEGREE * RADIUS) / radiusMeters;
   const perLon = perLat * Math.cos((center.lat * Math.PI) / 180);
-  const placeOf = ({ lat, lon }: Position) => `translate(${(lon - center.lon) * perLon} ${(center.lat - lat) * perLat})`;
+  const placeOf = ({ lat, lon }: Position) =>
+    `translate(${(lon - center.lon) * perLon} ${(center.lat - lat) * perLat})`;
 
   function pressMap({ clientX, clientY, currentTarget }: MouseEvent<SVGSVGElement>) {
-    const { x, y } = new DOMPoint(clientX, clientY).matrixTransform(currentTarget.getScreenCTM()?.inverse());
+    const { x, y } = new DOMPoint(clientX, clientY).matrixTransform(
+      currentTarget.getScreenCTM()?.inverse(),
+    );
     onPress?.({ lat: center.lat - y / perLat, lon: center.lon + x / perLon });
   }
 
@@ -30,8 +40,20 @@ export function DrawnMap({ center, radiusMeters, pins, scheme, onPinPress, onPre
       style={{ position: "absolute", width: "100%", height: "100%", background: colors.inset }}
       onClick={pressMap}
     >
-      <path d={STREETS} transform="rotate(18)" stroke={colors.ink} strokeOpacity={0.06} strokeWidth={3} />
-      <circle r={RADIUS} fill={colors.info} fillOpacity={0.06} stroke={colors.info} strokeOpacity={0.3} />
+      <path
+        d={STREETS}
+        transform="rotate(18)"
+        stroke={colors.ink}
+        strokeOpacity={0.06}
+        strokeWidth={3}
+      />
+      <circle
+        r={RADIUS}
+        fill={colors.info}
+        fillOpacity={0.06}
+        stroke={colors.info}
+        strokeOpacity={0.3}
+      />
       <circle r={5} fill={colors.info} stroke="#fff" strokeWidth={2} />
       {pins.map((pin) => (
         <g
@@ -45,7 +67,11 @@ export function DrawnMap({ center, radiusMeters, pins, scheme, onPinPress, onPre
             onPinPress?.(pin.id);
           }}
         >
-          <path d={PIN} fill={pin.highlighted ? colors.success : colors.accent} stroke={colors.inset} />
+          <path
+            d={PIN}
+            fill={pin.highlighted ? colors.success : colors.accent}
+            stroke={colors.inset}
+          />
           <circle cy={-14} r={3} fill={colors.inset} />
         </g>
       ))}

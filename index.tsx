@@ -1,0 +1,9 @@
+import { registerRootComponent } from "expo";
+import { App } from "@/components/shell/app";
+import { passkeys } from "@/platform/native/passkeys";
+import { createExpoServices } from "@/platform/native/services";
+import type { Services } from "@/platform/services";
+
+const services: Services = { ...createExpoServices(), passkeys };
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,31 @@
+import { randomUUID } from "expo-crypto";
+import { modelName } from "expo-device";
+import * as Haptics from "expo-haptics";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { AccessibilityInfo, AppState, Linking } from "react-native";
+import type { Device } from "../device";
+
+const IMPACTS = {
+  light: Haptics.ImpactFeedbackStyle.Light,
+  strong: Haptics.ImpactFeedbackStyle.Heavy,
+};
+
+export const device: Device = {
+  name: modelName ?? "Phone",
+  timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  newId: randomUUID,
+  haptic: (strength) => void Haptics.impactAsync(IMPACTS[strength]),
+  keepAwake() {
+    const tag = randomUUID();
+    const activated = activateKeepAwakeAsync(tag);
+    return () => void activated.then(() => deactivateKeepAwake(tag));
+  },
+  announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+  openSettings: () => void Linking.openSettings(),
+  onForeground(listener) {
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "active") listener();
+    });
+    return () => subscription.remove();
+  },
+};

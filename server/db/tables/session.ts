@@ -1,10 +1,12 @@
+import type { Assignment } from "@samebar/core/session/state";
 import { sql } from "drizzle-orm";
 import {
+  bigint,
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
-  primaryKey,
   real,
   smallint,
   text,
@@ -28,8 +30,18 @@ export const sessions = pgTable(
     hostId: mentionsUser(),
     status: text({ enum: ["lobby", "live", "ended", "abandoned"] }).notNull(),
     version: integer().notNull().default(0),
+    oneBar: boolean().notNull().default(false),
+    /** False for a lobby, even one that was called off. `startedAt` is then when it opened. */
+    wentLive: boolean().notNull().default(true),
     startedAt: instant().notNull(),
     endedAt: instant(),
+    /** When it opened, started or last received a set while open. */
+    activeAt: instant(),
+    hostLoggedAt: instant(),
+    /** At least this many more sets must arrive before all are done. */
+    setsLeft: integer().notNull().default(0),
+    /** Every exercise that each item has stood for, removed items included. Late sets may name any. */
+    itemExercises: jsonb().$type<Record<string, string[]>>().notNull().default({}),
   },
   (session) => [
     uniqueIndex("sessions_one_open_per_crew")
@@ -53,15 +65,29 @@ export const sessionMembers = pgTable(
     sessionId: ownedBySession(),
     /** Null once the account is deleted: "Former member". */
     userId: mentionsUser(),
-    presence: text({ enum: ["expected", "present", "left"] }).notNull(),
+    presence: text({ enum: ["invited", "present", "left"] }).notNull(),
+    /** Null unless they took part. */
     joinedAt: instant(),
+    /** Present, in a session that is still open. */
+    engaged: boolean().notNull().default(false),
+    broughtAlong: boolean().notNull().default(false),
+    /** When their phone last reached the server about this session. */
+    seenAt: instant(),
+    assignments: jsonb().$type<Record<string, Assignment>>().notNull().default({}),
   },
-  (member) => [uniqueIndex().on(member.sessionId, member.userId), index().on(member.userId)],
+  (member) => [
+    uniqueIndex().on(member.sessionId, member.userId),
+    index().on(member.userId),
+    uniqueIndex("session_members_one_session_each")
+      .on(member.userId)
+      .where(sql`${member.engaged}`),
+  ],
 );
 
 export const setLogs = pgTable(
   "set_logs",
   {
+    id: primaryId(),
     sessionId: ownedBySession(),
     userId: ownedByUser(),
     /** No foreign key: a set outlives an item that the host removes. */
@@ -72,20 +98,37 @@ export const setLogs = pgTable(
     targetKg: kilograms(),
     actualKg: kilograms().notNull(),
     reps: smallint().notNull(),
+    /** The member's own at the time. */
     bodyweightKg: kilograms(),
     rpe: real(),
+    perSide: real().array(),
     heartRate: smallint(),
     doneAt: instant().notNull(),
-    editedAt: instant(),
+    /** Each `doneAt` that has won, newest first, as sent: a future one is stored as its arrival. */
+    doneAtsSent: bigint({ mode: "number" })
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
+    editedAt: instant()
+      .notNull()
+      .default(sql`'epoch'`),
+    /** No foreign key, which would cost every set an index. Deleting an account clears it. */
+    loggedBy: uuid(),
     undone: boolean().notNull().default(false),
     /** False until records and totals have taken this version of the set into account. */
     settled: boolean().notNull().default(false),
+    /** What records last counted it as, so that they can take it back when it changes. */
+    settledExerciseId: text(),
+    settledDoneAt: instant(),
   },
   (set) => [
-    primaryKey({
-      name: "set_logs_pk",
-      columns: [set.sessionId, set.userId, set.itemId, set.warmUp, set.setNo],
-    }),
+    uniqueIndex("set_logs_identity").on(
+      set.sessionId,
+      set.userId,
+      set.itemId,
+      set.warmUp,
+      set.setNo,
+    ),
     index().on(set.userId, set.exerciseId, set.doneAt),
     index("set_logs_unsettled")
       .on(set.userId)

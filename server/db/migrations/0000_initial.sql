@@ -100,7 +100,11 @@ CREATE TABLE "session_members" (
 	"session_id" uuid NOT NULL,
 	"user_id" uuid,
 	"presence" text NOT NULL,
-	"joined_at" timestamp with time zone
+	"joined_at" timestamp with time zone,
+	"engaged" boolean DEFAULT false NOT NULL,
+	"brought_along" boolean DEFAULT false NOT NULL,
+	"seen_at" timestamp with time zone,
+	"assignments" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -110,11 +114,18 @@ CREATE TABLE "sessions" (
 	"host_id" uuid,
 	"status" text NOT NULL,
 	"version" integer DEFAULT 0 NOT NULL,
+	"one_bar" boolean DEFAULT false NOT NULL,
+	"went_live" boolean DEFAULT true NOT NULL,
 	"started_at" timestamp with time zone NOT NULL,
-	"ended_at" timestamp with time zone
+	"ended_at" timestamp with time zone,
+	"active_at" timestamp with time zone,
+	"host_logged_at" timestamp with time zone,
+	"sets_left" integer DEFAULT 0 NOT NULL,
+	"item_exercises" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "set_logs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"session_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
@@ -126,12 +137,16 @@ CREATE TABLE "set_logs" (
 	"reps" smallint NOT NULL,
 	"bodyweight_kg" numeric(14, 4),
 	"rpe" real,
+	"per_side" real[],
 	"heart_rate" smallint,
 	"done_at" timestamp with time zone NOT NULL,
-	"edited_at" timestamp with time zone,
+	"done_ats_sent" bigint[] DEFAULT '{}' NOT NULL,
+	"edited_at" timestamp with time zone DEFAULT 'epoch' NOT NULL,
+	"logged_by" uuid,
 	"undone" boolean DEFAULT false NOT NULL,
 	"settled" boolean DEFAULT false NOT NULL,
-	CONSTRAINT "set_logs_pk" PRIMARY KEY("session_id","user_id","item_id","warm_up","set_no")
+	"settled_exercise_id" text,
+	"settled_done_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "workout_items" (
@@ -190,10 +205,12 @@ CREATE INDEX "invites_expires_at_index" ON "invites" USING btree ("expires_at");
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "session_members_session_id_user_id_index" ON "session_members" USING btree ("session_id","user_id");--> statement-breakpoint
 CREATE INDEX "session_members_user_id_index" ON "session_members" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "session_members_one_session_each" ON "session_members" USING btree ("user_id") WHERE "session_members"."engaged";--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_one_open_per_crew" ON "sessions" USING btree ("crew_id") WHERE "sessions"."status" in ('lobby', 'live');--> statement-breakpoint
 CREATE INDEX "sessions_crew_id_started_at_index" ON "sessions" USING btree ("crew_id","started_at");--> statement-breakpoint
 CREATE INDEX "sessions_workout_id_index" ON "sessions" USING btree ("workout_id");--> statement-breakpoint
 CREATE INDEX "sessions_host_id_index" ON "sessions" USING btree ("host_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "set_logs_identity" ON "set_logs" USING btree ("session_id","user_id","item_id","warm_up","set_no");--> statement-breakpoint
 CREATE INDEX "set_logs_user_id_exercise_id_done_at_index" ON "set_logs" USING btree ("user_id","exercise_id","done_at");--> statement-breakpoint
 CREATE INDEX "set_logs_unsettled" ON "set_logs" USING btree ("user_id") WHERE not "set_logs"."settled";--> statement-breakpoint
 CREATE INDEX "workout_items_workout_id_index" ON "workout_items" USING btree ("workout_id");--> statement-breakpoint

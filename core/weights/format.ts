@@ -37,11 +37,6 @@ export function formatSet(
   return `${formatWeight(set.actualKg, unit, loading)} × ${set.reps}`;
 }
 
-/** "+2.5 kg" or "−1 kg". */
-export function formatChange(kg: number, unit: Unit): string {
-  return `${kg < 0 ? "−" : "+"}${formatWeight(kg, unit)}`;
-}
-
 /** An estimate is not known to the gram: "116.7", "kg". */
 export function estimateParts(kg: number, unit: Unit) {
   return { figure: formatNumber(Math.round(fromKg(kg, unit) * 10) / 10), suffix: unit };
@@ -49,6 +44,11 @@ export function estimateParts(kg: number, unit: Unit) {
 
 export function formatEstimate(kg: number, unit: Unit): string {
   return `${estimateParts(kg, unit).figure} ${unit}`;
+}
+
+/** "+2.5 kg" or "−1 kg". */
+export function formatChange(kg: number, unit: Unit): string {
+  return `${kg < 0 ? "−" : "+"}${formatEstimate(Math.abs(kg), unit)}`;
 }
 
 /** Whole units: "12,450", "kg". */

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
+import { catalogueExercise } from "../catalogue/catalogue";
 import type { Exercise, Loading } from "../catalogue/exercise";
 import { estimateKg } from "./estimate";
 import { formatWeight } from "./format";
@@ -21,7 +22,7 @@ const lifterWith = (unit: Unit, bar: number, smallestPlate: number): Lifter => (
 const metric = lifterWith("kg", 20, 1.25);
 const at = (pct1rm: number, loading: Loading = "bar") => ({
   pct1rm,
-  exercise: { id: "pull-up", loading } as Exercise,
+  exercise: { loading, assistable: true } as Exercise,
 });
 
 const workedCases = readFileSync(new URL("fixtures/weights.jsonl", import.meta.url), "utf8")
@@ -92,6 +93,10 @@ test("a weighted pull-up is estimated from the whole load, and its targets are a
     formatWeight(targetKg(at(pct, "bodyweight"), oneRepMaxKg, metric)!, "kg", "bodyweight"),
   );
   expect(targets).toEqual(["+17.5 kg", "Bodyweight", "10 kg assist"]);
+});
+
+test("a lift that can't be assisted asks for no less than bodyweight", () => {
+  expect(targetKg({ pct1rm: 0.6, exercise: catalogueExercise("push-up") }, 100, metric)).toBe(0);
 });
 
 test("dumbbells rise by their own steps, whatever plates the member has", () => {

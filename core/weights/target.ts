@@ -12,7 +12,9 @@ export function targetKg(
   lifter: Lifter,
 ): number | null {
   if (oneRepMaxKg === null || oneRepMaxKg === undefined) return null;
-  const { loading } = item.exercise;
+  const { loading, assistable } = item.exercise;
   const ownKg = loading === "bodyweight" ? lifter.bodyweightKg : 0;
-  return loadableKg(item.pct1rm * oneRepMaxKg - ownKg, loading, lifter);
+  const kg = loadableKg(item.pct1rm * oneRepMaxKg - ownKg, loading, lifter);
+  // Nothing can make a push-up lighter.
+  return assistable ? kg : Math.max(kg, 0);
 }

@@ -6,7 +6,10 @@ import type { Lifter } from "../weights/units";
 import { DUST_KG } from "./bests";
 import type { Effort, Performance, WorkingSet } from "./lift";
 
-export function performanceAfter(soFar: Performance | null, set: WorkingSet & { sessionId: string }): Performance {
+export function performanceAfter(
+  soFar: Performance | null,
+  set: WorkingSet & { sessionId: string },
+): Performance {
   const { sessionId, doneAt, actualKg, reps } = set;
   if (!soFar || actualKg > soFar.actualKg) {
     return { sessionId, at: soFar?.at ?? doneAt, actualKg, reps: [reps] };

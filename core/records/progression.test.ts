@@ -10,7 +10,12 @@ const item = { sets: 3, reps: 8, pct1rm: 0.75, exercise: catalogueExercise("barb
 const did = (reps: number[], actualKg = 75, target: number | null = 75): Attempt[] => [
   {
     item,
-    sets: reps.map((count, index) => ({ setNo: index + 1, targetKg: target, actualKg, reps: count })),
+    sets: reps.map((count, index) => ({
+      setNo: index + 1,
+      targetKg: target,
+      actualKg,
+      reps: count,
+    })),
   },
 ];
 

@@ -76,6 +76,31 @@ CREATE TABLE "invites" (
 	CONSTRAINT "invites_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "exercise_totals" (
+	"session_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"exercise_id" text NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"first_done_at" timestamp with time zone NOT NULL,
+	"sets" integer NOT NULL,
+	"top_kg" numeric(14, 4) NOT NULL,
+	"top_reps" integer NOT NULL,
+	CONSTRAINT "exercise_totals_session_id_user_id_exercise_id_pk" PRIMARY KEY("session_id","user_id","exercise_id")
+);
+--> statement-breakpoint
+CREATE TABLE "session_totals" (
+	"session_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"crew_id" uuid,
+	"split" text NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"ranked" boolean NOT NULL,
+	"volume_kg" numeric(14, 4) NOT NULL,
+	"sets" integer NOT NULL,
+	"records" integer NOT NULL,
+	CONSTRAINT "session_totals_session_id_user_id_pk" PRIMARY KEY("session_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"user_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -180,6 +205,10 @@ ALTER TABLE "crews" ADD CONSTRAINT "crews_owner_id_users_id_fk" FOREIGN KEY ("ow
 ALTER TABLE "invites" ADD CONSTRAINT "invites_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exercise_totals" ADD CONSTRAINT "exercise_totals_session_fk" FOREIGN KEY ("session_id","user_id") REFERENCES "public"."session_totals"("session_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_members" ADD CONSTRAINT "session_members_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -202,6 +231,10 @@ CREATE INDEX "invites_crew_id_created_at_index" ON "invites" USING btree ("crew_
 CREATE INDEX "invites_to_id_index" ON "invites" USING btree ("to_id");--> statement-breakpoint
 CREATE INDEX "invites_from_id_index" ON "invites" USING btree ("from_id");--> statement-breakpoint
 CREATE INDEX "invites_expires_at_index" ON "invites" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "exercise_totals_by_time" ON "exercise_totals" USING btree ("user_id","exercise_id","started_at","session_id");--> statement-breakpoint
+CREATE INDEX "session_totals_by_time" ON "session_totals" USING btree ("user_id","started_at","session_id");--> statement-breakpoint
+CREATE INDEX "session_totals_by_crew" ON "session_totals" USING btree ("crew_id","user_id","started_at","session_id");--> statement-breakpoint
+CREATE INDEX "session_totals_by_split" ON "session_totals" USING btree ("user_id","split","started_at","session_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "session_members_session_id_user_id_index" ON "session_members" USING btree ("session_id","user_id");--> statement-breakpoint
 CREATE INDEX "session_members_user_id_index" ON "session_members" USING btree ("user_id");--> statement-breakpoint

@@ -101,11 +101,43 @@ CREATE TABLE "session_totals" (
 	CONSTRAINT "session_totals_session_id_user_id_pk" PRIMARY KEY("session_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"device_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"user_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "blocks_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "paid_periods" (
+	"receipt_id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plan" text NOT NULL,
+	"starts_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pro_gifts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"days" smallint NOT NULL,
+	"granted_at" timestamp with time zone NOT NULL,
+	"earned_by" text,
+	CONSTRAINT "pro_gifts_earned_by_unique" UNIQUE("earned_by")
+);
+--> statement-breakpoint
+CREATE TABLE "usage" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"allowance" text NOT NULL,
+	"free_month" text,
+	"held_until" timestamp with time zone,
+	CONSTRAINT "usage_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -118,6 +150,22 @@ CREATE TABLE "socket_io_attachments" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now(),
 	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "referral_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code" text NOT NULL,
+	CONSTRAINT "referral_codes_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "referrals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"referrer_id" uuid,
+	"friend_id" uuid,
+	"joined_at" timestamp with time zone NOT NULL,
+	"upgraded_at" timestamp with time zone,
+	"days_earned" smallint DEFAULT 0 NOT NULL,
+	CONSTRAINT "referrals_friend_id_unique" UNIQUE("friend_id")
 );
 --> statement-breakpoint
 CREATE TABLE "session_members" (
@@ -209,8 +257,15 @@ ALTER TABLE "exercise_totals" ADD CONSTRAINT "exercise_totals_session_fk" FOREIG
 ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paid_periods" ADD CONSTRAINT "paid_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pro_gifts" ADD CONSTRAINT "pro_gifts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "usage" ADD CONSTRAINT "usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referral_codes" ADD CONSTRAINT "referral_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_friend_id_users_id_fk" FOREIGN KEY ("friend_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_members" ADD CONSTRAINT "session_members_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_members" ADD CONSTRAINT "session_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_workout_id_workouts_id_fk" FOREIGN KEY ("workout_id") REFERENCES "public"."workouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -236,6 +291,9 @@ CREATE INDEX "session_totals_by_time" ON "session_totals" USING btree ("user_id"
 CREATE INDEX "session_totals_by_crew" ON "session_totals" USING btree ("crew_id","user_id","started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_totals_by_split" ON "session_totals" USING btree ("user_id","split","started_at","session_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "paid_periods_user_id_index" ON "paid_periods" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "pro_gifts_user_id_index" ON "pro_gifts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "referrals_referrer_id_index" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "session_members_session_id_user_id_index" ON "session_members" USING btree ("session_id","user_id");--> statement-breakpoint
 CREATE INDEX "session_members_user_id_index" ON "session_members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "session_members_one_session_each" ON "session_members" USING btree ("user_id") WHERE "session_members"."engaged";--> statement-breakpoint

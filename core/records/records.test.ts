@@ -25,8 +25,8 @@ const entered = (kg: number, reps = 1, day = 0) =>
   claimedEntry({ actualKg: kg, loadKg: kg, reps }, day * DAY);
 const kindsBeaten = (entries: Entry[], sets: LedgerSet[]) =>
   workOutStanding(entries, sets).recordSets.map(({ records }) => records.map(({ kind }) => kind));
-const summary = (entries: Entry[], sets: LedgerSet[]) =>
-  workOutStanding(entries, sets).standing.summary;
+const standing = (entries: Entry[], sets: LedgerSet[]) =>
+  workOutStanding(entries, sets).standing;
 
 describe("records", () => {
   test("an entered 1RM is the best to beat, and one set gets one message", () => {
@@ -40,7 +40,7 @@ describe("records", () => {
   test("a first set becomes the best without a fanfare, and equalling it is no record", () => {
     const sets = daily([60, 8], [60, 8]);
     expect(kindsBeaten([], sets)).toEqual([]);
-    expect(summary([], sets).bestSet).toMatchObject({ actualKg: 60, reps: 8, at: DAY });
+    expect(standing([], sets).bestSet).toMatchObject({ actualKg: 60, reps: 8, at: DAY });
   });
 
   test("conversion dust is no record", () => {
@@ -51,18 +51,18 @@ describe("records", () => {
   test("another rep with the same weight is the best set, but no weight record", () => {
     const sets = daily([100, 3], [100, 4]);
     expect(kindsBeaten([], sets)).toEqual([["e1rm", "volume"]]);
-    expect(summary([], sets).bestSet?.reps).toBe(4);
+    expect(standing([], sets).bestSet?.reps).toBe(4);
   });
 
   test("retyping a mistaken entry takes its false best away", () => {
     const entries = [entered(200), entered(100)];
-    expect(summary(entries, []).bestSet).toMatchObject({ actualKg: 100, isEntered: true });
+    expect(standing(entries, []).bestSet).toMatchObject({ actualKg: 100, isEntered: true });
     expect(kindsBeaten(entries, daily([105, 1]))).toEqual([["weight", "e1rm"]]);
   });
 
   test("a raise changes the 1RM and no best", () => {
     const raise: Entry = { at: 1, source: "progression", valueKg: 110, claim: null };
-    expect(summary([entered(100), raise], [])).toMatchObject({
+    expect(standing([entered(100), raise], [])).toMatchObject({
       oneRepMax: { valueKg: 110 },
       toBeatKg: { weight: 100, e1rm: 100 },
     });
@@ -70,7 +70,7 @@ describe("records", () => {
 });
 
 describe("the 1RM", () => {
-  const oneRepMax = (entries: Entry[], sets: LedgerSet[]) => summary(entries, sets).oneRepMax;
+  const oneRepMax = (entries: Entry[], sets: LedgerSet[]) => standing(entries, sets).oneRepMax;
 
   test("of a single is its own weight", () => {
     expect(oneRepMax([], daily([140, 1]))).toMatchObject({ valueKg: 140, source: "performed" });
@@ -93,7 +93,7 @@ describe("the 1RM", () => {
 test("last performance is the top weight of the last finished session", () => {
   const last = { sessionId: "last" };
   const sets = daily([70, 8, last], [80, 8, last], [80, 6, last], [85, 5, { session: "open" }]);
-  expect(summary([], sets).last).toMatchObject({ actualKg: 80, reps: [8, 6], at: DAY });
+  expect(standing([], sets).last).toMatchObject({ actualKg: 80, reps: [8, 6], at: DAY });
 });
 
 test.each([

@@ -4,8 +4,7 @@ import { inOrderDone, type Best, type Lift } from "./lift";
 import { claimedMarks, typedEntryAt, type Entry } from "./one-rep-max";
 
 /** Everything that follows from one member's entries and sets of one exercise. */
-export interface Standing {
-  summary: Omit<Lift, "exercise">;
+export interface Standing extends Omit<Lift, "exercise"> {
   ledger: Ledger;
   /**
    * The ledger holds every set up to this time, so only later ones need reading again. Null when
@@ -40,16 +39,16 @@ export function workOutStanding<S extends LedgerSet>(
   const through = finished.at(-1)?.doneAt ?? earlier?.resumeAfter ?? null;
   const firstOpenAt = ordered.find((set) => set.session === "open")?.doneAt ?? Infinity;
   const typedEntry = typedEntryAt(entries, Infinity);
-  const summary = {
+  const standing = {
     oneRepMax: ledger.oneRepMax,
     bestSet: bestSetOf(ordered.reduce(bestsAfter, start.bests).weight, typedEntry),
     toBeatKg: marksToBeat(ledger.bests, claimedMarks(typedEntry?.claim)),
     last: ledger.last,
+    ledger,
+    resumeAfter: through !== null && through < firstOpenAt ? through : null,
   };
-  const resumeAfter = through !== null && through < firstOpenAt ? through : null;
   const enteredAt = (at: number) => claimedMarks(typedEntryAt(entries, at)?.claim);
-  return {
-    standing: { summary, ledger, resumeAfter },
+  return { standing,
     recordSets: findRecords(start.bests, ordered, enteredAt),
   };
 }

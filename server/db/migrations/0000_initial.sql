@@ -152,6 +152,54 @@ CREATE TABLE "socket_io_attachments" (
 	"payload" "bytea"
 );
 --> statement-breakpoint
+CREATE TABLE "exercise_notes" (
+	"user_id" uuid NOT NULL,
+	"exercise_id" text NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "exercise_notes_user_id_exercise_id_pk" PRIMARY KEY("user_id","exercise_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lifts" (
+	"user_id" uuid NOT NULL,
+	"exercise_id" text NOT NULL,
+	"one_rep_max" jsonb,
+	"best_set" jsonb,
+	"to_beat_kg" jsonb NOT NULL,
+	"last" jsonb,
+	"ledger" jsonb NOT NULL,
+	"resume_after" timestamp with time zone,
+	CONSTRAINT "lifts_user_id_exercise_id_pk" PRIMARY KEY("user_id","exercise_id")
+);
+--> statement-breakpoint
+CREATE TABLE "one_rep_max_entries" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"exercise_id" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"source" text NOT NULL,
+	"value_kg" numeric(14, 4),
+	"claim" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "personal_records" (
+	"set_log_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"exercise_id" text NOT NULL,
+	"session_id" uuid NOT NULL,
+	"value_kg" numeric(14, 4) NOT NULL,
+	"previous_kg" numeric(14, 4) NOT NULL,
+	"achieved_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "personal_records_set_log_id_kind_pk" PRIMARY KEY("set_log_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "weigh_ins" (
+	"user_id" uuid NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"value_kg" numeric(14, 4) NOT NULL,
+	CONSTRAINT "weigh_ins_user_id_at_pk" PRIMARY KEY("user_id","at")
+);
+--> statement-breakpoint
 CREATE TABLE "referral_codes" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"code" text NOT NULL,
@@ -263,6 +311,12 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "paid_periods" ADD CONSTRAINT "paid_periods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pro_gifts" ADD CONSTRAINT "pro_gifts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "usage" ADD CONSTRAINT "usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exercise_notes" ADD CONSTRAINT "exercise_notes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lifts" ADD CONSTRAINT "lifts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "one_rep_max_entries" ADD CONSTRAINT "one_rep_max_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "personal_records" ADD CONSTRAINT "personal_records_set_log_id_set_logs_id_fk" FOREIGN KEY ("set_log_id") REFERENCES "public"."set_logs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "personal_records" ADD CONSTRAINT "personal_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weigh_ins" ADD CONSTRAINT "weigh_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referral_codes" ADD CONSTRAINT "referral_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_friend_id_users_id_fk" FOREIGN KEY ("friend_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -293,6 +347,9 @@ CREATE INDEX "session_totals_by_split" ON "session_totals" USING btree ("user_id
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "paid_periods_user_id_index" ON "paid_periods" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "pro_gifts_user_id_index" ON "pro_gifts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "one_rep_max_entries_user_id_exercise_id_index" ON "one_rep_max_entries" USING btree ("user_id","exercise_id");--> statement-breakpoint
+CREATE INDEX "personal_records_user_id_exercise_id_achieved_at_index" ON "personal_records" USING btree ("user_id","exercise_id","achieved_at");--> statement-breakpoint
+CREATE INDEX "personal_records_session_id_user_id_index" ON "personal_records" USING btree ("session_id","user_id");--> statement-breakpoint
 CREATE INDEX "referrals_referrer_id_index" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "session_members_session_id_user_id_index" ON "session_members" USING btree ("session_id","user_id");--> statement-breakpoint
 CREATE INDEX "session_members_user_id_index" ON "session_members" USING btree ("user_id");--> statement-breakpoint

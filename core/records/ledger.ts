@@ -23,7 +23,7 @@ export interface Ledger {
   previousSessionId: string | null;
 }
 
-export function emptyLedger(latestEntry: Entry | undefined): Ledger {
+export function emptyLedger(latestEntry?: Entry): Ledger {
   const oneRepMax = enteredOneRepMax(latestEntry);
   return { bests: {}, oneRepMax, byReps: [], trend: [], last: null, previousSessionId: null };
 }

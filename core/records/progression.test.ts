@@ -2,54 +2,64 @@ import { expect, test } from "vitest";
 import { catalogueExercise } from "../catalogue/catalogue";
 import { usualRack } from "../weights/rack";
 import { targetKg } from "../weights/target";
-import { fromKg, toKg } from "../weights/units";
-import { progressedKg, progressionOf, type Attempt } from "./progression";
+import { toKg } from "../weights/units";
+import type { OneRepMax } from "./lift";
+import { offerAfter, type Attempt } from "./progression";
 
+const [LAST_TIME, TODAY] = [10, 20];
 const lifter = { ...usualRack("kg"), bodyweightKg: 80 };
 const item = { sets: 3, reps: 8, pct1rm: 0.75, exercise: catalogueExercise("barbell-bench-press") };
-const did = (reps: number[], actualKg = 75, target: number | null = 75): Attempt[] => [
-  {
-    item,
-    sets: reps.map((count, index) => ({
-      setNo: index + 1,
-      targetKg: target,
-      actualKg,
-      reps: count,
-    })),
-  },
-];
+
+const attemptAt =
+  (doneAt: number) =>
+  (counts: number[], actualKg = 75, targetKg: number | null = 75): Attempt[] => [
+    {
+      item,
+      sets: counts.map((reps, index) => ({ setNo: index + 1, targetKg, actualKg, reps, doneAt })),
+    },
+  ];
+const [today, lastTime] = [attemptAt(TODAY), attemptAt(LAST_TIME)];
+const max = (valueKg: number, more?: Partial<OneRepMax>): OneRepMax => ({
+  ...{ valueKg, source: "entered", basis: null, updatedAt: 0 },
+  ...more,
+});
 
 test.each([
-  ["every rep made", did([8, 8, 8]), [], "raise"],
-  ["a short extra set after every rep was made", did([8, 8, 8, 4]), [], "raise"],
-  ["a set left out", did([8, 8]), [], null],
-  ["no target yet", did([8, 8, 8], 75, null), [], null],
-  ["one session of misses", did([8, 7, 6]), did([8, 8, 8]), null],
-  ["two sessions of misses", did([8, 7, 6]), did([8, 8, 7]), "cut"],
-  ["two sessions under the target", did([8, 8, 8], 70), did([8, 8, 8], 70), "cut"],
-  ["misses with more than the target", did([6, 6, 6], 80), did([6, 6, 6], 80), null],
-])("%s", (_, today, lastTime, offer) => {
-  expect(progressionOf(today, lastTime)).toBe(offer);
+  ["every rep made", today([8, 8, 8]), [], 103.5],
+  ["a short extra set after every rep was made", today([8, 8, 8, 4]), [], 103.5],
+  ["a set left out", today([8, 8]), [], undefined],
+  ["no target yet", today([8, 8, 8], 75, null), [], undefined],
+  ["one session of misses", today([8, 7, 6]), lastTime([8, 8, 8]), undefined],
+  ["two sessions of misses", today([8, 7, 6]), lastTime([8, 8, 7]), 90],
+  ["two sessions under the target", today([8, 8, 8], 70), lastTime([8, 8, 8], 70), 90],
+  ["misses with more than the target", today([6, 6, 6], 80), lastTime([6, 6, 6], 80), undefined],
+])("the offer on a 1RM of 100 after %s", (_, now, before, offeredKg) => {
+  expect(offerAfter(now, before, max(100), lifter)?.offeredKg).toBe(offeredKg);
 });
 
 test("a raise puts one more step on the bar, in round numbers of the member's unit", () => {
-  const raisedKg = progressedKg("raise", did([8, 8, 8]), 100, lifter);
-  expect([raisedKg, targetKg(item, raisedKg, lifter)]).toEqual([103.5, 77.5]);
-
   const imperial = { ...lifter, ...usualRack("lb") };
   const lb = (weight: number) => toKg(weight, "lb");
-  const raised = progressedKg("raise", did([8, 8, 8], lb(165), lb(165)), lb(225), imperial);
-  expect(fromKg(raised!, "lb")).toBe(227);
+  const offer = offerAfter(today([8, 8, 8], lb(165), lb(165)), [], max(lb(225)), imperial);
+  expect(offer?.offeredKg).toBe(lb(227));
+  expect(targetKg(item, offer?.offeredKg, imperial)).toBe(lb(170));
 });
 
 test("a light lift rises by a tenth at most", () => {
-  expect(progressedKg("raise", did([8, 8, 8], 7.5, 7.5), 10, lifter)).toBe(11);
+  expect(offerAfter(today([8, 8, 8], 7.5, 7.5), [], max(10), lifter)?.offeredKg).toBe(11);
 });
 
 test("no raise is offered on top of a better estimate", () => {
-  expect(progressedKg("raise", did([12, 8, 8]), 105, lifter)).toBeNull();
+  const estimated = max(105, { source: "estimated", updatedAt: TODAY });
+  expect(offerAfter(today([12, 8, 8]), [], estimated, lifter)).toBeNull();
 });
 
-test("a cut takes off a tenth", () => {
-  expect(progressedKg("cut", did([8, 7, 6]), 103.5, lifter)).toBe(93);
+test("an offer is taken once", () => {
+  const raised = max(103.5, { source: "progression", updatedAt: TODAY + 1 });
+  expect(offerAfter(today([8, 8, 8]), [], raised, lifter)).toMatchObject({ offeredKg: null });
+});
+
+test("after a cut it takes two more sessions of misses to be offered another", () => {
+  const cut = max(90, { source: "progression", updatedAt: LAST_TIME + 1 });
+  expect(offerAfter(today([8, 7, 6]), lastTime([8, 7, 6]), cut, lifter)).toBeNull();
 });

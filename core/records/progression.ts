@@ -5,7 +5,8 @@ import { stepKg } from "../weights/steps";
 import { fromThousandths, toThousandths, type Lifter } from "../weights/units";
 import type { Prescription } from "../workouts/workout";
 import { DUST_KG } from "./bests";
-import type { Effort } from "./lift";
+import type { Offer } from "./contract";
+import type { Effort, OneRepMax } from "./lift";
 
 const LARGEST_RAISE = 0.1;
 const CUT = 0.1;
@@ -15,7 +16,7 @@ const ROUND_TO = { kg: 500, lb: 1000 };
 /** One workout item, and the member's working sets of it. */
 export interface Attempt {
   item: Pick<Prescription, "sets" | "reps" | "pct1rm"> & { exercise: Exercise };
-  sets: (Effort & { setNo: number; targetKg: number | null })[];
+  sets: (Effort & { setNo: number; targetKg: number | null; doneAt: number })[];
 }
 
 function judged({ item, sets }: Attempt) {
@@ -41,13 +42,13 @@ function nextStepKg(attempt: Attempt, lifter: Lifter): number {
 }
 
 /** Whether one exercise's last two sessions call for a change. */
-export function progressionOf(today: Attempt[], lastTime: Attempt[]): "raise" | "cut" | null {
+function progressionOf(today: Attempt[], lastTime: Attempt[]): "raise" | "cut" | null {
   if (today.length > 0 && today.every(madeEveryRep)) return "raise";
   return today.some(fellShort) && lastTime.some(fellShort) ? "cut" : null;
 }
 
 /** The 1RM to offer, or null if it already stands there, as after a better estimate. */
-export function progressedKg(
+function progressedKg(
   direction: "raise" | "cut",
   today: Attempt[],
   oneRepMaxKg: number,
@@ -65,4 +66,27 @@ export function progressedKg(
   const stepsKg = today.map((attempt) => nextStepKg(attempt, lifter));
   const wantedKg = Math.min(...stepsKg, oneRepMaxKg * (1 + LARGEST_RAISE), oneRepMaxLimit.maxKg);
   return wantedKg > oneRepMaxKg + DUST_KG ? rounded(wantedKg, Math.ceil) : null;
+}
+
+/** What the Summary offers for one exercise, given its last two sessions. */
+export function offerAfter(
+  today: Attempt[],
+  lastTime: Attempt[],
+  oneRepMax: OneRepMax | null,
+  lifter: Lifter,
+): Offer | null {
+  const item = today[0]?.item;
+  if (!item || !oneRepMax) return null;
+  const { valueKg, source, updatedAt } = oneRepMax;
+  const changedSince = (attempts: Attempt[]) =>
+    attempts.some(({ sets }) => sets.some((set) => set.doneAt < updatedAt));
+  const direction = progressionOf(today, lastTime);
+  if (!direction) return null;
+
+  const offer = { ...item, direction, oneRepMaxKg: valueKg };
+  if (changedSince(today)) return source === "progression" ? { ...offer, offeredKg: null } : null;
+  // Misses under an earlier 1RM have been answered already.
+  if (direction === "cut" && changedSince(lastTime)) return null;
+  const offeredKg = progressedKg(direction, today, valueKg, lifter);
+  return offeredKg === null ? null : { ...offer, offeredKg };
 }

@@ -25,8 +25,7 @@ const entered = (kg: number, reps = 1, day = 0) =>
   claimedEntry({ actualKg: kg, loadKg: kg, reps }, day * DAY);
 const kindsBeaten = (entries: Entry[], sets: LedgerSet[]) =>
   workOutStanding(entries, sets).recordSets.map(({ records }) => records.map(({ kind }) => kind));
-const standing = (entries: Entry[], sets: LedgerSet[]) =>
-  workOutStanding(entries, sets).standing;
+const standing = (entries: Entry[], sets: LedgerSet[]) => workOutStanding(entries, sets).standing;
 
 describe("records", () => {
   test("an entered 1RM is the best to beat, and one set gets one message", () => {

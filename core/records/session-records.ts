@@ -1,3 +1,4 @@
+import { findInCatalogue } from "../catalogue/catalogue";
 import type { Exercise } from "../catalogue/exercise";
 import { setKey, type LoggedSet } from "../session/set";
 import { loadKg } from "../weights/load";
@@ -11,10 +12,13 @@ export interface SessionRecord extends RecordSet<LoggedSet> {
 /** The records among one member's sets in an open session, as their phone can tell offline. */
 export function sessionRecords(
   sets: readonly LoggedSet[],
-  lifts: readonly Pick<Lift, "exercise" | "toBeatKg">[],
+  lifts: readonly Lift[],
   bodyweightKg: number,
 ): SessionRecord[] {
-  return lifts.flatMap(({ exercise, toBeatKg }) => {
+  return [...new Set(sets.map((set) => set.exerciseId))].flatMap((exerciseId) => {
+    const lift = lifts.find(({ exercise }) => exercise.id === exerciseId);
+    const exercise = lift?.exercise ?? findInCatalogue(exerciseId);
+    if (!exercise) return [];
     const working = sets
       .filter((set) => set.exerciseId === exercise.id && !set.warmUp && !set.undone)
       .map((set) => ({
@@ -22,7 +26,7 @@ export function sessionRecords(
         id: setKey(set),
         loadKg: loadKg(set.actualKg, exercise.loading, bodyweightKg),
       }));
-    const found = findRecords({}, inOrderDone(working), () => toBeatKg);
+    const found = findRecords({}, inOrderDone(working), () => lift?.toBeatKg ?? {});
     return found.map((recordSet) => ({ ...recordSet, exercise }));
   });
 }

@@ -48,7 +48,5 @@ export function workOutStanding<S extends LedgerSet>(
     resumeAfter: through !== null && through < firstOpenAt ? through : null,
   };
   const enteredAt = (at: number) => claimedMarks(typedEntryAt(entries, at)?.claim);
-  return { standing,
-    recordSets: findRecords(start.bests, ordered, enteredAt),
-  };
+  return { standing, recordSets: findRecords(start.bests, ordered, enteredAt) };
 }

@@ -2,8 +2,11 @@ import { Refusal } from "@samebar/core/contract/refusal";
 import type { TrendPoint } from "@samebar/core/records/trend";
 import { HOUR } from "@samebar/core/time/durations";
 import { and, desc, eq, gt, sql } from "drizzle-orm";
+import type { Context } from "../context";
 import type { Db } from "../db/database";
+import { users } from "../db/tables/account";
 import { weighIns } from "../db/tables/records";
+import { lockMember } from "./standings";
 
 /** Another weigh-in this soon is taken as a correction of the last. */
 const CORRECTION_WINDOW = 6 * HOUR;
@@ -46,12 +49,22 @@ export async function listWeighIns(db: Db, userId: string): Promise<TrendPoint[]
   return [...older, ...latest];
 }
 
-/** Removes a weigh-in, and resolves to the member's bodyweight without it. */
-export function removeWeighIn(db: Db, userId: string, at: number): Promise<number> {
-  return db.transaction(async (tx) => {
-    await tx.delete(weighIns).where(and(eq(weighIns.userId, userId), eq(weighIns.at, at)));
+/** Changes the log, and makes whatever is then its latest entry the member's bodyweight. */
+async function changeWeighIns(ctx: Context, userId: string, change: (tx: Db) => Promise<unknown>) {
+  await ctx.db.transaction(async (tx) => {
+    await lockMember(tx, userId);
+    await change(tx);
     const [latest] = await latestWeighIns(tx, userId, 1);
     if (!latest) throw new Refusal("conflict", "This is your only weigh-in. Log another first.");
-    return latest.valueKg;
+    await tx.update(users).set({ bodyweightKg: latest.valueKg }).where(eq(users.id, userId));
   });
+  ctx.realtime.refresh([userId], ["account"]);
 }
+
+export const addWeighIn = (ctx: Context, userId: string, kg: number) =>
+  changeWeighIns(ctx, userId, (tx) => recordWeighIn(tx, userId, kg, ctx.clock.now()));
+
+export const removeWeighIn = (ctx: Context, userId: string, at: number) =>
+  changeWeighIns(ctx, userId, (tx) =>
+    tx.delete(weighIns).where(and(eq(weighIns.userId, userId), eq(weighIns.at, at))),
+  );

@@ -1,0 +1,33 @@
+import { and, desc, eq, exists, gte, sql } from "drizzle-orm";
+import type { Context } from "../context";
+import { personalRecords } from "../db/tables/records";
+import { setLogs } from "../db/tables/session";
+import { historyStart } from "../plans/allowances";
+import type { LiftKey } from "./spans";
+import { isWorkingSet } from "./working-sets";
+
+const PAGE_SIZE = 20;
+
+/** `cursor` is the id of the last set of the page before. */
+export async function listPastSets(ctx: Context, lift: LiftKey, cursor?: string) {
+  const { id, sessionId, doneAt, actualKg, reps } = setLogs;
+  const records = ctx.db.select().from(personalRecords).where(eq(personalRecords.setLogId, id));
+  const beforeCursor = sql`(${doneAt}, ${id}) <
+    (select done_at, id from set_logs where id = ${cursor} and user_id = ${lift.userId})`;
+  const rows = await ctx.db
+    .select({ id, sessionId, doneAt, actualKg, reps, isRecord: exists(records).mapWith(Boolean) })
+    .from(setLogs)
+    .where(
+      and(
+        eq(setLogs.userId, lift.userId),
+        eq(setLogs.exerciseId, lift.exerciseId),
+        gte(doneAt, await historyStart(ctx, lift.userId)),
+        cursor ? beforeCursor : undefined,
+        isWorkingSet,
+      ),
+    )
+    .orderBy(desc(doneAt), desc(id))
+    .limit(PAGE_SIZE + 1);
+  const items = rows.slice(0, PAGE_SIZE);
+  return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+}

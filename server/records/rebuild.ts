@@ -1,0 +1,49 @@
+import { eq, sql } from "drizzle-orm";
+import type { Db } from "../db/database";
+import { lifts, oneRepMaxEntries } from "../db/tables/records";
+import { setLogs } from "../db/tables/session";
+import { rebuildTotals, type MemberInSession } from "../history/totals";
+import type { LiftKey } from "./spans";
+import { lockMember, updateStandings } from "./standings";
+
+/** Few enough that live sessions on the same server hardly wait for a step. */
+const SETS_PER_STEP = 400;
+
+/** Derives one lift anew from its first set. Resolves to the sessions whose records changed. */
+export async function rebuildLift(tx: Db, lift: LiftKey): Promise<MemberInSession[]> {
+  const { rows: steps } = await tx.execute<{ until?: number }>(sql`
+    select distinct (extract(epoch from done_at) * 1000)::float8 as until
+    from (
+      select done_at, row_number() over (order by done_at) as place
+      from set_logs where user_id = ${lift.userId} and exercise_id = ${lift.exerciseId}
+    ) as numbered
+    where place % ${SETS_PER_STEP} = 0
+    order by until`);
+  const changedIn: MemberInSession[][] = [];
+  let from = -Infinity;
+  for (const { until } of [...steps, {}]) {
+    changedIn.push((await updateStandings(tx, [{ ...lift, from, until }])).changedIn);
+    from = Infinity;
+  }
+  return changedIn.flat();
+}
+
+/**
+ * Derives all of a member's records, 1RMs and totals anew, and tells nobody: for after sets were
+ * added or deleted in bulk. A transaction that deletes sets calls `lockMember` before it does.
+ */
+export async function rebuildMember(tx: Db, userId: string): Promise<void> {
+  await lockMember(tx, userId);
+  const exercisesIn = (table: typeof setLogs | typeof lifts | typeof oneRepMaxEntries) =>
+    tx.select({ exerciseId: table.exerciseId }).from(table).where(eq(table.userId, userId));
+  const exercises = await exercisesIn(setLogs)
+    .union(exercisesIn(lifts))
+    .union(exercisesIn(oneRepMaxEntries));
+  for (const { exerciseId } of exercises) await rebuildLift(tx, { userId, exerciseId });
+
+  const trainedIn = await tx
+    .selectDistinct({ userId: setLogs.userId, sessionId: setLogs.sessionId })
+    .from(setLogs)
+    .where(eq(setLogs.userId, userId));
+  await rebuildTotals(tx, trainedIn);
+}

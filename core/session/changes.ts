@@ -1,6 +1,7 @@
-import { setKey, type LoggedSet } from "./set";
+import { findSet, type LoggedSet } from "./set";
 import {
   assignmentOf,
+  findMember,
   type Assignment,
   type SessionChange,
   type SessionMember,
@@ -8,9 +9,11 @@ import {
 } from "./state";
 
 export function withSet(state: SessionState, set: LoggedSet): SessionState {
-  const key = setKey(set);
-  const others = state.sets.filter((other) => other.setNo !== set.setNo || setKey(other) !== key);
-  return { ...state, sets: [...others, set] };
+  const earlier = findSet(state.sets, set);
+  const sets = earlier
+    ? state.sets.map((other) => (other === earlier ? set : other))
+    : [...state.sets, set];
+  return { ...state, sets };
 }
 
 export function withMember(
@@ -32,6 +35,9 @@ export function withAssignment(
 }
 
 export function applyChange(state: SessionState, change: SessionChange): SessionState {
-  const changed = "set" in change ? withSet(state, change.set) : { ...state, ...change.outline };
-  return { ...changed, version: change.version };
+  const { version } = change;
+  if ("set" in change) return { ...withSet(state, change.set), version };
+  // A member who deletes their account takes their sets with them.
+  const sets = state.sets.filter((set) => findMember(change.outline, set.userId));
+  return { ...change.outline, sets, version };
 }

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { endpoints } from "../contract/endpoint";
 import { id, instant } from "../contract/fields";
+import { MAX_CREW_SIZE, ofCrew } from "../crews/contract";
 import { presence } from "./state";
 
 const openSession = z.object({
@@ -22,8 +23,8 @@ export const sessionsApi = endpoints({
     method: "POST",
     path: "/crews/:crewId/sessions",
     summary: "Open a lobby on a copy of a workout, as its host",
-    params: z.object({ crewId: id }),
-    body: z.object({ workoutId: id, attendeeIds: z.array(id).max(8) }),
+    params: ofCrew,
+    body: z.object({ workoutId: id, attendeeIds: z.array(id).max(MAX_CREW_SIZE) }),
     response: z.object({ sessionId: id }),
     changes: ["sessions"],
   },

@@ -3,9 +3,10 @@ import { exerciseId } from "../catalogue/exercise";
 import { clientEvents, serverEvent } from "../contract/event";
 import { id, instant } from "../contract/fields";
 import { actualKg } from "../weights/limits";
-import { prescription } from "../workouts/workout";
+import { roundKg } from "../weights/units";
+import { MAX_WORKOUT_ITEMS, prescription } from "../workouts/workout";
 import { rpe } from "./set";
-import { adjustment, MAX_SESSION_ITEMS, sessionState, type SessionChange } from "./state";
+import { adjustment, sessionState, type SessionChange } from "./state";
 
 const inSession = z.object({ sessionId: id });
 
@@ -23,7 +24,7 @@ export type Receipt = z.infer<typeof receipt>;
 
 export const heartRate = z.int().min(20).max(260);
 
-/** Reps and set numbers are wide here because imported sets can be corrected; see `checkSet`. */
+/** Wide enough for corrections of imported sets. `typedSet` has the limits for all others. */
 const setReport = inSession.extend({
   /** The lifter. The sender is known from the token. */
   userId: id,
@@ -32,10 +33,10 @@ const setReport = inSession.extend({
   setNo: z.int().min(1).max(10_000),
   warmUp: z.boolean().default(false),
   targetKg: actualKg.nullable().default(null),
-  actualKg,
+  actualKg: z.number().min(-10_000).max(10_000).overwrite(roundKg),
   reps: z.int().min(0).max(10_000),
   rpe: rpe.nullable().default(null),
-  perSide: z.array(z.number().min(0.25).max(100)).max(20).nullable().default(null),
+  perSide: z.array(z.number().min(0.25).max(100).multipleOf(0.25)).max(20).nullable().default(null),
   /** Kept for the lifter alone. */
   heartRate: heartRate.nullable().default(null),
   doneAt: instant,
@@ -63,11 +64,12 @@ export const sessionEvents = clientEvents({
     payload: inSession,
     reply: sessionSnapshot,
   },
+  unfollow: { name: "session:unfollow", summary: "Stop receiving its changes", payload: inSession },
   pulse: {
     name: "session:pulse",
     summary: "Show that I am reachable, and learn whether I have missed a change",
     payload: inSession,
-    reply: receipt.extend({ mayTakeOver: z.boolean() }),
+    reply: receipt.extend({ hostId: id.nullable(), mayTakeOver: z.boolean() }),
   },
   start: command("session:start", "Go from the lobby to live (host)", inSession),
   end: command(
@@ -95,7 +97,7 @@ export const sessionEvents = clientEvents({
   reorder: command(
     "order:change",
     "Put the exercises in a new order (host)",
-    inSession.extend({ itemIds: z.array(id).max(MAX_SESSION_ITEMS) }),
+    inSession.extend({ itemIds: z.array(id).max(MAX_WORKOUT_ITEMS) }),
   ),
   swap: command(
     "swap:apply",
@@ -104,8 +106,8 @@ export const sessionEvents = clientEvents({
   ),
   addItem: command(
     "item:add",
-    "Add an exercise at the end (host). The sender names its id, so a repeat adds nothing",
-    inSession.extend({ itemId: id, exerciseId, prescription }),
+    "Add an exercise at the end (host)",
+    inSession.extend({ exerciseId, prescription }),
   ),
   removeItem: command("item:remove", "Remove an exercise (host)", inSession.extend({ itemId: id })),
   setOneBar: command(
@@ -117,5 +119,5 @@ export const sessionEvents = clientEvents({
 
 export const sessionChanged = serverEvent<SessionChange>("session:changed");
 
-/** Sent to a member who may no longer see a session, because they are out of its crew. */
-export const sessionWithdrawn = serverEvent<{ sessionId: string }>("session:withdrawn");
+/** Sent to a member who is out of a crew, and may no longer see its sessions. */
+export const sessionWithdrawn = serverEvent<{ crewId: string }>("session:withdrawn");

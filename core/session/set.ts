@@ -1,8 +1,18 @@
 import * as z from "zod";
 import { exerciseId } from "../catalogue/exercise";
 import { id, instant } from "../contract/fields";
+import { actualKg, reps } from "../weights/limits";
 
 export const MAX_SETS_PER_EXERCISE = 20;
+
+/** The limits of a set that is logged in the app. An imported one may lie outside them. */
+export const typedSet = z.object({
+  setNo: z
+    .int()
+    .max(MAX_SETS_PER_EXERCISE, `Log at most ${MAX_SETS_PER_EXERCISE} sets of an exercise.`),
+  actualKg,
+  reps,
+});
 
 const RPE_MESSAGE = "Enter an RPE of 1–10, in halves.";
 export const rpe = z
@@ -37,4 +47,9 @@ export type LoggedSet = z.infer<typeof loggedSet>;
 
 export function setKey({ userId, itemId, setNo, warmUp }: SetRef): string {
   return `${userId}/${itemId}/${warmUp ? "warm-up-" : ""}${setNo}`;
+}
+
+export function findSet(sets: readonly LoggedSet[], ref: SetRef): LoggedSet | undefined {
+  const key = setKey(ref);
+  return sets.find((set) => set.setNo === ref.setNo && setKey(set) === key);
 }

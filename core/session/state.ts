@@ -5,9 +5,8 @@ import { HOUR } from "../time/durations";
 import { actualKg } from "../weights/limits";
 import { unit } from "../weights/units";
 import { workoutItem } from "../workouts/workout";
-import { loggedSet, MAX_SETS_PER_EXERCISE } from "./set";
+import { loggedSet, MAX_SETS_PER_EXERCISE, type LoggedSet } from "./set";
 
-export const MAX_SESSION_ITEMS = 30;
 export const ABANDONED_AFTER_MS = 3 * HOUR;
 
 export const sessionStatus = z.enum(["lobby", "live", "ended", "abandoned"]);
@@ -106,7 +105,7 @@ export type SessionState = z.infer<typeof sessionState>;
 
 /** What takes a session from `version - 1` to `version`: one set, or a new outline. */
 export type SessionChange = { sessionId: string; version: number } & (
-  { set: z.infer<typeof loggedSet> } | { outline: SessionOutline }
+  { set: LoggedSet } | { outline: SessionOutline }
 );
 
 export function findMember(session: SessionOutline, userId: string): SessionMember | undefined {
@@ -119,4 +118,8 @@ export function isPresent(member: { presence: Presence } | undefined): boolean {
 
 export function assignmentOf(member: SessionMember, itemId: string): Assignment {
   return member.assignments[itemId] ?? UNASSIGNED;
+}
+
+export function takesPart(session: SessionOutline, userId: string): boolean {
+  return isOpen(session) && isPresent(findMember(session, userId));
 }

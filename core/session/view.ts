@@ -9,6 +9,7 @@ import {
   type SessionMember,
   type SessionState,
 } from "./state";
+import { turnsToCome } from "./turns";
 
 export interface Viewer {
   userId: string;
@@ -84,17 +85,6 @@ function rowOf(
   };
 }
 
-/** The first in lifting order with the fewest sets done. Warm-ups take turns too. */
-function nextUp(rows: LifterRow[]): string | null {
-  const [next] = rows
-    .filter((row) => row.nextSet)
-    .sort((a, b) => a.sets.length - b.sets.length || turnsWarmingUp(a) - turnsWarmingUp(b));
-  return next?.userId ?? null;
-}
-
-const turnsWarmingUp = (row: LifterRow) =>
-  row.nextSet?.warmUp ? row.warmUps.length : Number.MAX_SAFE_INTEGER;
-
 /** Works out everything that a phone shows of a session. */
 export function viewSession(state: SessionState, viewer: Viewer): SessionView {
   const present = state.members.filter(isPresent);
@@ -112,7 +102,7 @@ export function viewSession(state: SessionState, viewer: Viewer): SessionView {
       .map((member) => rowOf(state, member, item, viewer))
       .filter((row) => isPresent(row) || row.sets.length > 0);
     const waiting = rows.filter((row) => waitedFor.some(({ userId }) => userId === row.userId));
-    return { item, rows, nextUpId: nextUp(waiting) };
+    return { item, rows, nextUpId: turnsToCome(waiting)[0]?.row.userId ?? null };
   });
 
   return {

@@ -27,6 +27,8 @@ export const sessions = pgTable(
       .references(() => workouts.id),
     /** Null for imported history, and once the crew is deleted. */
     crewId: uuid().references(() => crews.id, { onDelete: "set null" }),
+    /** Set for history brought from another app. */
+    importId: uuid(),
     hostId: mentionsUser(),
     status: text({ enum: ["lobby", "live", "ended", "abandoned"] }).notNull(),
     version: integer().notNull().default(0),

@@ -1,0 +1,105 @@
+import type { PayloadOf } from "@samebar/core/contract/event";
+import type { sessionEvents } from "@samebar/core/session/events";
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { createStore } from "zustand/vanilla";
+import { perAccount } from "../account";
+import { createDisk } from "./disk";
+import { createMirrors } from "./mirrors";
+import { createQueue, type QueueEntry } from "./queue";
+import { queuedActions } from "./queued-actions";
+import { keepSending } from "./sender";
+import { show, type Shown } from "./shown";
+
+type Events = typeof sessionEvents;
+type Command = Events[
+  | "start"
+  | "bringAlong"
+  | "takeOver"
+  | "reorder"
+  | "swap"
+  | "addItem"
+  | "removeItem"
+  | "setOneBar"];
+
+export type Sessions = ReturnType<typeof sessionsOf>;
+
+/** An account's live sessions and its queue. From first use on, the queue sends itself. */
+export const sessionsOf = perAccount((account) => {
+  const { userId, socket, cache, onClose } = account;
+  const disk = createDisk(account);
+  const queue = createQueue(disk);
+  const mirrors = createMirrors(account, disk, () => {
+    queue.entries.getState().forEach(retireIfShown);
+    publish();
+  });
+  let restored = false;
+
+  const current = () =>
+    show({
+      userId,
+      restored,
+      mirrors: mirrors.all,
+      entries: queue.entries.getState(),
+      connected: socket.connected.getState(),
+      storageFull: disk.full.getState(),
+    });
+  const store = createStore<Shown>(current);
+  // Whatever is unchanged keeps its identity, so a selector re-renders only for its own part.
+  const publish = () => store.setState(replaceEqualDeep(store.getState(), current()), true);
+
+  const retiring = new WeakSet<QueueEntry["payload"]>();
+
+  /** An entry leaves the queue only once the phone's copy of the server's data holds it. */
+  function retireIfShown(entry: QueueEntry): void {
+    if (entry.storedIn === undefined || retiring.has(entry.payload)) return;
+    const state = mirrors.all.get(entry.payload.sessionId)?.store.getState().snapshot?.state;
+    if (state && state.version < entry.storedIn) return;
+    if (state) return queue.remove(entry);
+    retiring.add(entry.payload);
+    void cache.refresh(["history"]).then(() => queue.remove(entry));
+  }
+
+  keepSending(account, queue, (entry, storedIn) => {
+    mirrors.all.get(entry.payload.sessionId)?.expect(storedIn);
+    retireIfShown({ ...entry, storedIn });
+  });
+  for (const source of [queue.entries, socket.connected, disk.full])
+    onClose(source.subscribe(publish));
+
+  // The queue first: a session shown without it would offer sets that are already logged.
+  const ready = queue
+    .restore()
+    .then(() => mirrors.restore())
+    .finally(() => {
+      restored = true;
+      publish();
+    });
+
+  return {
+    ...queuedActions(account, queue, (sessionId) => store.getState().sessions[sessionId]?.state),
+    store,
+    ready,
+    /** Resolves once everything done so far is in the phone's storage. */
+    saved: disk.written,
+    /** Loads a session and keeps it live until the returned function is called. */
+    follow: (sessionId: string) => mirrors.hold(sessionId).release,
+    join: (sessionId: string): Promise<void> => {
+      const { mirror, release } = mirrors.hold(sessionId);
+      // A leave that is still queued would otherwise undo this.
+      const entries = queue.entries
+        .getState()
+        .filter(({ payload }) => payload.sessionId === sessionId);
+      for (const entry of entries)
+        if (entry.kind === "leave" && entry.payload.userId === userId) queue.remove(entry);
+      return mirror.join().finally(release);
+    },
+    /** For what needs a connection. The change itself arrives like any other. */
+    send: async <E extends Command>(
+      event: E,
+      payload: PayloadOf<E> & { sessionId: string },
+    ): Promise<void> => {
+      const { version } = await socket.send<Command>(event, payload);
+      mirrors.all.get(payload.sessionId)?.expect(version);
+    },
+  };
+});

@@ -1,0 +1,95 @@
+import type { Refusal } from "@samebar/core/contract/refusal";
+import type { SessionSnapshot } from "@samebar/core/session/events";
+import { applyPending, reportedSet } from "@samebar/core/session/pending";
+import type { LoggedSet } from "@samebar/core/session/set";
+import { takesPart, type SessionState } from "@samebar/core/session/state";
+import { viewSession, type SessionView } from "@samebar/core/session/view";
+import type { Mirror } from "./mirror";
+import type { QueueEntry } from "./queue";
+
+/** The server's last state with this phone's queue applied on top. */
+export interface ShownSession {
+  state: SessionState;
+  view: SessionView;
+  mayTakeOver: boolean;
+  /** The server has everything that was done on this phone. */
+  synced: boolean;
+}
+
+export interface QueuedSet {
+  key: string;
+  sessionId: string;
+  set: LoggedSet;
+}
+
+export interface RefusedSet extends QueuedSet {
+  message: string;
+}
+
+/** All that screens read of sessions. */
+export interface Shown {
+  /** False until the phone's storage has been read. */
+  restored: boolean;
+  connected: boolean;
+  storageFull: boolean;
+  sessions: Record<string, ShownSession | undefined>;
+  /** For each session that could not be loaded. */
+  errors: Record<string, Refusal | undefined>;
+  /** The open session that the member takes part in. */
+  mySessionId: string | null;
+  queued: QueuedSet[];
+  refused: RefusedSet[];
+}
+
+interface Sources extends Pick<Shown, "restored" | "connected" | "storageFull"> {
+  userId: string;
+  mirrors: ReadonlyMap<string, Mirror>;
+  entries: QueueEntry[];
+}
+
+function showSession(
+  snapshot: SessionSnapshot,
+  { userId, connected, entries }: Sources,
+): ShownSession {
+  const pending = entries.filter(
+    (entry) => entry.payload.sessionId === snapshot.state.id && !entry.refusal,
+  );
+  const state = pending.reduce(
+    (earlier, entry) => applyPending(earlier, entry, userId),
+    snapshot.state,
+  );
+  return {
+    state,
+    view: viewSession(state, { userId, connected, bodyweightKg: snapshot.bodyweightKg }),
+    mayTakeOver: connected && snapshot.mayTakeOver && state.hostId !== userId,
+    synced: pending.length === 0,
+  };
+}
+
+export function show(sources: Sources): Shown {
+  const { userId, mirrors, entries, ...status } = sources;
+  const shown: Shown = {
+    ...status,
+    sessions: {},
+    errors: {},
+    mySessionId: null,
+    queued: [],
+    refused: [],
+  };
+
+  for (const [sessionId, mirror] of mirrors) {
+    const { snapshot, error } = mirror.store.getState();
+    const session = snapshot && showSession(snapshot, sources);
+    if (session) shown.sessions[sessionId] = session;
+    else shown.errors[sessionId] = error;
+    if (session && takesPart(session.state, userId)) shown.mySessionId = sessionId;
+  }
+
+  for (const { kind, key, payload, refusal } of entries) {
+    if (kind !== "setDone") continue;
+    const queued = { key, sessionId: payload.sessionId, set: reportedSet(payload, userId) };
+    if (refusal) shown.refused.push({ ...queued, message: refusal });
+    else shown.queued.push(queued);
+  }
+  return shown;
+}

@@ -232,6 +232,7 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workout_id" uuid NOT NULL,
 	"crew_id" uuid,
+	"import_id" uuid,
 	"host_id" uuid,
 	"status" text NOT NULL,
 	"version" integer DEFAULT 0 NOT NULL,

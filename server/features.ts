@@ -3,5 +3,12 @@ import { authFeature } from "./auth/feature";
 import { crewsFeature } from "./crews/feature";
 import type { Feature } from "./feature";
 import { operationsFeature } from "./operations/feature";
+import { passkeysFeature } from "./passkeys/feature";
 
-export const features: Feature[] = [operationsFeature, authFeature, accountFeature, crewsFeature];
+export const features: Feature[] = [
+  operationsFeature,
+  authFeature,
+  passkeysFeature,
+  accountFeature,
+  crewsFeature,
+];

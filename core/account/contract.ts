@@ -1,5 +1,5 @@
 import { endpoints } from "../contract/endpoint";
-import { me } from "./profile";
+import { accountChanges, me, profile } from "./profile";
 
 export const accountApi = endpoints({
   me: {
@@ -8,5 +8,19 @@ export const accountApi = endpoints({
     summary: "My profile and preferences",
     topic: "account",
     response: me,
+  },
+  setUp: {
+    method: "PUT",
+    path: "/me/profile",
+    summary: "Give my new account its profile",
+    body: profile,
+    changes: ["account"],
+  },
+  update: {
+    method: "PATCH",
+    path: "/me",
+    summary: "Change parts of my profile or preferences",
+    body: accountChanges,
+    changes: ["account"],
   },
 });

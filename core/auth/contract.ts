@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { me } from "../account/profile";
 import { endpoints } from "../contract/endpoint";
-import { lineOfText } from "../contract/fields";
+import { id, instant, lineOfText } from "../contract/fields";
 
 export const EMAIL_CODE = { digits: 6, minutes: 10, tries: 5 };
 
@@ -26,6 +26,15 @@ export const deviceName = lineOfText(1, 100);
 export const signedIn = z.object({ token: z.string(), me });
 export type SignedIn = z.infer<typeof signedIn>;
 
+const device = z.object({
+  id,
+  name: z.string(),
+  createdAt: instant,
+  lastSeenAt: instant,
+  isThisDevice: z.boolean(),
+});
+export type SignedInDevice = z.infer<typeof device>;
+
 export const authApi = endpoints({
   requestCode: {
     method: "POST",
@@ -43,4 +52,23 @@ export const authApi = endpoints({
     response: signedIn,
   },
   signOut: { method: "POST", path: "/auth/sign-out", summary: "Revoke this device's token" },
+  devices: {
+    method: "GET",
+    path: "/me/devices",
+    summary: "The devices that I am signed in on, this one first",
+    topic: "account",
+    response: z.array(device),
+  },
+  signOutDevice: {
+    method: "DELETE",
+    path: "/me/devices/:deviceId",
+    summary: "Sign one of my devices out and close its sockets",
+    params: z.object({ deviceId: id }),
+    changes: ["account"],
+  },
+  signOutEverywhere: {
+    method: "DELETE",
+    path: "/me/devices",
+    summary: "Sign all my devices out and close their sockets",
+  },
 });

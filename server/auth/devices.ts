@@ -1,6 +1,8 @@
+import type { SignedIn, SignedInDevice } from "@samebar/core/auth/contract";
 import { Refusal } from "@samebar/core/contract/refusal";
 import { DAY, HOUR } from "@samebar/core/time/durations";
-import { eq, lte, type SQL } from "drizzle-orm";
+import { and, desc, eq, inArray, lte, type SQL } from "drizzle-orm";
+import { readMe } from "../account/me";
 import type { Context } from "../context";
 import { devices } from "../db/tables/auth";
 import { deviceRoom } from "../realtime/realtime";
@@ -12,6 +14,7 @@ export interface Caller {
   deviceId: string;
 }
 
+const MAX_DEVICES = 50;
 const EXPIRES_UNUSED_AFTER = 180 * DAY;
 const LAST_SEEN_PRECISION = HOUR;
 
@@ -30,6 +33,20 @@ export async function issueToken(
     lastSeenAt: now,
   });
   return token;
+}
+
+/** Signs a device in to the account whose code or passkey it has shown. */
+export async function admitDevice(ctx: Context, userId: string, name: string): Promise<SignedIn> {
+  const token = await issueToken(ctx, userId, name);
+  const longestUnused = ctx.db
+    .select({ id: devices.id })
+    .from(devices)
+    .where(eq(devices.userId, userId))
+    .orderBy(desc(devices.lastSeenAt))
+    .offset(MAX_DEVICES);
+  await revoke(ctx, inArray(devices.id, longestUnused));
+  ctx.realtime.refresh([userId], ["account"]);
+  return { token, me: await readMe(ctx.db, userId) };
 }
 
 // Every request runs this, so it is prepared once and skips the query builder.
@@ -55,12 +72,35 @@ export async function identify(ctx: Context, token: unknown): Promise<Caller> {
   return { userId, deviceId };
 }
 
-/** Revokes the matching devices' tokens and closes their sockets. */
-export async function signOutDevices(ctx: Context, which: SQL): Promise<void> {
-  const revoked = await ctx.db.delete(devices).where(which).returning({ id: devices.id });
-  for (const { id } of revoked) ctx.realtime.io.in(deviceRoom(id)).disconnectSockets(true);
+export async function listDevices(ctx: Context, caller: Caller): Promise<SignedInDevice[]> {
+  const mine = await ctx.db
+    .select()
+    .from(devices)
+    .where(eq(devices.userId, caller.userId))
+    .orderBy(desc(eq(devices.id, caller.deviceId)), desc(devices.lastSeenAt));
+  return mine.map((device) => ({ ...device, isThisDevice: device.id === caller.deviceId }));
 }
 
-export function forgetExpiredDevices(ctx: Context): Promise<void> {
-  return signOutDevices(ctx, lte(devices.lastSeenAt, ctx.clock.now() - EXPIRES_UNUSED_AFTER));
+/** Revokes the tokens of the devices that meet every condition, and closes their sockets. */
+async function revoke(ctx: Context, ...conditions: [SQL, ...SQL[]]): Promise<number> {
+  const revoked = await ctx.db
+    .delete(devices)
+    .where(and(...conditions))
+    .returning({ id: devices.id });
+  for (const { id } of revoked) ctx.realtime.io.in(deviceRoom(id)).disconnectSockets(true);
+  return revoked.length;
+}
+
+export async function signOutDevice(ctx: Context, userId: string, deviceId: string): Promise<void> {
+  const revoked = await revoke(ctx, eq(devices.userId, userId), eq(devices.id, deviceId));
+  if (revoked === 0) throw new Refusal("not_found", "That device is already signed out.");
+  ctx.realtime.refresh([userId], ["account"]);
+}
+
+export async function signOutEverywhere(ctx: Context, userId: string): Promise<void> {
+  await revoke(ctx, eq(devices.userId, userId));
+}
+
+export async function forgetExpiredDevices(ctx: Context): Promise<void> {
+  await revoke(ctx, lte(devices.lastSeenAt, ctx.clock.now() - EXPIRES_UNUSED_AFTER));
 }

@@ -1,12 +1,15 @@
 import { authApi } from "@samebar/core/auth/contract";
-import { eq } from "drizzle-orm";
-import { readMe } from "../account/me";
 import { openAccount } from "../account/open-account";
-import { devices } from "../db/tables/auth";
 import type { Feature } from "../feature";
 import { route } from "../http/route";
 import { sweep } from "../jobs/job";
-import { forgetExpiredDevices, issueToken, signOutDevices } from "./devices";
+import {
+  admitDevice,
+  forgetExpiredDevices,
+  listDevices,
+  signOutDevice,
+  signOutEverywhere,
+} from "./devices";
 import { forgetExpiredCodes, redeemEmailCode, sendEmailCode } from "./email-codes";
 
 export const authFeature: Feature = {
@@ -16,13 +19,14 @@ export const authFeature: Feature = {
     ),
     route(authApi.signIn, async (ctx, { body, ip }) => {
       await redeemEmailCode(ctx, { ...body, ip, purpose: "sign-in" });
-      const userId = await openAccount(ctx, body.email);
-      return {
-        token: await issueToken(ctx, userId, body.deviceName),
-        me: await readMe(ctx.db, userId),
-      };
+      return admitDevice(ctx, await openAccount(ctx, body.email), body.deviceName);
     }),
-    route(authApi.signOut, (ctx, { deviceId }) => signOutDevices(ctx, eq(devices.id, deviceId))),
+    route(authApi.signOut, (ctx, { userId, deviceId }) => signOutDevice(ctx, userId, deviceId)),
+    route(authApi.devices, listDevices),
+    route(authApi.signOutDevice, (ctx, { userId, params }) =>
+      signOutDevice(ctx, userId, params.deviceId),
+    ),
+    route(authApi.signOutEverywhere, (ctx, { userId }) => signOutEverywhere(ctx, userId)),
   ],
   sweeps: [
     sweep("forget-expired-codes", "hour", forgetExpiredCodes),

@@ -28,10 +28,18 @@ export const users = pgTable(
     notifyInvites: boolean().notNull().default(true),
     notifySessions: boolean().notNull().default(true),
     createdAt: instant().notNull(),
+    /** Set while the rest of a deleted account is being removed. */
+    closedAt: instant(),
   },
   (user) => [
     index("users_by_name")
       .on(sql`name_key collate "C"`)
       .where(sql`${user.findableByName}`),
+    index("users_by_last_name")
+      .on(sql`(regexp_replace(name_key, '^.* ', '')) collate "C"`)
+      .where(sql`${user.findableByName}`),
+    index("users_closed")
+      .on(user.closedAt)
+      .where(sql`${user.closedAt} is not null`),
   ],
 );

@@ -1,0 +1,103 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { authApi } from "@samebar/core/auth/contract";
+import Mail from "lucide-react-native/icons/mail";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { View } from "react-native";
+import { PrivacyFacts } from "@/components/account/privacy-facts";
+import { PasskeySignIn } from "@/components/passkeys/passkey-sign-in";
+import { Button } from "@/components/ui/button";
+import { FormField, showRefusal } from "@/components/ui/form-field";
+import { Row } from "@/components/ui/row";
+import { Screen } from "@/components/ui/screen";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { useAction } from "@/data/requests";
+import { CrewBars } from "./crew-bars";
+
+interface AddressStepProps {
+  email: string;
+  onSent: (email: string) => void;
+}
+
+export function AddressStep({ email, onSent }: AddressStepProps) {
+  const form = useForm({
+    resolver: zodResolver(authApi.requestCode.body),
+    defaultValues: { email },
+  });
+  const requestCode = useAction(authApi.requestCode, {
+    onSuccess: (_, { body }) => onSent(body.email),
+    onError: (error) => showRefusal(form, error),
+  });
+  const submit = form.handleSubmit((body) => {
+    if (!requestCode.isPending) requestCode.mutate({ body });
+  });
+
+  return (
+    <Screen
+      footer={
+        <>
+          <FormField
+            control={form.control}
+            name="email"
+            label="E-mail address"
+            placeholder="name@example.com"
+            icon={Mail}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="go"
+            onSubmitEditing={() => void submit()}
+            className="my-1"
+          />
+          <Button
+            label="Send me a code"
+            size="lg"
+            loading={requestCode.isPending}
+            onPress={submit}
+          />
+          <PasskeySignIn />
+        </>
+      }
+    >
+      <Row className="flex-wrap justify-between pt-2">
+        <Text level={1} variant="heading" className="font-extrabold">
+          <Text tone="accent">Same</Text>bar
+        </Text>
+        <PrivacyButton />
+      </Row>
+      <View className="grow justify-center gap-6">
+        <CrewBars />
+        <View className="gap-2">
+          <Text variant="display" maxFontSizeMultiplier={1.3} className="text-center">
+            Same bar.{"\n"}
+            <Text tone="accent">Your weight.</Text>
+          </Text>
+          <Text tone="muted" className="text-center">
+            One workout for the whole crew, loaded for each of you and tracked live.
+          </Text>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+function PrivacyButton() {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label="Privacy"
+        variant="ghost"
+        tone="muted"
+        size="sm"
+        className="-mr-3.5"
+        onPress={() => setOpen(true)}
+      />
+      <Sheet open={open} onClose={() => setOpen(false)} title="Your privacy">
+        <PrivacyFacts />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { AccountChanges, Profile } from "@samebar/core/account/profile";
+import { fold } from "@samebar/core/text/fold";
+import { eq } from "drizzle-orm";
+import type { Context } from "../context";
+import { listCrews } from "../crews/crews";
+import { users } from "../db/tables/account";
+import { requireTimeZone } from "./time-zone";
+
+/** Crewmates see the name, and the targets that follow from the rest. */
+const NOTICED_BY_CREW = ["name", "unit", "barKg", "minPlateKg", "bodyweightKg"] as const;
+
+export function setUpProfile(ctx: Context, userId: string, profile: Profile): Promise<void> {
+  return updateAccount(ctx, userId, { ...profile, hasProfile: true });
+}
+
+export async function updateAccount(
+  ctx: Context,
+  userId: string,
+  changes: AccountChanges & { hasProfile?: true },
+): Promise<void> {
+  const { name, timeZone } = changes;
+  if (Object.keys(changes).length === 0) return;
+  if (timeZone !== undefined) requireTimeZone(timeZone);
+
+  await ctx.db
+    .update(users)
+    .set({ ...changes, nameKey: name && fold(name) })
+    .where(eq(users.id, userId));
+
+  ctx.realtime.refresh([userId], timeZone ? ["account", "history", "plan"] : ["account"]);
+  if (NOTICED_BY_CREW.some((field) => field in changes)) await tellCrews(ctx, userId);
+}
+
+async function tellCrews(ctx: Context, userId: string): Promise<void> {
+  const crewmates = (await listCrews(ctx.db, userId)).flatMap((crew) => crew.members);
+  ctx.realtime.refresh(
+    [userId, ...crewmates.map(({ id }) => id)],
+    ["crews", "workouts", "sessions", "history", "records"],
+  );
+}

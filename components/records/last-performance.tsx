@@ -1,0 +1,40 @@
+import type { Exercise } from "@samebar/core/catalogue/exercise";
+import { setToBeat } from "@samebar/core/records/last-performance";
+import { formatSet, formatWeight } from "@samebar/core/weights/format";
+import { View } from "react-native";
+import { Text } from "@/components/ui/text";
+import { useMe } from "@/data/provider";
+import { useLift } from "@/data/records/lifts";
+
+interface LastPerformanceProps {
+  exercise: Exercise;
+  /** Today's. */
+  reps: number;
+}
+
+export function LastPerformance({ exercise: { id, loading }, reps }: LastPerformanceProps) {
+  const me = useMe();
+  const lift = useLift(id);
+  if (lift === undefined) return null;
+  if (!lift?.last) {
+    return (
+      <Text variant="caption" tone="muted">
+        First time: today sets the mark
+      </Text>
+    );
+  }
+
+  const { actualKg, reps: lastReps } = lift.last;
+  const toBeat = setToBeat({ actualKg, reps: Math.max(...lastReps) }, reps, loading, me);
+  return (
+    <View className="flex-row flex-wrap gap-x-3">
+      <Text variant="caption" tone="muted">
+        Last time{" "}
+        <Text tone="ink">{`${formatWeight(actualKg, me.unit, loading)} × ${lastReps.join(", ")}`}</Text>
+      </Text>
+      <Text variant="caption" tone="muted">
+        Beat it with <Text tone="accent">{formatSet(toBeat, me.unit, loading)}</Text>
+      </Text>
+    </View>
+  );
+}

@@ -1,9 +1,11 @@
 import { accountFeature } from "./account/feature";
 import { authFeature } from "./auth/feature";
 import { crewsFeature } from "./crews/feature";
+import { exercisesFeature } from "./exercises/feature";
 import type { Feature } from "./feature";
 import { operationsFeature } from "./operations/feature";
 import { passkeysFeature } from "./passkeys/feature";
+import { workoutsFeature } from "./workouts/feature";
 
 export const features: Feature[] = [
   operationsFeature,
@@ -11,4 +13,6 @@ export const features: Feature[] = [
   passkeysFeature,
   accountFeature,
   crewsFeature,
+  exercisesFeature,
+  workoutsFeature,
 ];

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { equipment, muscle, type Muscle } from "../catalogue/exercise";
 import { id } from "../contract/fields";
+import { MAX_CREW_SIZE } from "../crews/contract";
 import { candidatesFor, MIN_GENERATED_ITEMS } from "./candidates";
 import { SPLIT_MUSCLES } from "./splits";
 import { split, type Split } from "./workout";
@@ -21,7 +22,7 @@ export const choices = z
     split,
     /** Read only for a custom split. */
     muscleGroups: setOf(muscle, muscle.options.length).default([]),
-    attendeeIds: setOf(id, 8).min(1, "Choose who is training."),
+    attendeeIds: setOf(id, MAX_CREW_SIZE).min(1, "Choose who is training."),
     equipment: setOf(equipment, equipment.options.length)
       .min(1, "Choose at least one kind of equipment.")
       .default(equipment.options),

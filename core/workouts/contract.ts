@@ -2,13 +2,13 @@ import * as z from "zod";
 import { equipment, exercise, exerciseId } from "../catalogue/exercise";
 import { endpoints } from "../contract/endpoint";
 import { id } from "../contract/fields";
+import { ofCrew } from "../crews/contract";
 import { choices } from "./choices";
 import { lastTrained } from "./suggestion";
 import { MAX_WORKOUT_ITEMS, prescription, routineName, split, workout } from "./workout";
 
-const inCrew = z.object({ crewId: id });
-const inWorkout = z.object({ workoutId: id });
-const atItem = inWorkout.extend({ itemId: id });
+const ofWorkout = z.object({ workoutId: id });
+const ofItem = ofWorkout.extend({ itemId: id });
 
 const plannedItem = prescription.extend({ exerciseId });
 
@@ -33,14 +33,14 @@ export const workoutsApi = endpoints({
     summary: "What a crew has trained lately, and with what",
     topic: "history",
     offline: true,
-    params: inCrew,
+    params: ofCrew,
     response: habits,
   },
   generate: {
     method: "POST",
     path: "/crews/:crewId/generations",
     summary: "Have the model draft a workout. A success spends one generation",
-    params: inCrew,
+    params: ofCrew,
     body: choices,
     response: workout,
     changes: ["workouts", "plan"],
@@ -49,7 +49,7 @@ export const workoutsApi = endpoints({
     method: "POST",
     path: "/crews/:crewId/workouts",
     summary: "Draft a workout by hand",
-    params: inCrew,
+    params: ofCrew,
     body: z.object({
       items: z.array(plannedItem).max(MAX_WORKOUT_ITEMS),
       equipment: choices.shape.equipment,
@@ -60,8 +60,8 @@ export const workoutsApi = endpoints({
   repeat: {
     method: "POST",
     path: "/crews/:crewId/repeats",
-    summary: "Draft a workout from a session that I took part in",
-    params: inCrew,
+    summary: "Draft a workout from an earlier session, of this crew or of mine",
+    params: ofCrew,
     body: z.object({ sessionId: id }),
     response: workout,
     changes: ["workouts"],
@@ -72,7 +72,7 @@ export const workoutsApi = endpoints({
     summary: "A crew's routines, and my latest draft",
     topic: "workouts",
     offline: true,
-    params: inCrew,
+    params: ofCrew,
     response: z.object({ routines: z.array(workoutOutline), draft: workoutOutline.nullable() }),
   },
   get: {
@@ -80,14 +80,14 @@ export const workoutsApi = endpoints({
     path: "/workouts/:workoutId",
     summary: "A draft or routine, with today's weight for each member",
     topic: "workouts",
-    params: inWorkout,
+    params: ofWorkout,
     response: workout,
   },
   save: {
     method: "PUT",
     path: "/workouts/:workoutId/name",
     summary: "Save a draft as a routine of its crew, or rename a routine",
-    params: inWorkout,
+    params: ofWorkout,
     body: z.object({ name: routineName }),
     changes: ["workouts"],
   },
@@ -95,14 +95,14 @@ export const workoutsApi = endpoints({
     method: "DELETE",
     path: "/workouts/:workoutId",
     summary: "Delete a draft or routine. Sessions that used it keep their copies",
-    params: inWorkout,
+    params: ofWorkout,
     changes: ["workouts"],
   },
   putItem: {
     method: "PUT",
     path: "/workouts/:workoutId/items/:itemId",
     summary: "Change an item, or add it at the end if its id is new",
-    params: atItem,
+    params: ofItem,
     body: plannedItem,
     changes: ["workouts"],
   },
@@ -110,14 +110,14 @@ export const workoutsApi = endpoints({
     method: "DELETE",
     path: "/workouts/:workoutId/items/:itemId",
     summary: "Take an item out",
-    params: atItem,
+    params: ofItem,
     changes: ["workouts"],
   },
   reorder: {
     method: "PUT",
     path: "/workouts/:workoutId/order",
     summary: "Put the items in a new order. Any left unnamed go last",
-    params: inWorkout,
+    params: ofWorkout,
     body: z.object({ itemIds: z.array(id).max(MAX_WORKOUT_ITEMS) }),
     changes: ["workouts"],
   },
@@ -126,7 +126,7 @@ export const workoutsApi = endpoints({
     path: "/workouts/:workoutId/items/:itemId/alternatives",
     summary:
       "Have the model suggest three replacements, each with my weight. Also for a session's workout",
-    params: atItem,
+    params: ofItem,
     response: z.array(alternative),
   },
 });

@@ -1,4 +1,4 @@
-import type { Muscle } from "../catalogue/exercise";
+import type { Exercise, Muscle } from "../catalogue/exercise";
 import { MUSCLE_LABELS } from "../catalogue/labels";
 import type { Split } from "./workout";
 
@@ -36,6 +36,10 @@ export const SPLIT_MUSCLES: Record<FixedSplit, readonly Muscle[]> = {
     "forearms",
   ],
 };
+
+export function musclesIn(exercises: readonly Exercise[]): Muscle[] {
+  return [...new Set(exercises.map((exercise) => exercise.primaryMuscle))];
+}
 
 const MUSCLES_IN_TITLE = 2;
 

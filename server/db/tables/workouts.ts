@@ -1,5 +1,6 @@
 import type { Equipment, Muscle } from "@samebar/core/catalogue/exercise";
 import type { Split } from "@samebar/core/workouts/workout";
+import { sql } from "drizzle-orm";
 import { index, numeric, pgTable, smallint, text, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId } from "../columns";
 import { mentionsUser } from "../references";
@@ -11,14 +12,24 @@ export const workouts = pgTable(
     id: primaryId(),
     /** Null for imported history, and once the crew is deleted. */
     crewId: uuid().references(() => crews.id, { onDelete: "set null" }),
+    /** A session has a copy of its own, which only the session changes. */
+    kind: text({ enum: ["draft", "routine", "session"] })
+      .notNull()
+      .default("session"),
     name: text(),
     split: text().$type<Split>().notNull(),
-    muscleGroups: text().$type<Muscle>().array().notNull(),
-    equipment: text().$type<Equipment>().array().notNull(),
+    muscleGroups: text().array().$type<Muscle[]>().notNull(),
+    equipment: text().array().$type<Equipment[]>().notNull(),
     createdBy: mentionsUser(),
     createdAt: instant().notNull(),
   },
-  (workout) => [index().on(workout.crewId), index().on(workout.createdBy)],
+  (workout) => [
+    index().on(workout.crewId, workout.kind),
+    index().on(workout.createdBy),
+    index("workouts_outside_sessions")
+      .on(workout.createdAt)
+      .where(sql`${workout.kind} <> 'session'`),
+  ],
 );
 
 export const workoutItems = pgTable(

@@ -1,0 +1,86 @@
+import { CATALOGUE } from "@samebar/core/catalogue/catalogue";
+import type { Exercise } from "@samebar/core/catalogue/exercise";
+import { Refusal } from "@samebar/core/contract/refusal";
+import { MAX_OWN_EXERCISES, type NewExercise } from "@samebar/core/exercises/own-exercise";
+import { countOf } from "@samebar/core/text/count";
+import { fold } from "@samebar/core/text/fold";
+import { and, eq, isNull, not, notExists, sql } from "drizzle-orm";
+import type { Context } from "../context";
+import { onlyRow, type Db } from "../db/database";
+import { violatesUnique } from "../db/errors";
+import { ONE_NAME_PER_OWNER, ownExercises } from "../db/tables/exercises";
+import { setLogs } from "../db/tables/session";
+import { workoutItems } from "../db/tables/workouts";
+import { asExercise } from "./lookup";
+
+const inPickerOf = (userId: string) =>
+  and(eq(ownExercises.ownerId, userId), not(ownExercises.archived));
+
+export async function listOwnExercises(db: Db, userId: string): Promise<Exercise[]> {
+  const rows = await db
+    .select()
+    .from(ownExercises)
+    .where(inPickerOf(userId))
+    .orderBy(sql`lower(${ownExercises.name})`);
+  return rows.map(asExercise);
+}
+
+/** Two exercises of one name would split a member's records between them. */
+async function withUniqueName<Result>(name: string, write: PromiseLike<Result>): Promise<Result> {
+  if (CATALOGUE.some((exercise) => fold(exercise.name) === fold(name))) {
+    throw Refusal.ofField("name", "Samebar already has an exercise of that name.", "conflict");
+  }
+  try {
+    return await write;
+  } catch (thrown) {
+    if (!violatesUnique(thrown, ONE_NAME_PER_OWNER)) throw thrown;
+    throw Refusal.ofField("name", "You already have an exercise of that name.", "conflict");
+  }
+}
+
+export async function createOwnExercise(
+  ctx: Context,
+  userId: string,
+  exercise: NewExercise,
+): Promise<Exercise> {
+  if ((await ctx.db.$count(ownExercises, inPickerOf(userId))) >= MAX_OWN_EXERCISES) {
+    const most = countOf(MAX_OWN_EXERCISES, "exercise");
+    throw new Refusal("conflict", `You can have ${most} of your own at most. Remove one first.`);
+  }
+  const row = { ...exercise, ownerId: userId, createdAt: ctx.clock.now() };
+  const created = await withUniqueName(
+    row.name,
+    ctx.db.insert(ownExercises).values(row).returning(),
+  );
+  ctx.realtime.refresh([userId], ["exercises"]);
+  return asExercise(onlyRow(created));
+}
+
+export async function changeOwnExercise(
+  ctx: Context,
+  userId: string,
+  exerciseId: string,
+  change: Pick<NewExercise, "name" | "primaryMuscle"> | { archived: true },
+): Promise<void> {
+  const update = ctx.db
+    .update(ownExercises)
+    .set(change)
+    .where(and(eq(ownExercises.id, exerciseId), inPickerOf(userId)));
+  const { rowCount } = await ("name" in change ? withUniqueName(change.name, update) : update);
+  if (!rowCount) throw new Refusal("not_found", "That is not one of your exercises.");
+  ctx.realtime.refresh([userId], ["exercises"]);
+}
+
+/** Deletes the exercises of deleted accounts, unless a former crewmate's data still needs them. */
+export async function eraseOrphanedExercises(db: Db): Promise<void> {
+  const unusedIn = (table: typeof workoutItems | typeof setLogs) =>
+    notExists(
+      db
+        .select()
+        .from(table)
+        .where(eq(table.exerciseId, sql`${ownExercises.id}::text`)),
+    );
+  await db
+    .delete(ownExercises)
+    .where(and(isNull(ownExercises.ownerId), unusedIn(workoutItems), unusedIn(setLogs)));
+}

@@ -77,6 +77,17 @@ CREATE TABLE "invites" (
 	CONSTRAINT "invites_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "own_exercises" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"name" text NOT NULL,
+	"primary_muscle" text NOT NULL,
+	"equipment" text NOT NULL,
+	"loading" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "exercise_totals" (
 	"session_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -303,6 +314,7 @@ CREATE TABLE "workout_items" (
 CREATE TABLE "workouts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"crew_id" uuid,
+	"kind" text DEFAULT 'session' NOT NULL,
 	"name" text,
 	"split" text NOT NULL,
 	"muscle_groups" text[] NOT NULL,
@@ -320,6 +332,7 @@ ALTER TABLE "crews" ADD CONSTRAINT "crews_owner_id_users_id_fk" FOREIGN KEY ("ow
 ALTER TABLE "invites" ADD CONSTRAINT "invites_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "own_exercises" ADD CONSTRAINT "own_exercises_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exercise_totals" ADD CONSTRAINT "exercise_totals_session_fk" FOREIGN KEY ("session_id","user_id") REFERENCES "public"."session_totals"("session_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -362,6 +375,8 @@ CREATE INDEX "invites_crew_id_created_at_index" ON "invites" USING btree ("crew_
 CREATE INDEX "invites_to_id_index" ON "invites" USING btree ("to_id");--> statement-breakpoint
 CREATE INDEX "invites_from_id_index" ON "invites" USING btree ("from_id");--> statement-breakpoint
 CREATE INDEX "invites_expires_at_index" ON "invites" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "own_exercises_owner_id_index" ON "own_exercises" USING btree ("owner_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "own_exercises_one_name_per_owner" ON "own_exercises" USING btree ("owner_id",lower("name")) WHERE not "own_exercises"."archived";--> statement-breakpoint
 CREATE INDEX "exercise_totals_by_time" ON "exercise_totals" USING btree ("user_id","exercise_id","started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_totals_by_time" ON "session_totals" USING btree ("user_id","started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_totals_by_crew" ON "session_totals" USING btree ("crew_id","user_id","started_at","session_id");--> statement-breakpoint
@@ -385,5 +400,6 @@ CREATE UNIQUE INDEX "set_logs_identity" ON "set_logs" USING btree ("session_id",
 CREATE INDEX "set_logs_user_id_exercise_id_done_at_index" ON "set_logs" USING btree ("user_id","exercise_id","done_at");--> statement-breakpoint
 CREATE INDEX "set_logs_unsettled" ON "set_logs" USING btree ("user_id") WHERE not "set_logs"."settled";--> statement-breakpoint
 CREATE INDEX "workout_items_workout_id_index" ON "workout_items" USING btree ("workout_id");--> statement-breakpoint
-CREATE INDEX "workouts_crew_id_index" ON "workouts" USING btree ("crew_id");--> statement-breakpoint
-CREATE INDEX "workouts_created_by_index" ON "workouts" USING btree ("created_by");
+CREATE INDEX "workouts_crew_id_kind_index" ON "workouts" USING btree ("crew_id","kind");--> statement-breakpoint
+CREATE INDEX "workouts_created_by_index" ON "workouts" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "workouts_outside_sessions" ON "workouts" USING btree ("created_at") WHERE "workouts"."kind" <> 'session';

@@ -12,5 +12,7 @@ export const ALLOWANCE_NOUNS: Record<Allowance, string> = {
   sessions: "crew session",
 };
 
-export const usedUpMessage = (allowance: Allowance) =>
-  `You've used this month's ${FREE_PER_MONTH[allowance]} free ${ALLOWANCE_NOUNS[allowance]}s.`;
+export function usedUpMessage(...allowances: Allowance[]): string {
+  const used = allowances.map((kind) => `${FREE_PER_MONTH[kind]} free ${ALLOWANCE_NOUNS[kind]}s`);
+  return `You've used this month's ${used.join(" and ")}.`;
+}

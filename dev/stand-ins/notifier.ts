@@ -1,22 +1,23 @@
-import { randomUUID } from "node:crypto";
 import type { Notifier } from "@samebar/core/notifications/notifier";
+import type { Context } from "@samebar/server/context";
+import { pushTargets } from "@samebar/server/notifications/push-tokens";
+import { deviceRoom } from "@samebar/server/realtime/realtime";
+import { pushed, type Push } from "./push";
 
-interface SentNotification {
-  userId: string;
-  title: string;
-  body: string;
-  path?: string;
-}
-
-/** Records notifications in memory instead of pushing them. */
-export function createMemoryNotifier(): Notifier & { sent: SentNotification[] } {
-  const sent: SentNotification[] = [];
+/** Records notifications in memory, and shows them on the member's registered phones. */
+export function createMemoryNotifier() {
+  const sent: Push[] = [];
   return {
     sent,
-    register: () => Promise.resolve(randomUUID()),
-    send(userId, title, body, path) {
-      sent.push({ userId, title, body, path });
-      return Promise.resolve();
-    },
+    /** A server is handed its notifier before it exists, so it is asked for at each send. */
+    through: (server: () => Promise<{ ctx: Context }>): Pick<Notifier, "send"> => ({
+      async send(userId, title, body, path) {
+        const push = { userId, title, body, path };
+        sent.push(push);
+        const { db, realtime } = (await server()).ctx;
+        const rooms = (await pushTargets(db, userId)).map(({ deviceId }) => deviceRoom(deviceId));
+        realtime.emit(rooms, pushed, push);
+      },
+    }),
   };
 }

@@ -1,5 +1,5 @@
 import { TZDate } from "@date-fns/tz";
-import type { Standing } from "@samebar/core/plans/contract";
+import type { PlanStanding } from "@samebar/core/plans/contract";
 import { hasFullAccess } from "@samebar/core/plans/entitlement";
 import { FREE_PER_MONTH, type Allowance } from "@samebar/core/plans/limits";
 import { entitlementAt } from "@samebar/core/plans/timeline";
@@ -54,9 +54,10 @@ export async function leftInMonth(ctx: Context, db: Db, userId: string, month: C
   };
 }
 
-export async function readStanding(ctx: Context, userId: string): Promise<Standing> {
+export async function readStanding(ctx: Context, userId: string): Promise<PlanStanding> {
   const { entitlement, freeMonth } = await readPlan(ctx, ctx.db, userId);
   return {
+    asOf: ctx.clock.now(),
     entitlement,
     plansApply: ctx.settings.planLimits,
     left: freeMonth && (await leftInMonth(ctx, ctx.db, userId, freeMonth)),

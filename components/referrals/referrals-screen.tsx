@@ -1,0 +1,71 @@
+import { TRIAL_DAYS } from "@samebar/core/plans/timeline";
+import { DAYS_PER_REFERRAL, referralsApi, type MyReferrals } from "@samebar/core/referrals/contract";
+import { formatShareCode } from "@samebar/core/text/share-code";
+import Copy from "lucide-react-native/icons/copy";
+import Gift from "lucide-react-native/icons/gift";
+import Share from "lucide-react-native/icons/share";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { Loaded } from "@/components/ui/loaded";
+import { Row } from "@/components/ui/row";
+import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import { toast } from "@/components/ui/toast";
+import { useRead } from "@/data/requests";
+import { useServices } from "@/hooks/use-services";
+import { FriendsCard } from "./friends-card";
+import { ReferralEntry } from "./referral-entry";
+import { RewardsCard } from "./rewards-card";
+
+export function ReferralsScreen() {
+  const referrals = useRead(referralsApi.mine);
+  return (
+    <Screen
+      title="Refer a friend"
+      subtitle={`Each friend who upgrades earns you ${DAYS_PER_REFERRAL} days of Pro.`}
+      back="/settings"
+      onRefresh={referrals.refetch}
+      footer={referrals.data && <ShareLink {...referrals.data} />}
+    >
+      <Loaded query={referrals}>
+        {({ code, friends }) => (
+          <>
+            <CodeCard code={formatShareCode(code)} />
+            <RewardsCard friends={friends} />
+            <FriendsCard friends={friends} />
+            <ReferralEntry />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function CodeCard({ code }: { code: string }) {
+  const { sharing } = useServices();
+  const copy = () => sharing.copy(code).then(() => toast.success("Code copied"), toast.error);
+  return (
+    <Card title="Your referral code" icon={Gift}>
+      <Row className="rounded-xl bg-inset py-2 pl-4 pr-2">
+        <Text variant="title" selectable className="flex-1 tracking-[1px]">
+          {code}
+        </Text>
+        <IconButton icon={Copy} label="Copy code" onPress={copy} />
+      </Row>
+    </Card>
+  );
+}
+
+function ShareLink({ code, link }: MyReferrals) {
+  const { sharing } = useServices();
+  const message = `Lift with me on Samebar, free for ${TRIAL_DAYS} days. My code is ${formatShareCode(code)}: ${link}`;
+  return (
+    <Button
+      label="Share your link"
+      icon={Share}
+      size="lg"
+      onPress={() => sharing.share(message).catch(toast.error)}
+    />
+  );
+}

@@ -1,10 +1,11 @@
 import { readSettings } from "@samebar/server/settings";
-import { startServer, type ServerParts } from "@samebar/server/start";
+import { startServer, type RunningServer, type ServerParts } from "@samebar/server/start";
 import { LOOPBACK } from "./loopback";
 import { createMovableClock } from "./stand-ins/clock";
 import { startInbox } from "./stand-ins/inbox/inbox";
 import { startModel } from "./stand-ins/model/server";
 import { createMemoryNotifier } from "./stand-ins/notifier";
+import { createStore } from "./stand-ins/store/store";
 
 export type Variables = Record<string, string | undefined>;
 export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
@@ -12,10 +13,12 @@ export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
 export async function startStandIns(ports: { smtp?: number; model?: number } = {}) {
   const inbox = await startInbox({ port: ports.smtp });
   const model = await startModel({ port: ports.model });
+  const clock = createMovableClock();
   return {
     inbox,
     model,
-    clock: createMovableClock(),
+    clock,
+    store: createStore(clock),
     notifier: createMemoryNotifier(),
     /** The settings that point a server at these stand-ins. */
     variables: {
@@ -35,8 +38,15 @@ export async function startDevServer(
   variables: Variables,
   logTo?: ServerParts["logTo"],
 ) {
-  const { clock, notifier } = standIns;
+  const { clock, notifier, store } = standIns;
   const settings = readSettings({ ...standIns.variables, ...variables });
-  const server = await startServer({ settings, clock, notifier, logTo });
+  const starting: Promise<RunningServer> = startServer({
+    settings,
+    clock,
+    logTo,
+    notifier: notifier.through(() => starting),
+    extraFeatures: [store.feature],
+  });
+  const server = await starting;
   return { ...server, url: `http://${LOOPBACK}:${server.port}` };
 }

@@ -3,9 +3,12 @@ import { authFeature } from "./auth/feature";
 import { crewsFeature } from "./crews/feature";
 import { exercisesFeature } from "./exercises/feature";
 import type { Feature } from "./feature";
+import { notificationsFeature } from "./notifications/feature";
 import { operationsFeature } from "./operations/feature";
 import { passkeysFeature } from "./passkeys/feature";
 import { workoutsFeature } from "./workouts/feature";
+import { plansFeature } from "./plans/feature";
+import { referralsFeature } from "./referrals/feature";
 
 export const features: Feature[] = [
   operationsFeature,
@@ -15,4 +18,7 @@ export const features: Feature[] = [
   crewsFeature,
   exercisesFeature,
   workoutsFeature,
+  plansFeature,
+  referralsFeature,
+  notificationsFeature,
 ];

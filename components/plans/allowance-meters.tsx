@@ -17,7 +17,11 @@ export function AllowanceMeters({ left }: { left: NonNullable<PlanStanding["left
       <View className="flex-row flex-wrap gap-2">
         {METERS.map(({ allowance, label }) => (
           <View key={allowance} className="grow basis-[7rem] gap-2 rounded-xl bg-inset p-3">
-            <Figure value={left[allowance]} unit={`of ${FREE_PER_MONTH[allowance]}`} label={label} />
+            <Figure
+              value={left[allowance]}
+              unit={`of ${FREE_PER_MONTH[allowance]}`}
+              label={label}
+            />
             <Progress label={label} value={left[allowance]} max={FREE_PER_MONTH[allowance]} />
           </View>
         ))}

@@ -58,7 +58,8 @@ function Checkout({ billing, plan, prices }: { billing: Billing; plan: PaidPlan;
   const purchase = usePurchase(billing);
   const restore = useRestore(billing);
   // A month bought inside a paid year would add nothing.
-  const isCovered = current !== undefined && (isPaying(current, plan) || isPaying(current, "pro_yearly"));
+  const isCovered =
+    current !== undefined && (isPaying(current, plan) || isPaying(current, "pro_yearly"));
   const verb = current && isSubscribed(current) ? "Switch" : "Upgrade";
   return (
     <>
@@ -67,7 +68,9 @@ function Checkout({ billing, plan, prices }: { billing: Billing; plan: PaidPlan;
         size="lg"
         loading={purchase.isPending}
         disabled={isCovered || restore.isPending}
-        onPress={() => purchase.mutate(plan, { onSuccess: (now) => isPaying(now, plan) && goBack() })}
+        onPress={() =>
+          purchase.mutate(plan, { onSuccess: (now) => isPaying(now, plan) && goBack() })
+        }
       />
       <Button
         label="Restore purchases"
@@ -77,7 +80,9 @@ function Checkout({ billing, plan, prices }: { billing: Billing; plan: PaidPlan;
         className="-my-1"
         loading={restore.isPending}
         disabled={purchase.isPending}
-        onPress={() => restore.mutate(undefined, { onSuccess: (now) => isSubscribed(now) && goBack() })}
+        onPress={() =>
+          restore.mutate(undefined, { onSuccess: (now) => isSubscribed(now) && goBack() })
+        }
       />
     </>
   );

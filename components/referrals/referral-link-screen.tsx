@@ -22,7 +22,10 @@ export function ReferralLinkScreen() {
   const { data: code } = shareCode.safeParse(useLocalSearchParams().code);
   if (!code) return <NotFoundScreen />;
   return (
-    <Screen title="You're invited" footer={hasProfile ? <UseCode code={code} /> : <SignUp code={code} />}>
+    <Screen
+      title="You're invited"
+      footer={hasProfile ? <UseCode code={code} /> : <SignUp code={code} />}
+    >
       <EmptyState
         icon={Gift}
         title="Lift with your friends"

@@ -1,5 +1,9 @@
 import { TRIAL_DAYS } from "@samebar/core/plans/timeline";
-import { DAYS_PER_REFERRAL, referralsApi, type MyReferrals } from "@samebar/core/referrals/contract";
+import {
+  DAYS_PER_REFERRAL,
+  referralsApi,
+  type MyReferrals,
+} from "@samebar/core/referrals/contract";
 import { formatShareCode } from "@samebar/core/text/share-code";
 import Copy from "lucide-react-native/icons/copy";
 import Gift from "lucide-react-native/icons/gift";

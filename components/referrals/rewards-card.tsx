@@ -23,7 +23,10 @@ export function RewardsCard({ friends }: { friends: Friend[] }) {
         {Array.from({ length: MAX_REWARDED_REFERRALS }, (_, place) => (
           <View
             key={place}
-            className={cn("h-2 flex-1 rounded-full", place < rewarded.length ? "bg-accent" : "bg-ink/10")}
+            className={cn(
+              "h-2 flex-1 rounded-full",
+              place < rewarded.length ? "bg-accent" : "bg-ink/10",
+            )}
           />
         ))}
       </View>

@@ -1,11 +1,12 @@
 import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useMemo } from "react";
+import { NotificationBridge } from "@/components/notifications/notification-bridge";
 import { Toasts } from "@/components/ui/toast";
 import { useAuth } from "@/data/provider";
 import { useServices } from "@/hooks/use-services";
 import { useTheme } from "@/hooks/use-theme";
-import { Gate, Guard } from "./guard";
+import { Gate, Guard, useStage } from "./guard";
 import { useInter } from "./use-inter";
 
 void SplashScreen.preventAutoHideAsync();
@@ -18,6 +19,7 @@ export function RootLayout() {
 
 function Screens() {
   const { alerts } = useServices();
+  const stage = useStage();
   useEffect(() => SplashScreen.hide(), []);
   useEffect(() => alerts.onOpened((path) => router.navigate(path)), [alerts]);
 
@@ -28,6 +30,7 @@ function Screens() {
         screenLayout={({ route, children }) => <Gate route={route.name}>{children}</Gate>}
       />
       <Guard />
+      {stage === "ready" && <NotificationBridge />}
       <Toasts />
     </ThemeProvider>
   );

@@ -1,6 +1,9 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import { App } from "@/components/shell/app";
+import { withLocalServices } from "../app/local-services";
 import { browserServices } from "./services";
 
-registerRootComponent(() => <App services={browserServices} />);
+const services = withLocalServices(browserServices);
+
+registerRootComponent(() => <App services={services} />);

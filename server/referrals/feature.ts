@@ -1,7 +1,7 @@
 import { referralsApi } from "@samebar/core/referrals/contract";
 import type { Feature } from "../feature";
+import { serveAppLinkPage } from "../http/app-link-page";
 import { route } from "../http/route";
-import { serveLandingPage } from "./landing-page";
 import { enterReferralCode, readReferrals } from "./referrals";
 
 export const referralsFeature: Feature = {
@@ -11,5 +11,10 @@ export const referralsFeature: Feature = {
       enterReferralCode(ctx, userId, body.code),
     ),
   ],
-  pages: serveLandingPage,
+  pages: (app) =>
+    serveAppLinkPage(app, {
+      kind: "refer",
+      title: "Lift with your friends",
+      howToUse: "enter this code when you set up your profile",
+    }),
 };

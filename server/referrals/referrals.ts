@@ -20,7 +20,10 @@ async function codeOf(db: Db, userId: string): Promise<string> {
   for (;;) {
     const [mine] = await db.select().from(referralCodes).where(eq(referralCodes.userId, userId));
     if (mine) return mine.code;
-    await db.insert(referralCodes).values({ userId, code: randomShareCode() }).onConflictDoNothing();
+    await db
+      .insert(referralCodes)
+      .values({ userId, code: randomShareCode() })
+      .onConflictDoNothing();
   }
 }
 

@@ -4,7 +4,6 @@ import type { ExerciseView, LifterRow } from "../session/view";
 import { plateChange, type PlateChange } from "./change";
 import { needsBar, ordinaryStack, sharesBar } from "./lift";
 import { planStacks } from "./plan";
-import { stackWeight } from "./stack";
 
 export interface NextChange extends PlateChange {
   /** Who lifts just before, or null if the change is to the bar as it stands. */
@@ -18,12 +17,7 @@ function latestLift(rows: LifterRow[], exerciseId: string) {
     .map(({ row, set }) => ({ row, set, rack: row.rack, targetKg: set.actualKg }))
     .filter((lift) => lift.set.exerciseId === exerciseId && needsBar(lift))
     .sort((a, b) => b.set.doneAt - a.set.doneAt);
-  if (!latest) return undefined;
-
-  // A set whose weight was corrected no longer tells which plates made it.
-  const [logged, ordinary] = [latest.set.perSide, ordinaryStack(latest)];
-  const stack = logged && stackWeight(logged) === stackWeight(ordinary) ? logged : ordinary;
-  return { ...latest, stack };
+  return latest && { row: latest.row, stack: latest.set.perSide ?? ordinaryStack(latest) };
 }
 
 function changesAtBar(rows: LifterRow[], exerciseId: string, connected: boolean) {

@@ -1,0 +1,98 @@
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { useTheme } from "@/hooks/use-theme";
+import { cn } from "@/lib/cn";
+
+const NARROW_SCREEN = 375;
+
+interface NumberPillProps {
+  label: string;
+  /** Written under the number. */
+  unit: string;
+  text: string;
+  error?: string;
+  inputMode: "decimal" | "numeric";
+  onChangeText: (text: string) => void;
+  onStep: (direction: 1 | -1) => void;
+  onBlur?: () => void;
+  className?: string;
+}
+
+/** A large number to type in, between − and +. */
+export function NumberPill({
+  label,
+  unit,
+  text,
+  error,
+  onStep,
+  onBlur,
+  className,
+  ...input
+}: NumberPillProps) {
+  const { colors, scheme } = useTheme();
+  const [focused, setFocused] = useState(false);
+  const roomFor = useWindowDimensions().width < NARROW_SCREEN ? 3 : 5;
+  const step = (direction: 1 | -1) => (
+    <IconButton
+      icon={direction > 0 ? Plus : Minus}
+      label={`${direction > 0 ? "Increase" : "Decrease"} ${label.toLowerCase()}`}
+      className="h-auto self-stretch rounded-2xl active:bg-ink/10"
+      onPress={() => onStep(direction)}
+    />
+  );
+
+  return (
+    <View
+      className={cn(
+        "flex-row rounded-2xl border bg-inset",
+        error ? "border-danger" : focused ? "border-accent" : "border-outline",
+        className,
+      )}
+    >
+      {step(-1)}
+      <View className="flex-1 pb-1">
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? unit}
+          value={text}
+          placeholder="–"
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          keyboardAppearance={scheme}
+          enterKeyHint="done"
+          selectTextOnFocus
+          // It is already twice the size of body text, and larger would no longer fit.
+          allowFontScaling={false}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
+          className="h-11 w-full p-0 font-extrabold text-ink web:outline-none"
+          style={[styles.number, { fontSize: text.length > roomFor ? 22 : 32 }]}
+          {...input}
+        />
+        <Text
+          aria-hidden
+          variant="caption"
+          tone="muted"
+          className="-mx-6 -mt-1 text-center"
+          style={styles.unit}
+        >
+          {unit}
+        </Text>
+      </View>
+      {step(1)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { fontVariant: ["tabular-nums"], textAlign: "center" },
+  unit: { pointerEvents: "none" },
+});

@@ -1,0 +1,62 @@
+import { View } from "react-native";
+import { Segmented } from "@/components/ui/segmented";
+import { Text } from "@/components/ui/text";
+import { NumberPill } from "./number-pill";
+import type { SetDraft } from "./use-set-draft";
+
+function weightUnit({ unit, loading, assisted }: SetDraft): string {
+  if (loading === "bodyweight") return `${unit} ${assisted ? "assist" : "added"}`;
+  return loading === "each" ? `${unit} each` : unit;
+}
+
+export function SetFields({ draft }: { draft: SetDraft }) {
+  const error = [draft.weightError, draft.repsError].filter(Boolean).join(" ");
+  return (
+    <View className="gap-1">
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="label" tone="danger">
+          {error}
+        </Text>
+      ) : null}
+      <View className="flex-row gap-2">
+        <NumberPill
+          label="Weight"
+          unit={weightUnit(draft)}
+          inputMode="decimal"
+          text={draft.weightText}
+          error={draft.weightError}
+          onChangeText={draft.typeWeight}
+          onStep={draft.stepWeight}
+          onBlur={draft.settleWeight}
+          className="flex-[3]"
+        />
+        <NumberPill
+          label="Reps"
+          unit="reps"
+          inputMode="numeric"
+          text={draft.repsText}
+          error={draft.repsError}
+          onChangeText={draft.typeReps}
+          onStep={draft.stepReps}
+          className="min-w-[132px] flex-[2]"
+        />
+      </View>
+    </View>
+  );
+}
+
+/** A keypad has no minus sign, so a bodyweight lift says here which way its weight counts. */
+export function AssistChoice({ draft }: { draft: SetDraft }) {
+  return (
+    <Segmented
+      label="Added or assisted"
+      hideLabel
+      options={[
+        { value: "added", label: "Added" },
+        { value: "assisted", label: "Assisted" },
+      ]}
+      value={draft.assisted ? "assisted" : "added"}
+      onChange={(choice) => draft.setAssisted(choice === "assisted")}
+    />
+  );
+}

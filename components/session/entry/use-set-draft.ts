@@ -1,0 +1,89 @@
+import type { Loading } from "@samebar/core/catalogue/exercise";
+import { assistanceLimit, MAX_REPS, setWeightLimit, typedReps } from "@samebar/core/weights/limits";
+import { weightAsTyped } from "@samebar/core/weights/format";
+import { stepKg } from "@samebar/core/weights/steps";
+import type { Rack } from "@samebar/core/weights/units";
+import { useState } from "react";
+
+export interface SetResult {
+  actualKg: number;
+  reps: number;
+}
+
+interface Start {
+  /** Edits belong to one set. A new key drops them without remounting the fields. */
+  key: string;
+  weightKg: number | null;
+  reps: number;
+  rack: Rack;
+  loading: Loading;
+}
+
+interface Edits {
+  key: string;
+  weightText?: string;
+  repsText?: string;
+  assisted?: boolean;
+  submitted?: boolean;
+}
+
+export type SetDraft = ReturnType<typeof useSetDraft>;
+
+/** A set's weight and reps while they are typed or stepped. `onWeight` hears each settled weight. */
+export function useSetDraft(start: Start, onWeight?: (kg: number) => void) {
+  const { key, rack, loading } = start;
+  const [stored, setStored] = useState<Edits>({ key });
+  const edits = stored.key === key ? stored : { key };
+  const edit = (change: Partial<Edits>) => setStored({ ...edits, ...change });
+
+  const {
+    weightText = start.weightKg === null ? "" : weightAsTyped(start.weightKg, rack.unit),
+    repsText = String(start.reps),
+    assisted = (start.weightKg ?? 0) < 0,
+    submitted,
+  } = edits;
+  const weight = (assisted ? assistanceLimit : setWeightLimit)
+    .typed(rack.unit)
+    .safeParse(weightText);
+  const reps = typedReps.safeParse(repsText);
+  const weightKg = weight.success ? (assisted ? 0 - weight.data : weight.data) : null;
+
+  function setWeight(kg: number) {
+    edit({ weightText: weightAsTyped(kg, rack.unit), assisted: kg < 0 });
+    onWeight?.(kg);
+  }
+
+  return {
+    unit: rack.unit,
+    loading,
+    weightText,
+    repsText,
+    assisted,
+    weightKg,
+    isChanged: weightKg !== start.weightKg || reps.data !== start.reps,
+    // A field that was just emptied is about to be typed in, so it is not yet wrong.
+    weightError: submitted || weightText ? weight.error?.issues[0]?.message : undefined,
+    repsError: submitted || repsText ? reps.error?.issues[0]?.message : undefined,
+
+    typeWeight: (text: string) => edit({ weightText: text, assisted }),
+    typeReps: (text: string) => edit({ repsText: text }),
+    settleWeight: () => weightKg !== null && weightKg !== start.weightKg && onWeight?.(weightKg),
+    setAssisted: (isAssisted: boolean) => edit({ assisted: isAssisted }),
+    stepWeight: (direction: 1 | -1) =>
+      setWeight(
+        weightKg === null && loading === "bar"
+          ? (start.weightKg ?? rack.barKg)
+          : stepKg(weightKg ?? start.weightKg ?? 0, direction, loading, rack),
+      ),
+    stepReps: (direction: 1 | -1) => {
+      const next = (reps.data ?? start.reps) + direction;
+      edit({ repsText: String(Math.min(Math.max(next, 1), MAX_REPS)) });
+    },
+    /** Null if something is wrong, which then shows beside its field. */
+    submit: (): SetResult | null => {
+      if (weightKg !== null && reps.success) return { actualKg: weightKg, reps: reps.data };
+      edit({ submitted: true });
+      return null;
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export { OwnExercisesScreen as default } from "@/components/exercises/own-exercises-screen";

@@ -1,5 +1,6 @@
 import type { Exercise } from "@samebar/core/catalogue/exercise";
 import { Refusal } from "@samebar/core/contract/refusal";
+import { groupedBy } from "@samebar/core/lists/grouped-by";
 import type { Offer } from "@samebar/core/records/contract";
 import { offerAfter, type Attempt } from "@samebar/core/records/progression";
 import { and, eq, inArray, sql } from "drizzle-orm";
@@ -11,7 +12,7 @@ import { setLogs } from "../db/tables/session";
 import { workoutItems } from "../db/tables/workouts";
 import { lookUpExercises } from "../exercises/lookup";
 import { saveEntries } from "./entries";
-import { groupedBy, type LiftKey } from "./spans";
+import { type LiftKey } from "./spans";
 import { isWorkingSet } from "./working-sets";
 
 type PrescribedSet = Awaited<ReturnType<typeof prescribedSets>>[number];

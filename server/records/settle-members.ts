@@ -1,3 +1,4 @@
+import { groupedBy } from "@samebar/core/lists/grouped-by";
 import { recordMessage } from "@samebar/core/records/describe";
 import { and, eq, not, sql } from "drizzle-orm";
 import type { Context } from "../context";
@@ -7,7 +8,7 @@ import { setLogs } from "../db/tables/session";
 import { announceTotals, rebuildTotals } from "../history/totals";
 import { notify } from "../notifications/notify";
 import { announceRecords } from "../session/record-sets";
-import { groupedBy, keyOf } from "./spans";
+import { keyOf } from "./spans";
 import { updateStandings, type StaleLift } from "./standings";
 import { sessionOfSet } from "./working-sets";
 

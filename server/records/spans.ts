@@ -14,16 +14,6 @@ export interface Span extends LiftKey {
 
 export const keyOf = ({ userId, exerciseId }: LiftKey) => `${userId}/${exerciseId}`;
 
-export function groupedBy<Row>(rows: readonly Row[], keyOfRow: (row: Row) => string) {
-  const groups = new Map<string, [Row, ...Row[]]>();
-  for (const row of rows) {
-    const group = groups.get(keyOfRow(row));
-    if (group) group.push(row);
-    else groups.set(keyOfRow(row), [row]);
-  }
-  return groups;
-}
-
 const timestamp = (at: number | null | undefined, open: string) =>
   typeof at === "number" ? new Date(at).toISOString() : open;
 

@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from "node:util";
+import { groupedBy } from "@samebar/core/lists/grouped-by";
 import { workOutStanding } from "@samebar/core/records/standing";
 import { and, eq, getTableColumns, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
 import { users } from "../db/tables/account";
 import { lifts, oneRepMaxEntries } from "../db/tables/records";
 import { replaceRecords, type RecordChanges } from "./personal-records";
-import { groupedBy, keyOf, within, type LiftKey } from "./spans";
+import { keyOf, within, type LiftKey } from "./spans";
 import { readWorkingSets } from "./working-sets";
 
 type Row = typeof lifts.$inferSelect;

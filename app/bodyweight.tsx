@@ -1,0 +1,1 @@
+export { BodyweightScreen as default } from "@/components/records/bodyweight/bodyweight-screen";

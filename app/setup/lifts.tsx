@@ -1,0 +1,1 @@
+export { SetupLiftsScreen as default } from "@/components/records/one-rep-max/setup-lifts-screen";

@@ -1,0 +1,52 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { MAIN_LIFTS } from "@samebar/core/catalogue/catalogue";
+import { recordsApi } from "@samebar/core/records/contract";
+import { router } from "expo-router";
+import FileDown from "lucide-react-native/icons/file-down";
+import { useForm } from "react-hook-form";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { Screen } from "@/components/ui/screen";
+import { toast } from "@/components/ui/toast";
+import { useMe } from "@/data/provider";
+import { useAction } from "@/data/requests";
+import { ClaimFields } from "./claim-fields";
+import { BLANK_CLAIM, claimsForm } from "./claims-form";
+
+const finish = () => router.replace("/");
+
+export function SetupLiftsScreen() {
+  const { unit } = useMe();
+  const form = useForm({
+    resolver: zodResolver(claimsForm(MAIN_LIFTS, unit, true)),
+    defaultValues: { lifts: MAIN_LIFTS.map(() => BLANK_CLAIM) },
+  });
+  const enter = useAction(recordsApi.enterOneRepMaxes, { onSuccess: finish, onError: toast.error });
+  const submit = form.handleSubmit((body) =>
+    body.lifts.length > 0 ? enter.mutate({ body }) : finish(),
+  );
+
+  return (
+    <Screen
+      title="Your lifts"
+      subtitle="Enter your one-rep max (1RM), or any recent set for an estimate. Leave a lift blank to skip it: your first set fills it in."
+      back={false}
+      footer={<Button label="Continue" size="lg" loading={enter.isPending} onPress={submit} />}
+    >
+      <Card className="py-1">
+        <ListRow
+          icon={FileDown}
+          title="Import your history"
+          subtitle="From Strong, Hevy or FitNotes"
+          onPress={() => router.push("/import")}
+        />
+      </Card>
+      {MAIN_LIFTS.map((exercise, index) => (
+        <Card key={exercise.id} title={exercise.name}>
+          <ClaimFields control={form.control} index={index} exercise={exercise} />
+        </Card>
+      ))}
+    </Screen>
+  );
+}

@@ -6,6 +6,8 @@ import type { Feature } from "./feature";
 import { notificationsFeature } from "./notifications/feature";
 import { operationsFeature } from "./operations/feature";
 import { passkeysFeature } from "./passkeys/feature";
+import { recordsFeature } from "./records/feature";
+import { sessionFeature } from "./session/feature";
 import { workoutsFeature } from "./workouts/feature";
 import { plansFeature } from "./plans/feature";
 import { referralsFeature } from "./referrals/feature";
@@ -21,4 +23,6 @@ export const features: Feature[] = [
   plansFeature,
   referralsFeature,
   notificationsFeature,
+  sessionFeature,
+  recordsFeature,
 ];

@@ -5,9 +5,9 @@ const TINTS = [
   "bg-accent/25",
   "bg-info/25",
   "bg-success/25",
-  "bg-warning/25",
-  "bg-danger/25",
-  "bg-muted/25",
+  "bg-violet-500/25",
+  "bg-pink-500/25",
+  "bg-cyan-500/25",
 ];
 
 function initialsOf(name: string): string {

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { cn } from "@/lib/cn";
 import { Text, type TextVariant } from "./text";
 import type { Tone } from "./tone";
 
@@ -24,7 +25,7 @@ interface FigureProps {
 /** A large number with a small grey unit. */
 export function Figure({ value, unit, label, size = "heading", tone, className }: FigureProps) {
   return (
-    <View className={className}>
+    <View className={cn("max-w-full", className)}>
       <Text variant={size} tone={tone} tabular>
         {value}
         {unit ? (

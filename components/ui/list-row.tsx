@@ -8,6 +8,8 @@ import { Separator } from "./separator";
 import { Text } from "./text";
 
 export const ROW_LAYOUT = "min-h-14 flex-row items-center gap-3 py-2";
+/** With less room than this, the trailing controls drop to a line of their own. */
+const BESIDE_TRAILING = "shrink grow basis-[7rem]";
 
 export interface RowContentProps {
   title: string;
@@ -68,24 +70,24 @@ export function ListRow({
   ...content
 }: ListRowProps) {
   return (
-    <View testID={testID} className={cn("flex-row items-center gap-2", className)}>
+    <View testID={testID} className={cn("flex-row flex-wrap items-center justify-end gap-x-2", className)}>
       {onPress ? (
         <Pressable
           role="button"
           aria-label={label}
           disabled={disabled}
           onPress={onPress}
-          className={cn(ROW_LAYOUT, "flex-1 active:opacity-70", disabled && "opacity-40")}
+          className={cn(ROW_LAYOUT, BESIDE_TRAILING, "active:opacity-70", disabled && "opacity-40")}
         >
           <RowContent {...content} />
           {chevron && <Icon as={ChevronRight} size={18} tone="muted" />}
         </Pressable>
       ) : (
-        <View accessible role="group" aria-label={label} className={cn(ROW_LAYOUT, "flex-1")}>
+        <View accessible role="group" aria-label={label} className={cn(ROW_LAYOUT, BESIDE_TRAILING)}>
           <RowContent {...content} />
         </View>
       )}
-      {trailing}
+      {trailing ? <View className="max-w-full flex-row flex-wrap items-center justify-end gap-2 py-1.5">{trailing}</View> : null}
     </View>
   );
 }

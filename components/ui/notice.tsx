@@ -14,7 +14,7 @@ const LOOKS = {
   info: { icon: Info, surface: "border-info/25 bg-info/10" },
   accent: { icon: Info, surface: "border-accent/25 bg-accent/10" },
   success: { icon: CircleCheck, surface: "border-success/25 bg-success/10" },
-  warning: { icon: TriangleAlert, surface: "border-warning/25 bg-warning/10" },
+  warning: { icon: TriangleAlert, surface: "border-warning/25 bg-yellow-400/10" },
   danger: { icon: CircleAlert, surface: "border-danger/25 bg-danger/10" },
 };
 

@@ -1,6 +1,7 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { cn } from "@/lib/cn";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
@@ -15,15 +16,17 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
   const [firstWord = ""] = title.split(" ");
+  const isLong = title.length > LONGEST_LARGE_TITLE;
   return (
     <View className="min-h-[68px] flex-row items-center gap-3 px-5 pb-2 pt-4">
       {onBack && <IconButton icon={ArrowLeft} label="Back" variant="secondary" onPress={onBack} />}
       <Text
         level={title ? 1 : undefined}
-        variant={title.length > LONGEST_LARGE_TITLE ? "heading" : "title"}
+        variant={isLong ? "heading" : "title"}
         numberOfLines={3}
-        maxFontSizeMultiplier={1.3}
-        className="flex-1 font-extrabold"
+        // It is large already and never scrolls away, so it grows less than other text.
+        maxFontSizeMultiplier={1.25}
+        className={cn("flex-1 font-extrabold", isLong ? "web:text-[length:min(1.375rem,27px)]" : "web:text-[length:min(1.75rem,35px)]", "web:leading-tight")}
       >
         <Text tone="accent">{firstWord}</Text>
         {title.slice(firstWord.length)}

@@ -56,7 +56,7 @@ function OpenSheet({
   );
 
   const header = (
-    <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2">
+    <View className="flex-row items-center gap-2 pl-5 pr-2">
       <Text level={2} variant="subheading" numberOfLines={3} className="flex-1">
         {title}
       </Text>

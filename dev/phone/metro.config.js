@@ -1,3 +1,3 @@
-const { metroConfigFor } = require("../../metro.base");
+const { metroConfigFor } = require("../../config/metro");
 
 module.exports = metroConfigFor(__dirname);

@@ -9,7 +9,14 @@ const NIGHT = "#0A0A0F";
 const DAY = "#FAFAFA";
 const ORANGE = "#FF6B2C";
 
-const COLLECTED_DATA = ["Name", "EmailAddress", "Fitness", "Health", "PreciseLocation", "OtherUserContent"];
+const COLLECTED_DATA = [
+  "Name",
+  "EmailAddress",
+  "Fitness",
+  "Health",
+  "PreciseLocation",
+  "OtherUserContent",
+];
 
 export default {
   name: "Samebar",
@@ -65,11 +72,15 @@ export default {
         dark: { image: "./assets/splash-dark.png", backgroundColor: NIGHT },
       },
     ],
-    ["expo-notifications", { icon: "./assets/notification-icon.png", color: ORANGE, defaultChannel: "records" }],
+    [
+      "expo-notifications",
+      { icon: "./assets/notification-icon.png", color: ORANGE, defaultChannel: "records" },
+    ],
     [
       "expo-location",
       {
-        locationWhenInUsePermission: "Samebar uses your location to list the gyms near you. Other members never see it.",
+        locationWhenInUsePermission:
+          "Samebar uses your location to list the gyms near you. Other members never see it.",
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

@@ -2,10 +2,14 @@
 exports.requireApiUrl = () => {
   const url = process.env.EXPO_PUBLIC_API_URL;
   if (!url) {
-    throw new Error("Set EXPO_PUBLIC_API_URL to your server's address, such as https://api.example.com.");
+    throw new Error(
+      "Set EXPO_PUBLIC_API_URL to your server's address, such as https://api.example.com.",
+    );
   }
   if (!URL.canParse(url) || new URL(url).protocol !== "https:") {
-    throw new Error(`EXPO_PUBLIC_API_URL must be an https:// address, not "${url}". Phones block plain HTTP.`);
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be an https:// address, not "${url}". Phones block plain HTTP.`,
+    );
   }
   return url;
 };

@@ -1,4 +1,8 @@
-const { AndroidConfig, withAndroidManifest, withEntitlementsPlist } = require("expo/config-plugins");
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+} = require("expo/config-plugins");
 const { requireApiUrl } = require("./api-url");
 
 const serverHost = () => new URL(requireApiUrl()).hostname;
@@ -6,7 +10,10 @@ const serverHost = () => new URL(requireApiUrl()).hostname;
 /** Ties the app to its server's domain, for passkeys and for links that start with `paths`. */
 module.exports = function withAppLinks(config, { paths }) {
   const withDomains = withEntitlementsPlist(config, (ios) => {
-    ios.modResults["com.apple.developer.associated-domains"] = [`applinks:${serverHost()}`, `webcredentials:${serverHost()}`];
+    ios.modResults["com.apple.developer.associated-domains"] = [
+      `applinks:${serverHost()}`,
+      `webcredentials:${serverHost()}`,
+    ];
     return ios;
   });
   return withAndroidManifest(withDomains, (android) => {
@@ -18,7 +25,10 @@ module.exports = function withAppLinks(config, { paths }) {
         data: paths.map((pathPrefix) => ({ scheme: "https", host: serverHost(), pathPrefix })),
       },
     ];
-    AndroidConfig.IntentFilters.setAndroidIntentFilters({ android: { intentFilters } }, android.modResults);
+    AndroidConfig.IntentFilters.setAndroidIntentFilters(
+      { android: { intentFilters } },
+      android.modResults,
+    );
     return android;
   });
 };

@@ -20,7 +20,11 @@ const PICTURES: Record<string, Picture> = {
   "adaptive-icon": { pixels: 1024, share: 0.46, colors: dark },
   "splash-dark": { pixels: 800, share: 0.6, colors: dark },
   "splash-light": { pixels: 800, share: 0.6, colors: light },
-  "notification-icon": { pixels: 96, share: 0.92, colors: { ...dark, ink: "#FFFFFF", accent: "#FFFFFF" } },
+  "notification-icon": {
+    pixels: 96,
+    share: 0.92,
+    colors: { ...dark, ink: "#FFFFFF", accent: "#FFFFFF" },
+  },
 };
 
 function draw({ pixels, share, colors, opaque }: Picture): Buffer {

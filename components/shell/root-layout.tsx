@@ -1,7 +1,9 @@
 import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useMemo } from "react";
+import { useFollowTimeZone } from "@/components/account/use-follow-time-zone";
 import { NotificationBridge } from "@/components/notifications/notification-bridge";
+import { Confetti } from "@/components/records/confetti";
 import { Toasts } from "@/components/ui/toast";
 import { useAuth } from "@/data/provider";
 import { useServices } from "@/hooks/use-services";
@@ -20,6 +22,7 @@ export function RootLayout() {
 function Screens() {
   const { alerts } = useServices();
   const stage = useStage();
+  useFollowTimeZone();
   useEffect(() => SplashScreen.hide(), []);
   useEffect(() => alerts.onOpened((path) => router.navigate(path)), [alerts]);
 
@@ -31,6 +34,7 @@ function Screens() {
       />
       <Guard />
       {stage === "ready" && <NotificationBridge />}
+      <Confetti />
       <Toasts />
     </ThemeProvider>
   );

@@ -70,7 +70,10 @@ export function ListRow({
   ...content
 }: ListRowProps) {
   return (
-    <View testID={testID} className={cn("flex-row flex-wrap items-center justify-end gap-x-2", className)}>
+    <View
+      testID={testID}
+      className={cn("flex-row flex-wrap items-center justify-end gap-x-2", className)}
+    >
       {onPress ? (
         <Pressable
           role="button"
@@ -83,11 +86,20 @@ export function ListRow({
           {chevron && <Icon as={ChevronRight} size={18} tone="muted" />}
         </Pressable>
       ) : (
-        <View accessible role="group" aria-label={label} className={cn(ROW_LAYOUT, BESIDE_TRAILING)}>
+        <View
+          accessible
+          role="group"
+          aria-label={label}
+          className={cn(ROW_LAYOUT, BESIDE_TRAILING)}
+        >
           <RowContent {...content} />
         </View>
       )}
-      {trailing ? <View className="max-w-full flex-row flex-wrap items-center justify-end gap-2 py-1.5">{trailing}</View> : null}
+      {trailing ? (
+        <View className="max-w-full flex-row flex-wrap items-center justify-end gap-2 py-1.5">
+          {trailing}
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -26,7 +26,11 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
         numberOfLines={3}
         // It is large already and never scrolls away, so it grows less than other text.
         maxFontSizeMultiplier={1.25}
-        className={cn("flex-1 font-extrabold", isLong ? "web:text-[length:min(1.375rem,27px)]" : "web:text-[length:min(1.75rem,35px)]", "web:leading-tight")}
+        className={cn(
+          "flex-1 font-extrabold",
+          isLong ? "web:text-[length:min(1.375rem,27px)]" : "web:text-[length:min(1.75rem,35px)]",
+          "web:leading-tight",
+        )}
       >
         <Text tone="accent">{firstWord}</Text>
         {title.slice(firstWord.length)}

@@ -1,0 +1,64 @@
+import { execFile } from "node:child_process";
+import { cp, mkdtemp, readdir, readFile, rm, symlink } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join, resolve } from "node:path";
+import { promisify } from "node:util";
+import { EXPO_CLI, QUIET_EXPO } from "@samebar/dev/expo";
+
+type PhonePlatform = "ios" | "android";
+type Settings = Record<string, string>;
+
+export const ROOT = resolve(import.meta.dirname, "../..");
+
+function expo(args: string[], settings: Settings = {}, cwd = ROOT) {
+  const env = {
+    ...process.env,
+    ...QUIET_EXPO,
+    NODE_ENV: "production",
+    EXPO_NO_DOTENV: "1",
+    EXPO_PUBLIC_API_URL: "https://api.samebar.test",
+    ...settings,
+  };
+  return promisify(execFile)(process.execPath, [EXPO_CLI, ...args], { cwd, env });
+}
+
+/** Compiles the production entry to Hermes bytecode. Resolves to the bundle's path. */
+export async function exportBundle(
+  platform: PhonePlatform,
+  { sourceMap = false, settings }: { sourceMap?: boolean; settings?: Settings } = {},
+): Promise<string> {
+  const folder = join(ROOT, "dist", platform);
+  await expo(
+    [
+      "export",
+      "--platform",
+      platform,
+      "--output-dir",
+      folder,
+      ...(sourceMap ? ["--source-maps"] : []),
+    ],
+    settings,
+  );
+  const { fileMetadata } = JSON.parse(await readFile(join(folder, "metadata.json"), "utf8")) as {
+    fileMetadata: Record<PhonePlatform, { bundle: string }>;
+  };
+  return join(folder, fileMetadata[platform].bundle);
+}
+
+/** Generates the Xcode and Gradle projects in a temporary folder, leaving the checkout as it is. */
+export async function generateNativeProjects(settings?: Settings) {
+  const folder = await mkdtemp(join(tmpdir(), "samebar-prebuild-"));
+  const remove = () => rm(folder, { recursive: true });
+  const onlyRead = (await readdir(ROOT)).filter(
+    (name) => !/^(\.|ios$|android$|package\.json$)/.test(name),
+  );
+  await Promise.all(onlyRead.map((name) => symlink(join(ROOT, name), join(folder, name))));
+  await cp(join(ROOT, "package.json"), join(folder, "package.json"));
+  try {
+    await expo(["prebuild", "--no-install"], settings, folder);
+  } catch (error) {
+    await remove();
+    throw error;
+  }
+  return { folder, remove };
+}

@@ -4,6 +4,7 @@ import { useEffect, useMemo } from "react";
 import { useFollowTimeZone } from "@/components/account/use-follow-time-zone";
 import { NotificationBridge } from "@/components/notifications/notification-bridge";
 import { Confetti } from "@/components/records/confetti";
+import { ResumeSession } from "@/components/session/resume-session";
 import { Toasts } from "@/components/ui/toast";
 import { useAuth } from "@/data/provider";
 import { useServices } from "@/hooks/use-services";
@@ -35,6 +36,7 @@ function Screens() {
       <Guard />
       {stage === "ready" && <NotificationBridge />}
       <Confetti />
+      {stage === "ready" && <ResumeSession />}
       <Toasts />
     </ThemeProvider>
   );

@@ -1,0 +1,69 @@
+import { changeText } from "@samebar/core/one-bar/change";
+import { findExercise, findRow } from "@samebar/core/session/focus";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import { Sheet } from "@/components/ui/sheet";
+import { useAccount } from "@/data/provider";
+import { useServices } from "@/hooks/use-services";
+import { useLive } from "../use-live";
+import { useNextChanges } from "../use-next-changes";
+import { CrewRow } from "./crew-row";
+import { LifterSets } from "./lifter-sets";
+
+export const MOST_ROOMY_ROWS = 5;
+
+/** A row for each member, in lifting order. A row opens that member's sets. */
+export function CrewRows({ itemId }: { itemId: string }) {
+  const { userId } = useAccount();
+  const { device } = useServices();
+  const exercise = useLive(({ view }) => findExercise(view, itemId));
+  const changes = useNextChanges(itemId);
+  const [openedId, setOpenedId] = useState<string | null>(null);
+
+  const isMyTurn = exercise?.nextUpId === userId;
+  useEffect(() => {
+    if (isMyTurn) device.announce("You're up");
+  }, [device, isMyTurn]);
+
+  if (!exercise) return null;
+  return (
+    <>
+      <View
+        role="list"
+        aria-label="Lifting order"
+        className="overflow-hidden rounded-2xl border border-line bg-card"
+      >
+        {exercise.rows.map((row) => {
+          const change = changes[row.userId];
+          return (
+            <CrewRow
+              key={row.userId}
+              item={exercise.item}
+              row={row}
+              isNext={row.userId === exercise.nextUpId}
+              changeLine={change && changeText(change)}
+              roomy={exercise.rows.length <= MOST_ROOMY_ROWS}
+              onOpen={setOpenedId}
+            />
+          );
+        })}
+      </View>
+      {openedId && (
+        <LifterSheet itemId={itemId} userId={openedId} onClose={() => setOpenedId(null)} />
+      )}
+    </>
+  );
+}
+
+function LifterSheet(props: { itemId: string; userId: string; onClose: () => void }) {
+  // It stays on the exercise that it was opened for, even if the crew moves on behind it.
+  const [itemId] = useState(props.itemId);
+  const exercise = useLive(({ view }) => findExercise(view, itemId));
+  const row = findRow(exercise, props.userId);
+  if (!exercise || !row) return null;
+  return (
+    <Sheet open onClose={props.onClose} title={row.name} subtitle={exercise.item.exercise.name}>
+      <LifterSets item={exercise.item} row={row} onSkip={props.onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { latestSet } from "@samebar/core/session/focus";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { Button, type ButtonProps } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { useAccount } from "@/data/provider";
+import { useSessions } from "@/data/session/hooks";
+import { useServices } from "@/hooks/use-services";
+import { setName } from "../labels";
+import { useLive, useSessionId } from "../use-live";
+import { RestBar } from "./rest-bar";
+
+interface DockLayoutProps {
+  restSec: number;
+  action: ButtonProps;
+  /** The buttons have just changed their meaning, and ignore taps. */
+  settling: boolean;
+  children: ReactNode;
+}
+
+/** Undo and the big button keep their place; where large text leaves no room, the rest scrolls. */
+export function DockLayout({ restSec, action, settling, children }: DockLayoutProps) {
+  return (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+        <RestBar restSec={restSec} />
+        <View className="min-h-[122px] justify-center gap-1.5 px-4 pt-2">{children}</View>
+      </ScrollView>
+      <View className="flex-row items-end gap-2 px-4 py-2">
+        <UndoButton disabled={settling} />
+        <Button size="lg" className="flex-1" disabled={settling} {...action} />
+      </View>
+    </>
+  );
+}
+
+function UndoButton({ disabled }: { disabled: boolean }) {
+  const sessionId = useSessionId();
+  const sessions = useSessions();
+  const { userId } = useAccount();
+  const { device } = useServices();
+  const last = useLive(({ state }) =>
+    latestSet(state.sets.filter((set) => set.loggedBy === userId)),
+  );
+
+  function undo() {
+    if (!last) return;
+    sessions.undoSet(sessionId, last);
+    device.announce(`${setName(last)} undone`);
+  }
+
+  return (
+    <IconButton
+      icon={Undo2}
+      label="Undo last set"
+      variant="secondary"
+      size="lg"
+      className="rounded-xl"
+      disabled={disabled || !last}
+      onPress={undo}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { changeText } from "@samebar/core/one-bar/change";
+import type { PlannedSet } from "@samebar/core/session/next-set";
+import type { LifterRow } from "@samebar/core/session/view";
+import { formatWeight } from "@samebar/core/weights/format";
+import { plateHint, plateHintText } from "@samebar/core/weights/plates";
+import { View } from "react-native";
+import { Text } from "@/components/ui/text";
+import { AssistChoice } from "../entry/set-fields";
+import type { SetDraft } from "../entry/use-set-draft";
+import { setName } from "../labels";
+import { useNextChange } from "../use-next-changes";
+import { BarChange, LoadedBar } from "./plates";
+
+interface SetGuideProps {
+  row: LifterRow;
+  set: PlannedSet;
+  draft: SetDraft;
+}
+
+function adviceFor({ row, set, draft: { weightKg, loading, unit } }: SetGuideProps): string {
+  const plates = weightKg === null ? null : plateHintText(weightKg, loading, row.rack);
+  if (plates) return plates;
+  if (set.targetKg !== null) return `Target: ${formatWeight(set.targetKg, unit, loading)}`;
+  return weightKg === null ? "No 1RM yet: enter a weight" : formatWeight(weightKg, unit, loading);
+}
+
+/** Which set this is and how to load it, following the weight as it is changed. */
+export function SetGuide({ row, set, draft }: SetGuideProps) {
+  const { weightKg, loading, unit } = draft;
+  const change = useNextChange(set, weightKg);
+  const warmUps = row.warmUps.length + row.toCome.filter(({ warmUp }) => warmUp).length;
+  const stack = weightKg === null ? [] : plateHint(weightKg, row.rack)?.perSide;
+
+  return (
+    <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
+      <View className="shrink grow basis-[6.5rem]">
+        <Text variant="overline" tone="muted" numberOfLines={1}>
+          {`${setName(set)} of ${set.warmUp ? warmUps : row.plannedSets}`}
+          {change?.after ? ` · after ${change.after}` : ""}
+        </Text>
+        <Text variant="label" tabular>
+          {change ? changeText(change) : adviceFor({ row, set, draft })}
+        </Text>
+      </View>
+      {loading === "bodyweight" && <AssistChoice draft={draft} />}
+      {change && <BarChange change={change} unit={unit} />}
+      {!change && loading === "bar" && stack && <LoadedBar stack={stack} unit={unit} />}
+    </View>
+  );
+}

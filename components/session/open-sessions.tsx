@@ -1,0 +1,98 @@
+import { sessionsApi, type OpenSession } from "@samebar/core/session/contract";
+import { isPresent } from "@samebar/core/session/state";
+import { router } from "expo-router";
+import { View } from "react-native";
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { useRead } from "@/data/requests";
+import { useMySessionId, useSession } from "@/data/session/hooks";
+import { listNames } from "./labels";
+import { RefusedSets } from "./refused-sets";
+import { useJoin } from "./use-join";
+
+const MOST_FACES = 4;
+
+type Glance = Pick<OpenSession, "id" | "title" | "present" | "myPresence"> & {
+  status: string;
+  crewName: string | null;
+};
+
+/** The lobbies and live sessions of my crews, or of one. Mine is there offline too. */
+export function OpenSessions({ crewId }: { crewId?: string }) {
+  const { data: listed = [] } = useRead(sessionsApi.listOpen);
+  const mine = useSession(
+    useMySessionId() ?? "",
+    ({ state: { id, crewId, crewName, title, status, members } }) => ({
+      id,
+      crewId,
+      crewName,
+      title,
+      status,
+      members,
+    }),
+  );
+  const sessions = [
+    ...(mine
+      ? [{ ...mine, present: mine.members.filter(isPresent), myPresence: "present" as const }]
+      : []),
+    ...listed.filter(({ id }) => id !== mine?.id),
+  ];
+
+  return (
+    <>
+      {!crewId && !mine && <RefusedSets />}
+      {sessions
+        .filter((session) => !crewId || session.crewId === crewId)
+        .map((session) => (
+          <OpenSessionCard key={session.id} session={session} />
+        ))}
+    </>
+  );
+}
+
+function OpenSessionCard({ session }: { session: Glance }) {
+  const { id, title, crewName, status, present, myPresence } = session;
+  const open = () => router.push(`/session/${id}`);
+  const join = useJoin(id, open);
+
+  return (
+    <Card className="border-accent/40">
+      <View className="gap-1">
+        <Row className="gap-2">
+          <View className="h-2 w-2 rounded-full bg-accent" />
+          <Text variant="overline" tone="accent">
+            {status === "live" ? "Live now" : "Lobby open"}
+          </Text>
+        </Row>
+        <Text level={2} variant="heading">
+          {title}
+          {crewName ? <Text tone="muted">{` · ${crewName}`}</Text> : null}
+        </Text>
+      </View>
+      {present.length > 0 && (
+        <Row className="gap-2">
+          <Row className="gap-1">
+            {present.slice(0, MOST_FACES).map(({ userId, name }) => (
+              <Avatar key={userId} name={name} size={28} />
+            ))}
+          </Row>
+          <Text tone="muted" className="flex-1">
+            {listNames(present)}
+          </Text>
+        </Row>
+      )}
+      {myPresence === "present" ? (
+        <Button label="Back to session" onPress={open} />
+      ) : (
+        <Button
+          label={myPresence === "left" ? "Rejoin" : "Join session"}
+          loading={join.isPending}
+          onPress={join.mutate}
+        />
+      )}
+    </Card>
+  );
+}

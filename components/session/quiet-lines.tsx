@@ -1,0 +1,52 @@
+import { countOf } from "@samebar/core/text/count";
+import { SECOND } from "@samebar/core/time/durations";
+import type { LucideIcon } from "lucide-react-native";
+import BellOff from "lucide-react-native/icons/bell-off";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { View } from "react-native";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { useSyncStatus } from "@/data/session/hooks";
+import { useDebounced } from "@/hooks/use-debounced";
+import { useRest } from "./use-rest-timer";
+
+/** What a lifter should know and need not act on. */
+export function QuietLines() {
+  const { connected, queuedSets, storageFull } = useSyncStatus();
+  const cannotAlert = useRest((timer) => timer.cannotAlert);
+  // Every set is queued for an instant on its way out, which is not worth a word.
+  const isSlow = useDebounced(queuedSets > 0, 2 * SECOND);
+  const saved =
+    queuedSets > 0 && (isSlow || !connected) && `${countOf(queuedSets, "set")} saved on this phone`;
+  const sync = [!connected && "Offline", !storageFull && saved].filter(Boolean).join(" · ");
+
+  return (
+    <View role="status">
+      {cannotAlert && (
+        <Line
+          icon={BellOff}
+          text="Notifications are off, so the timer can't alert you when the phone is locked."
+        />
+      )}
+      {storageFull && (
+        <Line
+          icon={TriangleAlert}
+          text="This phone's storage is full. Keep the app open until your sets are sent."
+        />
+      )}
+      {sync ? <Line icon={CloudOff} text={sync} /> : null}
+    </View>
+  );
+}
+
+function Line({ icon, text }: { icon: LucideIcon; text: string }) {
+  return (
+    <View className="flex-row items-center justify-center gap-1.5 px-4 py-1">
+      <Icon as={icon} size={14} tone="muted" />
+      <Text variant="caption" tone="muted" className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}

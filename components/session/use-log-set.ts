@@ -1,0 +1,17 @@
+import type { PlannedSet } from "@samebar/core/session/next-set";
+import { platesFor } from "@/data/one-bar/changes";
+import { useSessions } from "@/data/session/hooks";
+import { useServices } from "@/hooks/use-services";
+import type { SetResult } from "./entry/use-set-draft";
+import { useSessionId } from "./use-live";
+
+export function useLogSet() {
+  const sessionId = useSessionId();
+  const sessions = useSessions();
+  const { device } = useServices();
+
+  return (set: PlannedSet, result: SetResult & { rpe?: number | null }): void => {
+    const perSide = platesFor(sessions.store.getState(), sessionId, set, result.actualKg);
+    if (sessions.logSet(sessionId, set, { ...result, perSide })) device.haptic("light");
+  };
+}

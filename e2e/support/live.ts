@@ -1,0 +1,46 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole("button", { name, exact: true });
+
+export const mySet = (page: Page) => page.getByRole("region", { name: "My set" });
+export const doneButton = (page: Page) => button(mySet(page), "Done");
+export const field = (within: Locator, name: "Weight" | "Reps") =>
+  within.getByRole("textbox", { name });
+
+export const crewRows = (page: Page) =>
+  page.getByRole("list", { name: "Lifting order" }).getByRole("listitem");
+export const crewRow = (page: Page, name: string) =>
+  crewRows(page).filter({ has: page.getByText(name, { exact: true }) });
+
+export const expectExercise = (page: Page, name: string) =>
+  expect(page.getByRole("heading", { level: 1, name, exact: true })).toBeVisible();
+
+export const expectSetsDone = (page: Page, name: string, count: number) =>
+  expect(crewRow(page, name).getByRole("img")).toHaveAccessibleName(new RegExp(`^${count} of `));
+
+/** Logs my next set: in one tap, or after typing what differs. */
+export async function logSet(page: Page, typed: { weight?: number | string; reps?: number } = {}) {
+  await expect(doneButton(page)).toBeEnabled();
+  if (typed.weight !== undefined) await field(mySet(page), "Weight").fill(String(typed.weight));
+  if (typed.reps !== undefined) await field(mySet(page), "Reps").fill(String(typed.reps));
+  await doneButton(page).click();
+}
+
+/** From Home, a crew or the lobby. */
+export async function joinSession(page: Page) {
+  await button(page, "Join session").click();
+  await expect(button(page, "Join session")).toBeHidden();
+}
+
+export async function startLifting(host: Page) {
+  await button(host, "Start lifting").click();
+  await expect(mySet(host)).toBeVisible();
+}
+
+export async function endSession(host: Page) {
+  await button(host, "Session menu").click();
+  await button(host, "End session").click();
+  await button(host, "End for everyone").click();
+  await expect(host).toHaveURL(/\/summary\//);
+}

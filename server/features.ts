@@ -3,6 +3,8 @@ import { authFeature } from "./auth/feature";
 import { crewsFeature } from "./crews/feature";
 import { exercisesFeature } from "./exercises/feature";
 import type { Feature } from "./feature";
+import { historyFeature } from "./history/feature";
+import { leaderboardsFeature } from "./leaderboards/feature";
 import { notificationsFeature } from "./notifications/feature";
 import { operationsFeature } from "./operations/feature";
 import { passkeysFeature } from "./passkeys/feature";
@@ -20,6 +22,8 @@ export const features: Feature[] = [
   crewsFeature,
   exercisesFeature,
   workoutsFeature,
+  historyFeature,
+  leaderboardsFeature,
   plansFeature,
   referralsFeature,
   notificationsFeature,

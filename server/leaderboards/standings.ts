@@ -1,5 +1,6 @@
 import type { Standing } from "@samebar/core/leaderboards/ranks";
 import { and, count, eq, gt, gte, inArray, lt, or, sql } from "drizzle-orm";
+import { requireMember } from "../crews/membership";
 import type { Db } from "../db/database";
 import { users } from "../db/tables/account";
 import { crewMembers } from "../db/tables/crews";
@@ -43,4 +44,12 @@ export function readStandings(
     .groupBy(crewMembers.crewId, crewMembers.userId, users.id)
     .having(or(lt(crewMembers.joinedAt, week.to), gt(summedTotals.sessions, 0)))
     .orderBy(crewMembers.joinedAt, users.id);
+}
+
+export async function readLeaderboard(db: Db, userId: string, crewId: string, week: Week) {
+  const crew = await requireMember(db, crewId, userId);
+  return {
+    standings: await readStandings(db, [crewId], week),
+    hasEarlierWeek: crew.createdAt < week.from,
+  };
 }

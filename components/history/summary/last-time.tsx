@@ -1,0 +1,106 @@
+import { compareTopSets, type LastTime, type TopSet } from "@samebar/core/history/last-time";
+import type { Block } from "@samebar/core/history/part";
+import { countOf } from "@samebar/core/text/count";
+import { formatChange, formatSet, formatVolume } from "@samebar/core/weights/format";
+import type { Unit } from "@samebar/core/weights/units";
+import { router } from "expo-router";
+import Dumbbell from "lucide-react-native/icons/dumbbell";
+import TrendingDown from "lucide-react-native/icons/trending-down";
+import TrendingUp from "lucide-react-native/icons/trending-up";
+import { View } from "react-native";
+import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { List, ListRow } from "@/components/ui/list-row";
+import { Text } from "@/components/ui/text";
+import { useMe } from "@/data/provider";
+import { formatShortDate } from "@/lib/dates";
+import { joinFacts } from "../facts";
+
+const signOf = (change: number) => (change < 0 ? "−" : "+");
+
+/** A lighter day is often the plan, so less is grey rather than red. */
+function Change({ by, label }: { by: number; label: string }) {
+  if (by === 0) return <Badge label="Same" />;
+  return by > 0 ? (
+    <Badge label={label} tone="success" icon={TrendingUp} />
+  ) : (
+    <Badge label={label} icon={TrendingDown} />
+  );
+}
+
+export function VolumeChange({
+  volumeKg,
+  last,
+}: {
+  volumeKg: number;
+  last: NonNullable<LastTime["session"]>;
+}) {
+  const { unit } = useMe();
+  if (last.volumeKg === 0) return null;
+  const percent = Math.round((volumeKg / last.volumeKg - 1) * 100);
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <Change by={percent} label={`${signOf(percent)}${Math.abs(percent)}%`} />
+      <Text variant="caption" tone="muted" className="shrink">
+        {`Last ${last.title}: ${formatVolume(last.volumeKg, unit)} on ${formatShortDate(last.startedAt)}`}
+      </Text>
+    </View>
+  );
+}
+
+function describeGain({ gainedKg, gainedReps }: TopSet, unit: Unit): string {
+  return gainedKg === 0
+    ? signOf(gainedReps) + countOf(Math.abs(gainedReps), "rep")
+    : formatChange(gainedKg, unit);
+}
+
+interface TopSetsProps {
+  sessionId: string;
+  blocks: Block[];
+  /** Undefined until the server has answered. */
+  earlier?: LastTime["topSets"];
+}
+
+export function TopSets({ sessionId, blocks, earlier }: TopSetsProps) {
+  const { unit } = useMe();
+  const topSets = compareTopSets(blocks, earlier ?? {});
+  if (topSets.length === 0) return null;
+  return (
+    <Card
+      role="group"
+      aria-label="Top sets"
+      title="Top sets"
+      icon={Dumbbell}
+      className="gap-1 pb-1"
+    >
+      <List>
+        {topSets.map((top) => {
+          const { exercise, now, before } = top;
+          return (
+            <ListRow
+              key={exercise.id}
+              title={exercise.name}
+              subtitle={joinFacts(
+                formatSet(now, unit, exercise.loading),
+                before
+                  ? `was ${formatSet(before, unit, exercise.loading)}`
+                  : earlier && "first time",
+              )}
+              value={
+                before && (
+                  <Change by={top.gainedKg + top.gainedReps} label={describeGain(top, unit)} />
+                )
+              }
+            />
+          );
+        })}
+        <Button
+          label="See every set"
+          variant="link"
+          onPress={() => router.dismissTo(`/history/${sessionId}`)}
+        />
+      </List>
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import { historyApi } from "@samebar/core/history/contract";
+import { partOf } from "@samebar/core/history/part";
+import type { SessionLog } from "@samebar/core/history/session-log";
+import { ProgressionOffers } from "@/components/records/progression-offers";
+import { Button } from "@/components/ui/button";
+import { Screen } from "@/components/ui/screen";
+import { useSessionLog } from "@/data/history/use-session-log";
+import { useMe } from "@/data/provider";
+import { useRead } from "@/data/requests";
+import { useFollowSession } from "@/data/session/hooks";
+import { goBack } from "@/lib/go-back";
+import { joinFacts } from "../facts";
+import { LoadedLog } from "../loaded-log";
+import { TotalsCard, useWhenAndWho } from "../totals-card";
+import { UnsentNotice } from "../unsent-notice";
+import { CrewVolume } from "./crew-volume";
+import { TopSets, VolumeChange } from "./last-time";
+import { MusclesCard } from "./muscles-card";
+import { NewRecords } from "./new-records";
+
+export function SummaryScreen({ sessionId }: { sessionId: string }) {
+  useFollowSession(sessionId);
+  const query = useSessionLog(sessionId);
+  const log = query.data;
+  return (
+    <Screen
+      title={log?.status === "ended" ? "Session complete" : "Session summary"}
+      subtitle={joinFacts(log?.title, useWhenAndWho(log))}
+      back={false}
+      footer={<Button label="Done" size="lg" onPress={() => goBack("/")} />}
+    >
+      <LoadedLog query={query}>{(log) => <Summary log={log} />}</LoadedLog>
+    </Screen>
+  );
+}
+
+function Summary({ log }: { log: SessionLog }) {
+  const mine = partOf(log, useMe().id);
+  const { data: lastTime } = useRead(historyApi.lastTime, { params: { sessionId: log.id } });
+  return (
+    <>
+      <UnsentNotice sessionId={log.id} />
+      <TotalsCard log={log} part={mine} label="Your volume">
+        {lastTime?.session && mine.sets > 0 && (
+          <VolumeChange volumeKg={mine.volumeKg} last={lastTime.session} />
+        )}
+      </TotalsCard>
+      <CrewVolume log={log} />
+      <NewRecords log={log} />
+      <ProgressionOffers sessionId={log.id} />
+      <MusclesCard blocks={mine.blocks} />
+      <TopSets sessionId={log.id} blocks={mine.blocks} earlier={lastTime?.topSets} />
+    </>
+  );
+}

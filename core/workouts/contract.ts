@@ -51,7 +51,7 @@ export const workoutsApi = endpoints({
     summary: "Draft a workout by hand",
     params: ofCrew,
     body: z.object({
-      items: z.array(plannedItem).max(MAX_WORKOUT_ITEMS),
+      items: z.array(plannedItem).min(1).max(MAX_WORKOUT_ITEMS),
       equipment: choices.shape.equipment,
     }),
     response: workout,

@@ -3,13 +3,17 @@ import type { Exercise } from "../catalogue/exercise";
 import { epleyFactor } from "../weights/estimate";
 import { MAX_REPS } from "../weights/limits";
 import { parseNumber } from "../weights/parse";
-import { prescription, PRESCRIPTION_LIMITS, type Prescription } from "./workout";
+import { prescription, PRESCRIPTION_LIMITS, type PlannedItem, type Prescription } from "./workout";
 
 /** Where an exercise added by hand starts. */
 export function usualPrescription({ isCompound }: Exercise): Prescription {
   return isCompound
     ? { sets: 3, reps: 8, pct1rm: 0.75, restSec: 120 }
     : { sets: 3, reps: 12, pct1rm: 0.65, restSec: 60 };
+}
+
+export function usualItem(exercise: Exercise): PlannedItem {
+  return { exerciseId: exercise.id, ...usualPrescription(exercise) };
 }
 
 /** Whether Epley's formula allows that many reps at that share of a 1RM. */
@@ -45,6 +49,18 @@ export function percentOf({ pct1rm }: Prescription): number {
 export function describePrescription(item: Prescription): string {
   const rest = item.restSec % 60 === 0 ? `${item.restSec / 60} min` : `${item.restSec} s`;
   return `${item.sets} × ${item.reps} · ${percentOf(item)}% · ${rest} rest`;
+}
+
+const SECONDS_PER_REP = 4;
+const SECONDS_TO_SET_UP = 150;
+
+/** Roughly how long a workout takes, to the next five minutes. A large crew waits its turn. */
+export function expectedMinutes(items: readonly Prescription[], lifters: number): number {
+  const seconds = items.reduce((sum, { sets, reps, restSec }) => {
+    const lifting = reps * SECONDS_PER_REP;
+    return sum + SECONDS_TO_SET_UP + sets * Math.max(lifting + restSec, lifting * lifters);
+  }, 0);
+  return Math.ceil(seconds / 300) * 5;
 }
 
 const typedNumber = z.string().transform((text) => parseNumber(text) ?? NaN);

@@ -44,6 +44,8 @@ export const workout = z.object({
   crewId: id,
   /** A workout with a name is a routine, saved for the crew. One without is its maker's draft. */
   name: z.string().nullable(),
+  /** Whether the model drafted it. */
+  generated: z.boolean(),
   split,
   muscleGroups: z.array(muscle),
   equipment: z.array(equipment),

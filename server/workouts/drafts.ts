@@ -20,6 +20,7 @@ const DRAFTS = { name: "drafts", times: 120, perMs: HOUR, of: "new workouts" };
 
 interface Draft extends Pick<Workout, "crewId" | "split" | "muscleGroups" | "equipment"> {
   items: PlannedItem[];
+  generated?: true;
 }
 
 export async function storeDraft(

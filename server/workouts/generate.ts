@@ -50,6 +50,13 @@ export async function generateWorkout(
       ctx.log.warn({ model, validItems: items.length }, "A generation failed");
       throw new Refusal("model_failed", "Couldn't build a workout, try again");
     }
-    return storeDraft(ctx, userId, { crewId, split, muscleGroups, equipment, items });
+    return storeDraft(ctx, userId, {
+      crewId,
+      split,
+      muscleGroups,
+      equipment,
+      items,
+      generated: true,
+    });
   });
 }

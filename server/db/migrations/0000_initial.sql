@@ -316,6 +316,7 @@ CREATE TABLE "workouts" (
 	"crew_id" uuid,
 	"kind" text DEFAULT 'session' NOT NULL,
 	"name" text,
+	"generated" boolean DEFAULT false NOT NULL,
 	"split" text NOT NULL,
 	"muscle_groups" text[] NOT NULL,
 	"equipment" text[] NOT NULL,

@@ -1,7 +1,7 @@
 import type { Equipment, Muscle } from "@samebar/core/catalogue/exercise";
 import type { Split } from "@samebar/core/workouts/workout";
 import { sql } from "drizzle-orm";
-import { index, numeric, pgTable, smallint, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, numeric, pgTable, smallint, text, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId } from "../columns";
 import { mentionsUser } from "../references";
 import { crews } from "./crews";
@@ -17,6 +17,7 @@ export const workouts = pgTable(
       .notNull()
       .default("session"),
     name: text(),
+    generated: boolean().notNull().default(false),
     split: text().$type<Split>().notNull(),
     muscleGroups: text().array().$type<Muscle[]>().notNull(),
     equipment: text().array().$type<Equipment[]>().notNull(),

@@ -1,0 +1,1 @@
+export { GeneratorScreen as default } from "@/components/workouts/generator/generator-screen";

@@ -1,0 +1,107 @@
+import { isRefusal } from "@samebar/core/contract/refusal";
+import type { Crew } from "@samebar/core/crews/contract";
+import { MINUTE } from "@samebar/core/time/durations";
+import { choices, type Choices } from "@samebar/core/workouts/choices";
+import { workoutsApi } from "@samebar/core/workouts/contract";
+import { suggestSplit } from "@samebar/core/workouts/suggestion";
+import { router } from "expo-router";
+import Sparkles from "lucide-react-native/icons/sparkles";
+import { useState } from "react";
+import { EQUIPMENT_OPTIONS, MUSCLE_OPTIONS } from "@/components/exercises/options";
+import { GenerationsLeft } from "@/components/plans/generations-left";
+import { OutOfSessions } from "@/components/plans/out-of-sessions";
+import { openUpgrade } from "@/components/plans/show-failure";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { MultiChipGroup } from "@/components/ui/chip";
+import { Notice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
+import { toast } from "@/components/ui/toast";
+import { useAction, useRead } from "@/data/requests";
+import { useChoices } from "@/data/workouts/choices";
+import { useNow } from "@/hooks/use-now";
+import { errorMessage } from "@/lib/error-message";
+import { AttendeeChips } from "../attendee-chips";
+import { SavedWorkouts } from "./saved-workouts";
+import { SplitPicker } from "./split-picker";
+
+export function Generator({ crew }: { crew: Crew }) {
+  const params = { crewId: crew.id };
+  const now = useNow(MINUTE);
+  const { data: habits } = useRead(workoutsApi.habits, { params });
+  const { attendeeIds } = useChoices(crew).chosen;
+  const suggestion = habits ? suggestSplit(habits, attendeeIds, now) : null;
+  const { chosen, change } = useChoices(crew, {
+    split: suggestion?.split,
+    equipment: habits?.equipment,
+  });
+
+  const [tried, setTried] = useState(false);
+  const problems = choices.safeParse(chosen).error?.issues ?? [];
+  const errorAt = (field: keyof Choices) =>
+    tried ? problems.find(({ path }) => path[0] === field)?.message : undefined;
+
+  const { mutate, isPending, error } = useAction(workoutsApi.generate);
+  function generate() {
+    setTried(true);
+    // The field at fault may be scrolled out of sight.
+    if (problems[0]) return toast.error(problems[0].message);
+    mutate(
+      { params, body: chosen },
+      {
+        onSuccess: ({ id }) => router.push(`/workouts/${id}`),
+        onError: (refusal) => isRefusal(refusal, "upgrade_needed") && openUpgrade(),
+      },
+    );
+  }
+
+  return (
+    <Screen
+      title="Today's workout"
+      subtitle={crew.name}
+      footer={
+        <>
+          {error && error.code !== "upgrade_needed" && (
+            <Notice tone="danger" message={errorMessage(error)} />
+          )}
+          <Button
+            label={isPending ? "Building your workout" : "Generate"}
+            icon={Sparkles}
+            size="lg"
+            loading={isPending}
+            onPress={generate}
+          />
+          <GenerationsLeft />
+        </>
+      }
+    >
+      <OutOfSessions />
+      <SavedWorkouts crewId={crew.id} equipment={habits?.equipment} />
+      <SplitPicker
+        value={chosen.split}
+        suggestion={suggestion}
+        now={now}
+        onChange={(split) => change({ split })}
+      />
+      <Card className="gap-5">
+        {chosen.split === "custom" && (
+          <MultiChipGroup
+            label="Muscle groups"
+            error={errorAt("muscleGroups")}
+            options={MUSCLE_OPTIONS}
+            value={chosen.muscleGroups}
+            onChange={(muscleGroups) => change({ muscleGroups })}
+          />
+        )}
+        <AttendeeChips crew={crew} error={errorAt("attendeeIds")} />
+        <MultiChipGroup
+          label="Equipment"
+          error={errorAt("equipment")}
+          options={EQUIPMENT_OPTIONS}
+          value={chosen.equipment}
+          onChange={(equipment) => change({ equipment })}
+        />
+      </Card>
+    </Screen>
+  );
+}

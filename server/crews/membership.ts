@@ -71,3 +71,7 @@ export async function requireRoom(db: Db, crewId: string): Promise<void> {
     throw new Refusal("conflict", `This crew is full: it has ${MAX_CREW_SIZE} members.`);
   }
 }
+
+export async function isMember(db: Db, crewId: string, userId: string): Promise<boolean> {
+  return (await db.$count(crewMembers, membershipOf(crewId, userId))) > 0;
+}

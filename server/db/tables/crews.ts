@@ -1,3 +1,4 @@
+import type { InviteStatus } from "@samebar/core/invites/invite";
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId } from "../columns";
 import { ownedByUser } from "../references";
@@ -52,10 +53,7 @@ export const invites = pgTable(
     /** Null for a shared code, which works for anyone. */
     toId: uuid().references(() => users.id, { onDelete: "cascade" }),
     code: text().notNull().unique(),
-    /** "Expired" is not stored: it follows from `expiresAt`. */
-    status: text({ enum: ["pending", "accepted", "declined", "revoked"] })
-      .notNull()
-      .default("pending"),
+    status: text().$type<InviteStatus>().notNull().default("pending"),
     timesUsed: integer().notNull().default(0),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),

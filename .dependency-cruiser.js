@@ -56,7 +56,7 @@ module.exports = {
   options: {
     doNotFollow: { path: "node_modules" },
     exclude: {
-      path: ["^(ios|android)/", "^((server|e2e|bench|dev/[a-z]+)/)?(dist|\\.expo|test-results)/"],
+      path: ["^(ios|android)/", "^(server|dev/[a-z]+)/dist/", "[.]expo/", "test-results/"],
     },
     tsConfig: { fileName: "tsconfig.json" },
     tsPreCompilationDeps: true,

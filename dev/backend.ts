@@ -36,7 +36,7 @@ export async function startStandIns(ports: { smtp?: number; model?: number } = {
 export async function startDevServer(
   standIns: StandIns,
   variables: Variables,
-  logTo?: ServerParts["logTo"],
+  { logTo, extraFeatures = [] }: Pick<ServerParts, "logTo" | "extraFeatures"> = {},
 ) {
   const { clock, notifier, store } = standIns;
   const settings = readSettings({ ...standIns.variables, ...variables });
@@ -45,7 +45,7 @@ export async function startDevServer(
     clock,
     logTo,
     notifier: notifier.through(() => starting),
-    extraFeatures: [store.feature],
+    extraFeatures: [store.feature, ...extraFeatures],
   });
   const server = await starting;
   return { ...server, url: `http://${LOOPBACK}:${server.port}` };

@@ -19,7 +19,10 @@ async function onServer<Result>(work: (client: pg.Client) => Promise<Result>): P
     connectionString: process.env.DATABASE_URL || addressOf("postgres"),
     connectionTimeoutMillis: 10_000,
   });
-  await client.connect();
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    const advice = "Start it, or set DATABASE_URL to its address.";
+    throw new Error(`Can't use PostgreSQL (${cause.message || cause.code}). ${advice}`, { cause });
+  });
   return work(client).finally(() => client.end());
 }
 

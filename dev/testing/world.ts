@@ -34,9 +34,11 @@ export async function startWorld(variables: Variables = {}) {
       standIns,
       { ...defaults, ...variables, ...overrides },
       {
-        write(line) {
-          logLines.push(line);
-          if (line.includes(PINO_ERROR)) process.stderr.write(line);
+        logTo: {
+          write(line) {
+            logLines.push(line);
+            if (line.includes(PINO_ERROR)) process.stderr.write(line);
+          },
         },
       },
     );

@@ -1,0 +1,39 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <title>Samebar: two phones</title>
+    <style>
+      body {
+        margin: 0;
+        background: #1c1c24;
+        color: #f5f5f7;
+        font:
+          15px system-ui,
+          sans-serif;
+      }
+      main {
+        display: flex;
+        gap: 32px;
+        justify-content: safe center;
+        align-items: center;
+        min-height: 100vh;
+        padding: 0 24px;
+      }
+      iframe {
+        flex: none;
+        width: 390px;
+        height: min(844px, 92vh);
+        border: 8px solid #000;
+        border-radius: 36px;
+      }
+    </style>
+  </head>
+  <body>
+    <main>
+      <!-- A frame's name gives it storage of its own, and so its own account. -->
+      <iframe name="left" title="Left phone" src="/"></iframe>
+      <iframe name="right" title="Right phone" src="/"></iframe>
+    </main>
+  </body>
+</html>

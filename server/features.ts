@@ -3,13 +3,10 @@ import { authFeature } from "./auth/feature";
 import { crewsFeature } from "./crews/feature";
 import { exercisesFeature } from "./exercises/feature";
 import type { Feature } from "./feature";
-<<<<<<< Updated upstream
 import { historyFeature } from "./history/feature";
 import { leaderboardsFeature } from "./leaderboards/feature";
-=======
 import { invitesFeature } from "./invites/feature";
 import { peopleFeature } from "./people/feature";
->>>>>>> Stashed changes
 import { notificationsFeature } from "./notifications/feature";
 import { operationsFeature } from "./operations/feature";
 import { passkeysFeature } from "./passkeys/feature";

@@ -19,7 +19,7 @@ export function LastPerformance({ exercise: { id, loading }, reps }: LastPerform
   if (!lift?.last) {
     return (
       <Text variant="caption" tone="muted">
-        First time: today sets the mark
+        No past sets yet
       </Text>
     );
   }

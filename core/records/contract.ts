@@ -3,7 +3,8 @@ import { exercise, exerciseId } from "../catalogue/exercise";
 import { endpoints } from "../contract/endpoint";
 import { freeText, id, instant } from "../contract/fields";
 import { MAX_REPS_FOR_ESTIMATE } from "../weights/estimate";
-import { actualKg, bodyweightLimit } from "../weights/limits";
+import { bodyweightLimit, oneRepMaxLimit } from "../weights/limits";
+import { roundKg } from "../weights/units";
 import { best, bests, effort, lift, oneRepMax } from "./lift";
 import { trendPoint } from "./trend";
 
@@ -13,8 +14,12 @@ export const claimedReps = z
   .min(1, CLAIMED_REPS_MESSAGE)
   .max(MAX_REPS_FOR_ESTIMATE, CLAIMED_REPS_MESSAGE);
 
-/** A known 1RM is a weight for one rep. */
-const claimedLift = z.object({ exerciseId, actualKg, reps: claimedReps });
+/** A known 1RM is a weight for one rep. The least that it may be depends on the exercise. */
+const claimedLift = z.object({
+  exerciseId,
+  actualKg: z.number().max(oneRepMaxLimit.maxKg, oneRepMaxLimit.message("kg")).overwrite(roundKg),
+  reps: claimedReps,
+});
 export type ClaimedLift = z.infer<typeof claimedLift>;
 
 const liftDetail = z.object({

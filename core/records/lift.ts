@@ -11,6 +11,7 @@ export type Effort = z.infer<typeof effort>;
 /** A set that counts: neither a warm-up nor undone. */
 export interface WorkingSet extends Effort {
   id: string;
+  setNo: number;
   loadKg: number;
   doneAt: number;
 }
@@ -62,7 +63,9 @@ export const lift = z.object({
 });
 export type Lift = z.infer<typeof lift>;
 
-/** The order in which sets count. Ids settle ties, so that arrival order never does. */
-export function inOrderDone<S extends Pick<WorkingSet, "id" | "doneAt">>(sets: readonly S[]): S[] {
-  return [...sets].sort((a, b) => a.doneAt - b.doneAt || (a.id < b.id ? -1 : 1));
+/** The order in which sets count, whatever order they arrived in. */
+export function inOrderDone<S extends WorkingSet>(sets: readonly S[]): S[] {
+  return [...sets].sort(
+    (a, b) => a.doneAt - b.doneAt || a.setNo - b.setNo || (a.id < b.id ? -1 : 1),
+  );
 }

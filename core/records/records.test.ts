@@ -15,6 +15,7 @@ const daily = (...sets: [kg: number, reps: number, more?: Partial<LedgerSet>][])
     id: `set-${index}`,
     sessionId: `session-${index}`,
     session: "over",
+    setNo: 1,
     actualKg: kg,
     loadKg: kg,
     reps,

@@ -9,6 +9,7 @@ import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { oneRepMaxEntries } from "../db/tables/records";
 import { rebuildTotals } from "../history/totals";
+import { refreshInSessions } from "../session/crew-changes";
 import { requireLift } from "./lifts";
 import { rebuildLift } from "./rebuild";
 import type { LiftKey } from "./spans";
@@ -40,6 +41,7 @@ export async function addEntries(tx: Db, userId: string, entries: NewEntry[]): P
 export async function saveEntries(ctx: Context, userId: string, entries: NewEntry[]) {
   await ctx.db.transaction((tx) => addEntries(tx, userId, entries));
   ctx.realtime.refresh([userId], ["records", "workouts"]);
+  await refreshInSessions(ctx, userId);
 }
 
 export async function enterOneRepMaxes(ctx: Context, userId: string, claimed: ClaimedLift[]) {

@@ -10,10 +10,10 @@ const PAGE_SIZE = 20;
 
 /** `cursor` is the id of the last set of the page before. */
 export async function listPastSets(ctx: Context, lift: LiftKey, cursor?: string) {
-  const { id, sessionId, doneAt, actualKg, reps } = setLogs;
+  const { id, sessionId, setNo, doneAt, actualKg, reps } = setLogs;
   const records = ctx.db.select().from(personalRecords).where(eq(personalRecords.setLogId, id));
-  const beforeCursor = sql`(${doneAt}, ${id}) <
-    (select done_at, id from set_logs where id = ${cursor} and user_id = ${lift.userId})`;
+  const beforeCursor = sql`(${doneAt}, ${setNo}, ${id}) <
+    (select done_at, set_no, id from set_logs where id = ${cursor} and user_id = ${lift.userId})`;
   const rows = await ctx.db
     .select({ id, sessionId, doneAt, actualKg, reps, isRecord: exists(records).mapWith(Boolean) })
     .from(setLogs)
@@ -26,7 +26,7 @@ export async function listPastSets(ctx: Context, lift: LiftKey, cursor?: string)
         isWorkingSet,
       ),
     )
-    .orderBy(desc(doneAt), desc(id))
+    .orderBy(desc(doneAt), desc(setNo), desc(id))
     .limit(PAGE_SIZE + 1);
   const items = rows.slice(0, PAGE_SIZE);
   return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };

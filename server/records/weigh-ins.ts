@@ -6,6 +6,7 @@ import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { users } from "../db/tables/account";
 import { weighIns } from "../db/tables/records";
+import { refreshInSessions } from "../session/crew-changes";
 import { lockMember } from "./standings";
 
 /** Another weigh-in this soon is taken as a correction of the last. */
@@ -59,6 +60,7 @@ async function changeWeighIns(ctx: Context, userId: string, change: (tx: Db) => 
     await tx.update(users).set({ bodyweightKg: latest.valueKg }).where(eq(users.id, userId));
   });
   ctx.realtime.refresh([userId], ["account"]);
+  await refreshInSessions(ctx, userId);
 }
 
 export const addWeighIn = (ctx: Context, userId: string, kg: number) =>

@@ -29,7 +29,7 @@ export async function readWorkingSets(db: Db, spans: readonly Span[]): Promise<C
   const { id, userId, exerciseId, sessionId, actualKg, bodyweightKg, reps, doneAt } = setLogs;
   const columns = { id, userId, exerciseId, sessionId, actualKg, bodyweightKg, reps, doneAt };
   const rows = await db
-    .select({ ...columns, settled: setLogs.settled, session: sessionOfSet })
+    .select({ ...columns, setNo: setLogs.setNo, settled: setLogs.settled, session: sessionOfSet })
     .from(setLogs)
     .innerJoin(...within(spans, setLogs, doneAt))
     .where(and(isWorkingSet, isTakenIn));

@@ -2,9 +2,9 @@ import { FREE_HISTORY_DAYS } from "@samebar/core/plans/limits";
 import type { LiftDetail } from "@samebar/core/records/contract";
 import { RECORD_LABELS } from "@samebar/core/records/describe";
 import { MAX_REPS_FOR_ESTIMATE } from "@samebar/core/weights/estimate";
-import { router } from "expo-router";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import Lock from "lucide-react-native/icons/lock";
+import { openUpgrade } from "@/components/plans/show-failure";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
@@ -33,12 +33,7 @@ export function EstimateCard({
           icon={Lock}
           message={`The free plan shows the last ${FREE_HISTORY_DAYS} days. Your older sets are kept.`}
           action={
-            <Button
-              label="Unlock with Pro"
-              variant="secondary"
-              size="sm"
-              onPress={() => router.push("/upgrade")}
-            />
+            <Button label="Unlock with Pro" variant="secondary" size="sm" onPress={openUpgrade} />
           }
         />
       )}

@@ -1,0 +1,1 @@
+export { StrengthScreen as default } from "@/components/records/one-rep-max/strength-screen";

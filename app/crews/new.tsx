@@ -1,0 +1,1 @@
+export { NewCrewScreen as default } from "@/components/crews/new-crew-screen";

@@ -1,0 +1,33 @@
+import { crewsApi } from "@samebar/core/crews/contract";
+import { CrewList } from "@/components/crews/crew-list";
+import { ReceivedInvites } from "@/components/invites/received-invites";
+import { NotificationOffer } from "@/components/notifications/notification-offer";
+import { PasskeyOffer } from "@/components/passkeys/passkey-offer";
+import { PlanStatus } from "@/components/plans/plan-status";
+import { OpenSessions } from "@/components/session/open-sessions";
+import { Loaded } from "@/components/ui/loaded";
+import { Screen } from "@/components/ui/screen";
+import { useAccount, useMe } from "@/data/provider";
+import { useRead } from "@/data/requests";
+import { StartSessionButton } from "./start-session-button";
+
+export function HomeScreen() {
+  const { cache } = useAccount();
+  const [firstName] = useMe().name.split(" ");
+  const crews = useRead(crewsApi.mine);
+
+  return (
+    <Screen
+      title={`Hey, ${firstName}`}
+      onRefresh={() => cache.refresh()}
+      footer={crews.data?.length ? <StartSessionButton crews={crews.data} /> : undefined}
+    >
+      <PlanStatus />
+      <OpenSessions />
+      <ReceivedInvites />
+      <Loaded query={crews}>{(mine) => <CrewList crews={mine} />}</Loaded>
+      {crews.data?.length ? <NotificationOffer /> : null}
+      <PasskeyOffer />
+    </Screen>
+  );
+}

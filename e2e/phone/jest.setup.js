@@ -1,0 +1,15 @@
+import "react-native-gesture-handler/jestSetup";
+import { jest } from "@jest/globals";
+import { NativeModulesProxy } from "expo-modules-core";
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
+
+NativeModulesProxy.ReactNativePasskeys = { isSupported: () => true, create: jest.fn(), get: jest.fn() };
+// jest-expo's mocks are those of Expo Go on iOS. A store build is not Expo Go, and Android has channels.
+delete NativeModulesProxy.ExpoGo;
+NativeModulesProxy.ExpoNotificationChannelManager = { setNotificationChannelAsync: jest.fn() };
+NativeModulesProxy.ExpoNotificationChannelGroupManager = {};

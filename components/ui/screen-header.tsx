@@ -1,6 +1,7 @@
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useAndroidBack } from "@/hooks/use-android-back";
 import { cn } from "@/lib/cn";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
@@ -19,7 +20,7 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
   const isLong = title.length > LONGEST_LARGE_TITLE;
   return (
     <View className="min-h-[68px] flex-row items-center gap-3 px-5 pb-2 pt-4">
-      {onBack && <IconButton icon={ArrowLeft} label="Back" variant="secondary" onPress={onBack} />}
+      {onBack && <BackButton onPress={onBack} />}
       <Text
         level={title ? 1 : undefined}
         variant={isLong ? "heading" : "title"}
@@ -38,4 +39,9 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
       {action}
     </View>
   );
+}
+
+function BackButton({ onPress }: { onPress: () => void }) {
+  useAndroidBack(onPress);
+  return <IconButton icon={ArrowLeft} label="Back" variant="secondary" onPress={onPress} />;
 }

@@ -1,11 +1,12 @@
 import type { Href } from "expo-router";
 import { createContext, use, useState, type ReactNode, type Ref } from "react";
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, RefreshControl, View, type ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "@/hooks/use-theme";
 import { cn } from "@/lib/cn";
 import { goBack } from "@/lib/go-back";
 import { DotGrid } from "./dot-grid";
+import { PageScroll } from "./page-scroll";
 import { ScreenHeader } from "./screen-header";
 import { Text } from "./text";
 
@@ -78,15 +79,13 @@ export function Screen({
             />
           )}
           {scroll ? (
-            <ScrollView
+            <PageScroll
               ref={scrollRef}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
               contentContainerClassName={cn("grow gap-4 px-5 pb-6 pt-2", className)}
             >
               {content}
-            </ScrollView>
+            </PageScroll>
           ) : (
             <View className={cn("flex-1 gap-4 px-5 pt-2", className)}>{content}</View>
           )}

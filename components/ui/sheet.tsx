@@ -1,10 +1,12 @@
+import { useIsFocused } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import { useDeferredValue, useState, type ReactNode } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { cn } from "@/lib/cn";
 import { Button } from "./button";
 import { IconButton } from "./icon-button";
+import { PageScroll } from "./page-scroll";
 import { SheetFrame } from "./sheet-frame";
 import { Text } from "./text";
 import { ThemedView } from "./themed-view";
@@ -46,6 +48,8 @@ function OpenSheet({
   className,
   children,
 }: Omit<SheetProps, "open">) {
+  // A modal would otherwise cover a screen that a link or a notification opens.
+  const isScreenInFront = useIsFocused();
   const [unsavedFields] = useState(() => new Set<string>());
   const [asking, setAsking] = useState(false);
   const dismiss = () => (unsavedFields.size > 0 ? setAsking(true) : onClose());
@@ -72,6 +76,7 @@ function OpenSheet({
 
   return (
     <Modal
+      visible={isScreenInFront}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -82,13 +87,9 @@ function OpenSheet({
         <ThemedView>
           <SheetFrame header={header} tall={tall} onDismiss={dismiss}>
             {scroll ? (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName={cn("gap-4 px-5 pb-5 pt-1", className)}
-              >
+              <PageScroll contentContainerClassName={cn("gap-4 px-5 pb-5 pt-1", className)}>
                 {content}
-              </ScrollView>
+              </PageScroll>
             ) : (
               <View className={cn("flex-1 gap-4 px-5 pt-1", className)}>{content}</View>
             )}

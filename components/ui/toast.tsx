@@ -3,7 +3,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { errorMessage } from "@/lib/error-message";
@@ -32,6 +32,7 @@ let showing: Message | undefined;
 
 function show(message: Message): void {
   showing = message;
+  AccessibilityInfo.announceForAccessibility(message.title);
   Toast.show({
     type: "message",
     props: message,
@@ -54,7 +55,6 @@ function ToastCard({ kind, title, detail, action }: Message) {
     <View className="w-full max-w-page px-3" style={!action && styles.letsTapsThrough}>
       <View
         role="alert"
-        aria-live="polite"
         className="min-h-14 flex-row items-center gap-3 rounded-2xl border border-ink/20 bg-inset px-4 py-1.5"
       >
         <Icon {...LOOKS[kind]} />

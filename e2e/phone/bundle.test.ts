@@ -15,7 +15,9 @@ test.for(["ios", "android"])(
 
     const { sources } = JSON.parse(await readFile(`${bundle}.map`, "utf8"));
     expect(sources).toContain("/platform/native/alerts.ts");
-    expect(sources.filter((source) => /^\/(dev|e2e|bench|server)\/|\.test\.tsx?$/.test(source))).toEqual([]);
+    expect(
+      sources.filter((source) => /^\/(dev|e2e|bench|server)\/|\.test\.tsx?$/.test(source)),
+    ).toEqual([]);
   },
 );
 
@@ -23,5 +25,7 @@ test.for([
   ["", "Set EXPO_PUBLIC_API_URL to your server's address"],
   ["http://api.samebar.test", "EXPO_PUBLIC_API_URL must be an https:// address"],
 ])("a build for the address '%s' fails and says why", async ([EXPO_PUBLIC_API_URL, message]) => {
-  await expect(exportBundle("android", { settings: { EXPO_PUBLIC_API_URL } })).rejects.toThrow(message);
+  await expect(exportBundle("android", { settings: { EXPO_PUBLIC_API_URL } })).rejects.toThrow(
+    message,
+  );
 });

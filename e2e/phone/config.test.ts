@@ -11,21 +11,40 @@ afterAll(remove);
 const read = (path) => readFile(join(folder, path), "utf8");
 
 describe("Android", async () => {
-  const xml = await AndroidConfig.Manifest.readAndroidManifestAsync(join(folder, "android/app/src/main/AndroidManifest.xml"));
+  const xml = await AndroidConfig.Manifest.readAndroidManifestAsync(
+    join(folder, "android/app/src/main/AndroidManifest.xml"),
+  );
   const permissions = (node) =>
     xml.manifest["uses-permission"]
       .filter(({ $ }) => $["tools:node"] === node)
       .map(({ $ }) => $["android:name"].replace("android.permission.", ""));
 
   test("asks only for permissions that the app uses", () => {
-    expect(permissions(undefined)).toEqual(["ACCESS_COARSE_LOCATION", "ACCESS_FINE_LOCATION", "INTERNET", "SCHEDULE_EXACT_ALARM", "VIBRATE"]);
-    expect(permissions("remove")).toEqual(["READ_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW", "WRITE_EXTERNAL_STORAGE"]);
+    expect(permissions(undefined)).toEqual([
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
+      "INTERNET",
+      "SCHEDULE_EXACT_ALARM",
+      "VIBRATE",
+    ]);
+    expect(permissions("remove")).toEqual([
+      "READ_EXTERNAL_STORAGE",
+      "SYSTEM_ALERT_WINDOW",
+      "WRITE_EXTERNAL_STORAGE",
+    ]);
   });
 
   test("opens its own scheme, and the server's invite and referral links", () => {
     const filters = AndroidConfig.Manifest.getMainActivityOrThrow(xml)["intent-filter"];
     const links = filters.flatMap(({ $: filter, data = [] }) =>
-      data.map(({ $ }) => [$["android:scheme"], $["android:host"], $["android:pathPrefix"], filter?.["android:autoVerify"]].filter(Boolean)),
+      data.map(({ $ }) =>
+        [
+          $["android:scheme"],
+          $["android:host"],
+          $["android:pathPrefix"],
+          filter?.["android:autoVerify"],
+        ].filter(Boolean),
+      ),
     );
     expect(links).toEqual([
       ["samebar"],
@@ -38,7 +57,9 @@ describe("Android", async () => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(xml).$;
     expect(application["android:allowBackup"]).toBe("false");
     expect(application["android:usesCleartextTraffic"]).toBeUndefined();
-    expect(AndroidConfig.Manifest.getMainApplicationMetaDataValue(xml, "com.google.android.geo.API_KEY")).toBe("maps-key");
+    expect(
+      AndroidConfig.Manifest.getMainApplicationMetaDataValue(xml, "com.google.android.geo.API_KEY"),
+    ).toBe("maps-key");
   });
 
   test("has room for the cache and the set queue", async () => {
@@ -68,7 +89,10 @@ describe("iOS", async () => {
   test("is entitled to the server's links and passkeys, and to alerts that pass Focus", () => {
     expect(entitlements).toEqual({
       "aps-environment": "development",
-      "com.apple.developer.associated-domains": ["applinks:api.samebar.test", "webcredentials:api.samebar.test"],
+      "com.apple.developer.associated-domains": [
+        "applinks:api.samebar.test",
+        "webcredentials:api.samebar.test",
+      ],
       "com.apple.developer.usernotifications.time-sensitive": true,
     });
   });

@@ -2,16 +2,21 @@ import android from "jest-expo/android/jest-preset.js";
 import ios from "jest-expo/ios/jest-preset.js";
 
 const SOURCE = "\\.[jt]sx?$";
-const SHIPPED_UNCOMPILED = "@?expo|@?react-native|standard-navigation|@rn-primitives|@shopify|lucide";
+const SHIPPED_UNCOMPILED =
+  "@?expo|@?react-native|standard-navigation|@rn-primitives|@shopify|lucide";
 
 /** The production entry and the phone's services, with only native code mocked. */
-const projectFor = ({ watchPlugins, ...preset }) => ({
+const projectFor = (preset) => ({
   ...preset,
+  watchPlugins: undefined,
   rootDir: `${import.meta.dirname}/../..`,
   testMatch: ["**/*.test.tsx"],
   setupFilesAfterEnv: ["<rootDir>/e2e/phone/jest.setup.js"],
   transform: { ...preset.transform, "\\.mjs$": preset.transform[SOURCE] },
-  transformIgnorePatterns: [`/node_modules/(?!${SHIPPED_UNCOMPILED})`, ...preset.transformIgnorePatterns.slice(1)],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${SHIPPED_UNCOMPILED})`,
+    ...preset.transformIgnorePatterns.slice(1),
+  ],
 });
 
 export default { projects: [ios, android].map(projectFor), testTimeout: 180_000, maxWorkers: 2 };

@@ -8,7 +8,11 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
 
-NativeModulesProxy.ReactNativePasskeys = { isSupported: () => true, create: jest.fn(), get: jest.fn() };
+NativeModulesProxy.ReactNativePasskeys = {
+  isSupported: () => true,
+  create: jest.fn(),
+  get: jest.fn(),
+};
 // jest-expo's mocks are those of Expo Go on iOS. A store build is not Expo Go, and Android has channels.
 delete NativeModulesProxy.ExpoGo;
 NativeModulesProxy.ExpoNotificationChannelManager = { setNotificationChannelAsync: jest.fn() };

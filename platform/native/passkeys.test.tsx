@@ -6,7 +6,8 @@ const failWith = (code, message) =>
   native.ReactNativePasskeys.get.mockRejectedValueOnce(Object.assign(new Error(message), { code }));
 
 test("closing the system's prompt is not a failure", async () => {
-  if (Platform.OS === "ios") failWith("ERR_USER_CANCELLED", "User cancelled the passkey interaction");
+  if (Platform.OS === "ios")
+    failWith("ERR_USER_CANCELLED", "User cancelled the passkey interaction");
   else failWith("Passkey Get", "UserCancelled");
   expect(await passkeys.get({ challenge: "abc" })).toBeNull();
 });

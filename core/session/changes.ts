@@ -1,4 +1,4 @@
-import { findSet, type LoggedSet } from "./set";
+import { findSet, setKey, type LoggedSet, type SetRef } from "./set";
 import {
   assignmentOf,
   findMember,
@@ -34,9 +34,18 @@ export function withAssignment(
   return { ...member, assignments: { ...member.assignments, [itemId]: assignment } };
 }
 
+export function withRecordSets(state: SessionState, recordSets: SetRef[]): SessionState {
+  const members = state.members.map((member) => ({
+    ...member,
+    recordSets: recordSets.filter(({ userId }) => userId === member.userId).map(setKey),
+  }));
+  return { ...state, members };
+}
+
 export function applyChange(state: SessionState, change: SessionChange): SessionState {
   const { version } = change;
   if ("set" in change) return { ...withSet(state, change.set), version };
+  if ("recordSets" in change) return { ...withRecordSets(state, change.recordSets), version };
   // A member who deletes their account takes their sets with them.
   const sets = state.sets.filter((set) => findMember(change.outline, set.userId));
   return { ...change.outline, sets, version };

@@ -5,7 +5,7 @@ import { HOUR } from "../time/durations";
 import { actualKg } from "../weights/limits";
 import { unit } from "../weights/units";
 import { workoutItem } from "../workouts/workout";
-import { loggedSet, MAX_SETS_PER_EXERCISE, type LoggedSet } from "./set";
+import { loggedSet, MAX_SETS_PER_EXERCISE, type LoggedSet, type SetRef } from "./set";
 
 export const ABANDONED_AFTER_MS = 3 * HOUR;
 
@@ -103,9 +103,9 @@ export type SessionOutline = z.infer<typeof sessionOutline>;
 export const sessionState = sessionOutline.extend({ version: z.int(), sets: z.array(loggedSet) });
 export type SessionState = z.infer<typeof sessionState>;
 
-/** What takes a session from `version - 1` to `version`: one set, or a new outline. */
+/** What takes a session from `version - 1` to `version`: one set, its records or its outline. */
 export type SessionChange = { sessionId: string; version: number } & (
-  { set: LoggedSet } | { outline: SessionOutline }
+  { set: LoggedSet } | { recordSets: SetRef[] } | { outline: SessionOutline }
 );
 
 export function findMember(session: SessionOutline, userId: string): SessionMember | undefined {

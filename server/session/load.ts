@@ -1,6 +1,6 @@
 import { Refusal } from "@samebar/core/contract/refusal";
+import { withRecordSets } from "@samebar/core/session/changes";
 import { inJoiningOrder } from "@samebar/core/session/people";
-import { setKey } from "@samebar/core/session/set";
 import type { SessionState } from "@samebar/core/session/state";
 import { workoutTitle } from "@samebar/core/workouts/splits";
 import type { Db } from "../db/database";
@@ -37,18 +37,13 @@ export async function loadSession(db: Db, sessionId: string): Promise<LoadedSess
     swappedFrom: everExerciseIds.filter((id) => id !== exerciseId).map(exerciseOf),
   }));
   const members = stored.profiles.flatMap(({ attendee }) => {
-    const isTheirs = ({ userId }: { userId: string }) => userId === attendee.userId;
-    const recordSets = stored.recordSets.filter(isTheirs).map(setKey);
-    return stored.seats.filter(isTheirs).map((seat) => ({ ...attendee, ...seat, recordSets }));
+    const seat = stored.seats.find(({ userId }) => userId === attendee.userId);
+    return seat ? { ...attendee, ...seat, recordSets: [] } : [];
   });
+  const state = { ...stored.session, title: workoutTitle(stored.workout), items, members };
 
   return {
-    state: inJoiningOrder({
-      ...stored.session,
-      title: workoutTitle(stored.workout),
-      items,
-      members,
-    }),
+    state: withRecordSets(inJoiningOrder(state), stored.recordSets),
     crew: stored.profiles.filter((profile) => profile.inCrew),
   };
 }

@@ -67,7 +67,7 @@ const PROFILES = jsonRows(`
     select user_id from session_members where session_id = sessions.id
     union all select user_id from crew_members where crew_id = sessions.crew_id))`);
 
-const RECORD_SETS = jsonRows(`
+export const RECORD_SETS = jsonRows(`
   select distinct set_logs.user_id as "userId", item_id as "itemId", set_no as "setNo", warm_up as "warmUp"
   from personal_records join set_logs on set_logs.id = set_log_id
   where personal_records.session_id = sessions.id order by 2, 3`);

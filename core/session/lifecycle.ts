@@ -1,11 +1,16 @@
 import { requireHost } from "./guards";
 import { currentItem } from "./progress";
-import type { SessionState } from "./state";
+import { ABANDONED_AFTER_MS, type SessionState } from "./state";
 
 const standingSets = (state: SessionState) => state.sets.filter((set) => !set.undone);
 
 function lastLiftAt(state: SessionState): number {
   return Math.max(state.startedAt ?? 0, ...standingSets(state).map((set) => set.doneAt));
+}
+
+/** A phone's guess, from its own clock, that the server has closed a session meanwhile. */
+export function seemsAbandoned(state: SessionState, now: number): boolean {
+  return state.status === "live" && now - lastLiftAt(state) >= ABANDONED_AFTER_MS;
 }
 
 export function start(state: SessionState, senderId: string, now: number): SessionState {

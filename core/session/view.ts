@@ -3,6 +3,7 @@ import { currentItem, plannedSets, setsOf } from "./progress";
 import { setKey, type LoggedSet } from "./set";
 import {
   assignmentOf,
+  findMember,
   isPresent,
   type Adjustment,
   type SessionItem,
@@ -74,7 +75,7 @@ function rowOf(
     skipped,
     warmsUp,
     extraSets,
-    mayLog: isViewer || member.crewMayLog,
+    mayLog: isViewer || (member.crewMayLog && isPresent(findMember(state, viewer.userId))),
     targetKg,
     plannedSets: Math.max(plannedSets(member, item), sets.at(-1)?.setNo ?? 0),
     sets,

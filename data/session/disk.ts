@@ -4,7 +4,7 @@ import type { Account } from "../account";
 export type Disk = ReturnType<typeof createDisk>;
 
 /** Writes to the phone's storage in order, off the caller's way. Only a key's last value is written. */
-export function createDisk({ storage, cache }: Account) {
+export function createDisk({ storage, cache, socket, onClose }: Account) {
   const unwritten = new Map<string, object | null>();
   const failed = new Map<string, object | null>();
   const full = createStore<boolean>(() => false);
@@ -27,14 +27,18 @@ export function createDisk({ storage, cache }: Account) {
     full.setState(failed.size > 0);
   }
 
+  const writeSoon = () => void (writing = writing.then(writeAll));
+  const retry = setInterval(() => failed.size > 0 && writeSoon(), socket.timing.slowestRetryMs);
+  onClose(() => clearInterval(retry));
+
   return {
-    /** True while something is held in memory alone. Each later write tries it again. */
+    /** True while something is held in memory alone. */
     full,
     /** `null` removes the key. */
     write(key: string, value: object | null): void {
       unwritten.delete(key);
       unwritten.set(key, value);
-      writing = writing.then(writeAll);
+      writeSoon();
     },
     async read<Value>(prefix: string): Promise<Value[]> {
       const entries = await storage.entries(prefix);

@@ -6,9 +6,14 @@ import { createStore } from "zustand/vanilla";
 import type { LiveSocket } from "../socket";
 import { backoffMs, isFinal } from "./retry";
 
+/** Just after launch there is no link yet, which is not worth an error on screen. */
+const QUIET_FAILURES = 2;
+
 interface Reflection {
   snapshot?: SessionSnapshot;
-  /** Why the last load failed. */
+  /** False while the snapshot is only what the phone had stored. */
+  hasLoaded: boolean;
+  /** Why there is no snapshot. */
   error?: Refusal;
 }
 
@@ -16,7 +21,7 @@ export type Mirror = ReturnType<typeof createMirror>;
 
 /** The server's state of one session: changes are applied in order, and a gap means a reload. */
 export function createMirror(socket: LiveSocket, sessionId: string, stored?: SessionSnapshot) {
-  const store = createStore<Reflection>(() => ({ snapshot: stored }));
+  const store = createStore<Reflection>(() => ({ snapshot: stored, hasLoaded: false }));
   const early = new Map<number, SessionChange>();
   let announcedVersion = 0;
   let loads = Promise.resolve();
@@ -34,7 +39,7 @@ export function createMirror(socket: LiveSocket, sessionId: string, stored?: Ses
     catchUp = setTimeout(
       () => {
         catchUp = undefined;
-        if (isBehind() && !loading && socket.connected.getState()) reload();
+        if (isBehind() && !loading) reload();
       },
       backoffMs(failures, socket.timing),
     );
@@ -49,7 +54,7 @@ export function createMirror(socket: LiveSocket, sessionId: string, stored?: Ses
     let { state } = snapshot;
     for (let change; (change = early.get(state.version + 1));) state = applyChange(state, change);
     for (const held of early.keys()) if (held <= state.version) early.delete(held);
-    store.setState({ snapshot: { ...snapshot, state }, error: undefined });
+    store.setState({ snapshot: { ...snapshot, state }, hasLoaded: true, error: undefined });
   }
 
   async function fetchWith(
@@ -78,7 +83,8 @@ export function createMirror(socket: LiveSocket, sessionId: string, stored?: Ses
 
   function fail(error: unknown): void {
     if (isFinal(error)) store.setState({ snapshot: undefined, error });
-    else if (isRefusal(error)) store.setState({ error });
+    else if (isRefusal(error) && version() < 0 && failures > QUIET_FAILURES)
+      store.setState({ error });
   }
 
   const reload = () => void load(sessionEvents.follow).catch(fail);

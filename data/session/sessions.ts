@@ -38,6 +38,7 @@ export const sessionsOf = perAccount((account) => {
     show({
       userId,
       restored,
+      now: account.services.clock.now(),
       mirrors: mirrors.all,
       entries: queue.entries.getState(),
       connected: socket.connected.getState(),
@@ -66,14 +67,10 @@ export const sessionsOf = perAccount((account) => {
   for (const source of [queue.entries, socket.connected, disk.full])
     onClose(source.subscribe(publish));
 
-  // The queue first: a session shown without it would offer sets that are already logged.
-  const ready = queue
-    .restore()
-    .then(() => mirrors.restore())
-    .finally(() => {
-      restored = true;
-      publish();
-    });
+  const ready = Promise.all([queue.restore(), mirrors.restore()]).finally(() => {
+    restored = true;
+    publish();
+  });
 
   return {
     ...queuedActions(account, queue, (sessionId) => store.getState().sessions[sessionId]?.state),

@@ -1,5 +1,6 @@
 import type { Refusal } from "@samebar/core/contract/refusal";
 import type { SessionSnapshot } from "@samebar/core/session/events";
+import { seemsAbandoned } from "@samebar/core/session/lifecycle";
 import { applyPending, reportedSet } from "@samebar/core/session/pending";
 import type { LoggedSet } from "@samebar/core/session/set";
 import { takesPart, type SessionState } from "@samebar/core/session/state";
@@ -43,6 +44,7 @@ export interface Shown {
 
 interface Sources extends Pick<Shown, "restored" | "connected" | "storageFull"> {
   userId: string;
+  now: number;
   mirrors: ReadonlyMap<string, Mirror>;
   entries: QueueEntry[];
 }
@@ -67,7 +69,7 @@ function showSession(
 }
 
 export function show(sources: Sources): Shown {
-  const { userId, mirrors, entries, ...status } = sources;
+  const { userId, now, mirrors, entries, ...status } = sources;
   const shown: Shown = {
     ...status,
     sessions: {},
@@ -77,12 +79,19 @@ export function show(sources: Sources): Shown {
     refused: [],
   };
 
+  // Shown without the stored queue, a session would offer sets that are already logged.
+  if (!status.restored) return shown;
+
   for (const [sessionId, mirror] of mirrors) {
-    const { snapshot, error } = mirror.store.getState();
-    const session = snapshot && showSession(snapshot, sources);
-    if (session) shown.sessions[sessionId] = session;
-    else shown.errors[sessionId] = error;
-    if (session && takesPart(session.state, userId)) shown.mySessionId = sessionId;
+    const { snapshot, hasLoaded, error } = mirror.store.getState();
+    if (!snapshot) {
+      shown.errors[sessionId] = error;
+      continue;
+    }
+    const session = showSession(snapshot, sources);
+    shown.sessions[sessionId] = session;
+    const isStale = !hasLoaded && seemsAbandoned(session.state, now);
+    if (takesPart(session.state, userId) && !isStale) shown.mySessionId = sessionId;
   }
 
   for (const { kind, key, payload, refusal } of entries) {

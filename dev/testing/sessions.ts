@@ -51,6 +51,7 @@ export function driveSession(
 
   return {
     id: sessionId,
+    host,
     socketOf,
     send,
     state,

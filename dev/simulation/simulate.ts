@@ -1,0 +1,100 @@
+import { setTimeout } from "node:timers/promises";
+import { isDeepStrictEqual } from "node:util";
+import { isRefusal } from "@samebar/core/contract/refusal";
+import { setKey } from "@samebar/core/session/set";
+import type { SessionState } from "@samebar/core/session/state";
+import { SECOND } from "@samebar/core/time/durations";
+import { abandon } from "@samebar/core/session/lifecycle";
+import { setLogs } from "@samebar/server/db/tables/session";
+import { changeSession } from "@samebar/server/session/change";
+import { loadSession } from "@samebar/server/session/load";
+import { eq } from "drizzle-orm";
+import { createDice } from "../dice";
+import type { Phone } from "../testing/phone";
+import type { World } from "../testing/world";
+import { fillGym } from "./gym";
+import { createLedger } from "./ledger";
+import { mendLink, MOVES, type Turn } from "./moves";
+
+const TURNS = 80;
+/** The last turns race whatever ends the session. */
+const ENDING_TURN = 68;
+const PATIENCE_MS = 30 * SECOND;
+
+/** Resolves to the phones that `findLaggards` still names once patience has run out. */
+async function waitOut(findLaggards: () => Phone[] | Promise<Phone[]>): Promise<Phone[]> {
+  const deadline = Date.now() + PATIENCE_MS;
+  for (;;) {
+    const laggards = await findLaggards();
+    if (laggards.length === 0 || Date.now() > deadline) return laggards;
+    await setTimeout(25);
+  }
+}
+
+const comparable = (state?: SessionState) =>
+  state && { ...state, sets: new Map(state.sets.map((set) => [setKey(set), set])) };
+
+async function phonesOutOfStep(world: World, sessionId: string, phones: Phone[]): Promise<Phone[]> {
+  const sending = phones.filter(
+    ({ shown }) => !shown.connected || !shown.sessions[sessionId]?.synced,
+  );
+  if (sending.length > 0) return sending;
+  const truth = comparable((await loadSession(world.db, sessionId)).state);
+  return phones.filter(
+    ({ shown }) => !isDeepStrictEqual(comparable(shown.sessions[sessionId]?.state), truth),
+  );
+}
+
+function endSomehow(
+  { world, dice, race }: Pick<Turn, "world" | "dice" | "race">,
+  sessionId: string,
+  phones: Phone[],
+): void {
+  const hosts = phones.filter(
+    ({ shown, account }) => shown.sessions[sessionId]?.state.hostId === account.userId,
+  );
+  const ending = dice.pick(["host", "host", "abandoned", "none"]);
+  if (ending === "host") for (const phone of hosts) phone.sessions.end(sessionId);
+  if (ending === "abandoned")
+    race(
+      changeSession(world.ctx, sessionId, ({ state }) =>
+        state.status === "live" ? abandon(state) : state,
+      ),
+    );
+}
+
+/** One session full of faults. The seed fixes the dice; real sockets decide who wins each race. */
+export async function simulate(world: World, servers: { port: number }[], seed: number) {
+  const [dice, ledger] = [createDice(seed), createLedger()];
+  const { sessionId, phones } = await fillGym(world, servers, dice);
+  const racing: Promise<unknown>[] = [];
+  const race = (request: Promise<unknown>) =>
+    void racing.push(request.catch((error: unknown) => error));
+
+  try {
+    for (const phone of phones) phone.sessions.follow(sessionId);
+    await waitOut(() => phones.filter(({ shown }) => !shown.sessions[sessionId]));
+
+    for (let turn = 0; turn < TURNS; turn++) {
+      const [phone, move] = [dice.pick(phones), dice.pick(MOVES)];
+      const shown = phone?.shown.sessions[sessionId];
+      if (phone && shown) await move?.({ ...shown, world, dice, ledger, phone, race });
+      // After a restart, the member opens the session's screen again.
+      phone?.sessions.follow(sessionId);
+      if (turn === ENDING_TURN) endSomehow({ world, dice, race }, sessionId, phones);
+      await Promise.all([phone?.sessions.saved(), setTimeout(dice.between(1, 12))]);
+    }
+
+    phones.forEach(mendLink);
+    const failure = (await Promise.all(racing)).find(
+      (result) => result instanceof Error && (!isRefusal(result) || result.code === "internal"),
+    );
+    if (failure) throw new Error(`Seed ${seed} made the server fail`, { cause: failure });
+
+    const diverged = await waitOut(() => phonesOutOfStep(world, sessionId, phones));
+    const stored = await world.db.select().from(setLogs).where(eq(setLogs.sessionId, sessionId));
+    return { ...ledger.audit(stored), diverged: diverged.length };
+  } finally {
+    for (const phone of phones) phone.close();
+  }
+}

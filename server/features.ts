@@ -4,17 +4,18 @@ import { crewsFeature } from "./crews/feature";
 import { exercisesFeature } from "./exercises/feature";
 import type { Feature } from "./feature";
 import { historyFeature } from "./history/feature";
-import { leaderboardsFeature } from "./leaderboards/feature";
 import { invitesFeature } from "./invites/feature";
-import { peopleFeature } from "./people/feature";
+import { leaderboardsFeature } from "./leaderboards/feature";
 import { notificationsFeature } from "./notifications/feature";
 import { operationsFeature } from "./operations/feature";
 import { passkeysFeature } from "./passkeys/feature";
+import { peopleFeature } from "./people/feature";
+import { plansFeature } from "./plans/feature";
+import { recapFeature } from "./recap/feature";
 import { recordsFeature } from "./records/feature";
+import { referralsFeature } from "./referrals/feature";
 import { sessionFeature } from "./session/feature";
 import { workoutsFeature } from "./workouts/feature";
-import { plansFeature } from "./plans/feature";
-import { referralsFeature } from "./referrals/feature";
 
 export const features: Feature[] = [
   operationsFeature,
@@ -30,6 +31,7 @@ export const features: Feature[] = [
   leaderboardsFeature,
   plansFeature,
   referralsFeature,
+  recapFeature,
   notificationsFeature,
   sessionFeature,
   recordsFeature,

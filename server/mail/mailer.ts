@@ -12,18 +12,27 @@ export interface Mail {
 export type Mailer = ReturnType<typeof createMailer>;
 
 // Shorter than a phone's patience, so that sign-in can say what went wrong.
-const TIMEOUT_MS = 10_000;
+const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 10_000 };
 
 export function createMailer({ url, from }: Settings["mail"]) {
-  const address = new URL(url);
-  for (const timeout of ["connectionTimeout", "greetingTimeout", "socketTimeout"]) {
-    if (!address.searchParams.has(timeout)) address.searchParams.set(timeout, String(TIMEOUT_MS));
+  /** Options in the operator's address win over `defaults`. */
+  function transportWith(defaults: Record<string, number | boolean>) {
+    const address = new URL(url);
+    for (const [option, value] of Object.entries(defaults)) {
+      if (!address.searchParams.has(option)) address.searchParams.set(option, String(value));
+    }
+    return createTransport(address.href, { from });
   }
-  const transport = createTransport(address.href, { from });
+  const direct = transportWith(TIMEOUTS);
+  const pooled = transportWith({ ...TIMEOUTS, pool: true, maxRequeues: 1 });
+
   return {
-    async send(mail: Mail): Promise<void> {
-      await transport.sendMail(mail);
+    send: async (mail: Mail): Promise<void> => void (await direct.sendMail(mail)),
+    /** Reuses connections of its own, so that a sign-in code never waits behind a Monday's recaps. */
+    sendInBulk: async (mail: Mail): Promise<void> => void (await pooled.sendMail(mail)),
+    close(): void {
+      direct.close();
+      pooled.close();
     },
-    close: () => transport.close(),
   };
 }

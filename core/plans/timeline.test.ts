@@ -73,7 +73,10 @@ describe("free Pro days", () => {
 
   test("wait for a paid plan and its grace", () => {
     const facts = { paidPeriods: [paid(10, 40)], gifts: [gift(12)] };
-    expect(planAt(day(43) - SECOND, facts)).toMatchObject({ status: "grace", freeProDaysBanked: 30 });
+    expect(planAt(day(43) - SECOND, facts)).toMatchObject({
+      status: "grace",
+      freeProDaysBanked: 30,
+    });
     expect(planAt(day(43), facts)).toMatchObject({ gifted: true, periodEnd: day(73) });
   });
 
@@ -88,7 +91,9 @@ describe("free Pro days", () => {
   });
 
   test("are each lived exactly once, however payments and gifts fall", () => {
-    const spans = fc.array(fc.tuple(fc.nat(120), fc.integer({ min: 1, max: 30 })), { maxLength: 4 });
+    const spans = fc.array(fc.tuple(fc.nat(120), fc.integer({ min: 1, max: 30 })), {
+      maxLength: 4,
+    });
     const days = Array.from({ length: 300 }, (_, index) => index);
     fc.assert(
       fc.property(spans, spans, (payments, presents) => {

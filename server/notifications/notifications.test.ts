@@ -10,7 +10,8 @@ const world = useWorld({ LOG_LEVEL: "silent" });
 
 const register = (member: Member, token: string) =>
   member.api(notificationsApi.register, { body: { token } });
-const tokensOf = async ({ id }: Member) => (await pushTargets(world.db, id)).map(({ token }) => token);
+const tokensOf = async ({ id }: Member) =>
+  (await pushTargets(world.db, id)).map(({ token }) => token);
 
 test.each([
   ["notifyRecords", ["invite", "session"]],
@@ -29,7 +30,9 @@ test("a push that fails holds up no other", async () => {
   const [ada, ben] = [await world.member("Ada"), await world.member("Ben")];
   const reached: string[] = [];
   const send = (userId: string) =>
-    userId === ada.id ? Promise.reject(new Error("Unregistered")) : Promise.resolve(void reached.push(userId));
+    userId === ada.id
+      ? Promise.reject(new Error("Unregistered"))
+      : Promise.resolve(void reached.push(userId));
   notify({ ...world.ctx, notifier: { send } }, [ada.id, ben.id], {
     kind: "session",
     title: "Your crew is starting",

@@ -117,7 +117,9 @@ test("of ten racing claims to a session, two get through", async () => {
       await requireSessionAllowance(world.ctx, tx, id, sessionId);
       await countSession(world.ctx, tx, [id], sessionId);
     });
-  const outcomes = await Promise.allSettled(Array.from({ length: 10 }, () => takePart(randomUUID())));
+  const outcomes = await Promise.allSettled(
+    Array.from({ length: 10 }, () => takePart(randomUUID())),
+  );
   expect(outcomes.filter(({ status }) => status === "fulfilled")).toHaveLength(2);
 });
 

@@ -44,7 +44,9 @@ test("a receipt delivered many times starts one period, for one account", async 
   expect((await readPlanFacts(world.db, ada.id)).paidPeriods).toEqual([
     { plan: "pro_yearly", startsAt: receipt.startsAt, endsAt: receipt.endsAt },
   ]);
-  await expect(startPaidPeriod(world.ctx, ben.id, receipt)).rejects.toThrow("another Samebar account");
+  await expect(startPaidPeriod(world.ctx, ben.id, receipt)).rejects.toThrow(
+    "another Samebar account",
+  );
   expect((await standingOf(ben)).entitlement.plan).toBe("trial");
 });
 
@@ -79,7 +81,9 @@ describe("the operator's command", () => {
 
   test("says what is wrong with its arguments", async () => {
     await Promise.all([
-      expect(grant("nobody@example.com", "30")).rejects.toThrow("No member has that e-mail address"),
+      expect(grant("nobody@example.com", "30")).rejects.toThrow(
+        "No member has that e-mail address",
+      ),
       expect(grant("ada@example.com", "0")).rejects.toThrow("DAYS: give a whole number from 1 to"),
     ]);
   });

@@ -71,7 +71,9 @@ export function recapMail({ email, name, unsubscribeUrl }: Reader, wording: Reca
           [figureCard(records, 32), `${HALF};padding-left:8px`],
         ),
         ...listings.map(listingCard),
-        smallPrint(html`${WHY} <a href="${unsubscribeUrl}" style="color:${COLORS.ink}">Unsubscribe</a>`),
+        smallPrint(
+          html`${WHY} <a href="${unsubscribeUrl}" style="color:${COLORS.ink}">Unsubscribe</a>`,
+        ),
       ],
     }),
   };

@@ -36,12 +36,18 @@ async function readRecords(db: Db, userId: string, week: Week): Promise<Recap["r
     .from(sessionTotals)
     .innerJoin(
       personalRecords,
-      and(eq(personalRecords.sessionId, sessionTotals.sessionId), eq(personalRecords.userId, userId)),
+      and(
+        eq(personalRecords.sessionId, sessionTotals.sessionId),
+        eq(personalRecords.userId, userId),
+      ),
     )
     .innerJoin(setLogs, eq(setLogs.id, personalRecords.setLogId))
     .where(sessionsOf(userId, week))
     .orderBy(exerciseId, desc(actualKg), desc(reps));
-  const exerciseOf = await lookUpExercises(db, sets.map((set) => set.exerciseId));
+  const exerciseOf = await lookUpExercises(
+    db,
+    sets.map((set) => set.exerciseId),
+  );
   return sets
     .map((set) => ({ ...set, exercise: exerciseOf(set.exerciseId) }))
     .sort((one, other) => other.actualKg - one.actualKg);
@@ -54,9 +60,16 @@ async function readRanks(db: Db, userId: string, week: Week): Promise<Recap["cre
     .innerJoin(crews, eq(crews.id, crewMembers.crewId))
     .where(eq(crewMembers.userId, userId))
     .orderBy(crewMembers.joinedAt);
-  const standings = await readStandings(db, myCrews.map((crew) => crew.id), week);
+  const standings = await readStandings(
+    db,
+    myCrews.map((crew) => crew.id),
+    week,
+  );
   return myCrews.flatMap(({ id, name }) => {
-    const board = rankBy(standings.filter((standing) => standing.crewId === id), "volumeKg");
+    const board = rankBy(
+      standings.filter((standing) => standing.crewId === id),
+      "volumeKg",
+    );
     const mine = board.find((standing) => standing.id === userId);
     return mine ? [{ ...mine, name, size: board.length }] : [];
   });

@@ -17,7 +17,12 @@ interface DueRecap {
 
 export const sendRecap = job<DueRecap>("send-recap", async (ctx, { userId, timeZone, weekEnd }) => {
   const [member] = await ctx.db
-    .select({ email: users.email, name: users.name, unit: users.unit, token: recaps.unsubscribeToken })
+    .select({
+      email: users.email,
+      name: users.name,
+      unit: users.unit,
+      token: recaps.unsubscribeToken,
+    })
     .from(users)
     .innerJoin(recaps, eq(recaps.userId, users.id))
     .where(and(eq(users.id, userId), eq(users.recapOptIn, true)));
@@ -28,6 +33,9 @@ export const sendRecap = job<DueRecap>("send-recap", async (ctx, { userId, timeZ
   const recap = await readRecap(ctx.db, userId, week, weekOf(weekEnd, timeZone, 2));
   const unsubscribeUrl = ctx.settings.publicUrl + unsubscribePath(member.token);
   await ctx.mailer.sendInBulk(
-    recapMail({ ...member, unsubscribeUrl }, wordRecap(recap, { unit: member.unit, week, timeZone })),
+    recapMail(
+      { ...member, unsubscribeUrl },
+      wordRecap(recap, { unit: member.unit, week, timeZone }),
+    ),
   );
 });

@@ -43,8 +43,10 @@ export function serveUnsubscribe(pages: FastifyInstance, { db, realtime }: Conte
 
   void pages.register((scope, _options, registered) => {
     // RFC 8058 lets a mail provider post either kind of form. The token alone matters.
-    scope.addContentTypeParser("multipart/form-data", { parseAs: "buffer" }, (_request, _body, done) =>
-      done(null),
+    scope.addContentTypeParser(
+      "multipart/form-data",
+      { parseAs: "buffer" },
+      (_request, _body, done) => done(null),
     );
     scope.post<WithToken>(path, async ({ params }, reply) => {
       const userId = await holderOf(db, params.token);

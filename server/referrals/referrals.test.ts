@@ -15,7 +15,8 @@ beforeEach(() => world.clock.freeze());
 
 const referralsOf = (member: Member) => member.api(referralsApi.mine);
 const planOf = async (member: Member) => (await member.api(plansApi.standing)).entitlement;
-const enter = (member: Member, code: string) => member.api(referralsApi.enterCode, { body: { code } });
+const enter = (member: Member, code: string) =>
+  member.api(referralsApi.enterCode, { body: { code } });
 
 async function friendOf(referrer: Member, name = "Ben") {
   const friend = await world.member(name);
@@ -39,7 +40,10 @@ test("a friend's first payment banks 30 days, which start when the trial ends", 
   world.clock.advance(15 * DAY - SECOND);
   expect(await planOf(ada)).toMatchObject({ plan: "trial", freeProDaysBanked: 30 });
   world.clock.advance(SECOND);
-  expect(await planOf(ada)).toMatchObject({ gifted: true, periodEnd: world.clock.now() + 30 * DAY });
+  expect(await planOf(ada)).toMatchObject({
+    gifted: true,
+    periodEnd: world.clock.now() + 30 * DAY,
+  });
 });
 
 test("the 12th friend earns days and the 13th doesn't, even when they pay together", async () => {
@@ -73,7 +77,11 @@ test("days outlast the friend's account, and their receipt never earns again", a
 });
 
 test("a code is taken however it is typed, again and again, but only one", async () => {
-  const [ada, ben, cal] = [await world.member("Ada"), await world.member("Ben"), await world.member("Cal")];
+  const [ada, ben, cal] = [
+    await world.member("Ada"),
+    await world.member("Ben"),
+    await world.member("Cal"),
+  ];
   const [{ code }, again] = await Promise.all([referralsOf(ada), referralsOf(ada)]);
   expect(again.code).toBe(code);
   await enter(ben, ` ${formatShareCode(code).toLowerCase()} `);
@@ -89,7 +97,9 @@ test("no one refers themselves, their own referrer or an established member", as
   await buy(payer);
 
   await expect(enter(ada, code)).rejects.toThrow("your own code");
-  await expect(enter(ada, (await referralsOf(await friendOf(ada))).code)).rejects.toThrow("someone you invited");
+  await expect(enter(ada, (await referralsOf(await friendOf(ada))).code)).rejects.toThrow(
+    "someone you invited",
+  );
   await expect(enter(payer, code)).rejects.toThrow("for new members");
   await expect(enter(await freeMember(world, "Fay"), code)).rejects.toThrow("for new members");
 });

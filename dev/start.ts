@@ -7,6 +7,7 @@ import { developmentDatabase } from "./database";
 import { EXPO_CLI, QUIET_EXPO } from "./expo";
 import { LOOPBACK } from "./loopback";
 import { claimPorts } from "./ports";
+import { startSampleCrew } from "./sample-crew";
 import { appLinksTo } from "./stand-ins/app-links";
 import { startInboxPage } from "./stand-ins/inbox/page";
 
@@ -60,6 +61,8 @@ async function run(): Promise<void> {
     extraFeatures: forPhone ? [] : [appLinksTo(appUrl)],
   });
 
+  const sampleCrew = await startSampleCrew(server.ctx, server.url);
+
   const addresses = {
     App: appUrl,
     ...(!forPhone && { "Two phones": `${appUrl}/phones.html` }),
@@ -68,15 +71,18 @@ async function run(): Promise<void> {
       ? "mail goes to SMTP_URL"
       : `http://localhost:${ports.inbox} (${standIns.inbox.url})`,
     Model: `${server.ctx.settings.ai.baseUrl}${given.AI_BASE_URL ? "" : " (stand-in)"}`,
+    "Sample crew": `sign in as ${sampleCrew.addresses.join(" or ")}`,
+    Crewmates: `${sampleCrew.simulatedNames.join(" and ")} join its sessions by themselves`,
   };
   console.log("\nSamebar is running. Ctrl-C stops it.\n");
   for (const [name, address] of Object.entries(addresses))
-    console.log(`  ${name.padEnd(12)}${address}`);
+    console.log(`  ${name.padEnd(13)}${address}`);
   console.log();
 
   const expo = startExpo(host, ports.app, apiUrl);
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => expo.kill());
   await once(expo, "exit");
+  sampleCrew.stop();
   await server.stop();
   await Promise.all([standIns.close(), inboxPage.close()]);
   process.exit(expo.exitCode ?? 0);

@@ -31,7 +31,7 @@ test("check 3: an invite left for 7 days shows expired and can't be accepted", a
   await expect(invitee.getByText("Create your first crew")).toBeVisible();
 
   await owner.reload();
-  await expect(owner.getByText("Expired", { exact: true })).toBeVisible();
+  await expect(owner.getByRole("group").filter({ hasText: "Ben Okafor" })).toContainText("Expired");
   await expect(owner.getByText("1 of 8")).toBeVisible();
 });
 

@@ -43,12 +43,14 @@ export function TrendChart({ name, trend, unit }: TrendChartProps) {
       {first && latest && chosen ? (
         <>
           <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-1">
-            <Figure
-              size="display"
-              value={estimateParts(chosen.valueKg, unit).figure}
-              unit={unit}
-              label={formatDay(chosen.at, now)}
-            />
+            <View role="status" aria-label="Chosen value">
+              <Figure
+                size="display"
+                value={estimateParts(chosen.valueKg, unit).figure}
+                unit={unit}
+                label={formatDay(chosen.at, now)}
+              />
+            </View>
             {latest !== first && (
               <Figure
                 size="lead"

@@ -2,6 +2,6 @@ import { useLocalSearchParams } from "expo-router";
 import { SummaryScreen } from "@/components/history/summary/summary-screen";
 
 export default function SummaryRoute() {
-  const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
-  return <SummaryScreen sessionId={sessionId} />;
+  const { sessionId, from } = useLocalSearchParams<{ sessionId: string; from?: string }>();
+  return <SummaryScreen sessionId={sessionId} fromHistory={from === "history"} />;
 }

@@ -3,18 +3,17 @@ import { HOUR } from "@samebar/core/time/durations";
 import { FlashList } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
 import { useCallback, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Loaded } from "@/components/ui/loaded";
 import { Screen } from "@/components/ui/screen";
 import { useHistory } from "@/data/history/use-history";
 import { useMe } from "@/data/provider";
 import { useNow } from "@/hooks/use-now";
-import { MonthCard } from "./calendar/month-card";
-import { FilterBar } from "./filters/filter-bar";
 import { asQuery, isFiltered, type Filters } from "./filters/filters";
 import { ListEnd } from "./list/list-end";
+import { ListTop } from "./list/list-top";
 import { NoSessions } from "./list/no-sessions";
-import { OngoingSessions, useOngoingSessions } from "./list/ongoing-sessions";
+import { useOngoingSessions } from "./list/ongoing-sessions";
 import { SessionCard } from "./list/session-card";
 
 const keyOf = (session: HistoryEntry) => session.id;
@@ -55,15 +54,7 @@ export function HistoryScreen() {
         onEndReachedThreshold={3}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View className="gap-4 pb-4 pt-2">
-            {hasHistory && (
-              <>
-                <MonthCard now={now} onChoose={(period) => setFilters({ ...filters, period })} />
-                <FilterBar now={now} filters={filters} onChange={setFilters} />
-              </>
-            )}
-            {!isFiltered(filters) && <OngoingSessions sessions={ongoing} />}
-          </View>
+          <ListTop now={now} hasHistory={hasHistory} filters={filters} onFilter={setFilters} />
         }
         ListEmptyComponent={<Loaded query={newest}>{explainEmptiness}</Loaded>}
         ListFooterComponent={<ListEnd history={history} />}

@@ -1,5 +1,6 @@
 import { crewsApi } from "@samebar/core/crews/contract";
 import { CrewList } from "@/components/crews/crew-list";
+import { MonthAtAGlance } from "@/components/history/calendar/month-at-a-glance";
 import { ReceivedInvites } from "@/components/invites/received-invites";
 import { NotificationOffer } from "@/components/notifications/notification-offer";
 import { PasskeyOffer } from "@/components/passkeys/passkey-offer";
@@ -26,6 +27,7 @@ export function HomeScreen() {
       <OpenSessions />
       <ReceivedInvites />
       <Loaded query={crews}>{(mine) => <CrewList crews={mine} />}</Loaded>
+      <MonthAtAGlance />
       {crews.data?.length ? <NotificationOffer /> : null}
       <PasskeyOffer />
     </Screen>

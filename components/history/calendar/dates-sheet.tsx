@@ -1,15 +1,13 @@
 import { daysBetween, type CalendarDay } from "@samebar/core/history/month";
-import { countOf } from "@samebar/core/text/count";
 import type { Period } from "@samebar/core/time/period";
 import { useState } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Pager } from "@/components/ui/pager";
 import { Sheet } from "@/components/ui/sheet";
-import { cn } from "@/lib/cn";
-import { formatDate } from "@/lib/dates";
 import { formatPeriod } from "@/lib/format-period";
-import { DayTile, MonthGrid } from "./month-grid";
+import { DayChoice } from "./day-choice";
+import { MonthGrid } from "./month-grid";
 import { useMonth } from "./use-month";
 
 interface DatesSheetProps {
@@ -37,29 +35,14 @@ export function DatesSheet({
     onClose();
   }
 
-  function drawDay(day: CalendarDay) {
-    const { from, to } = daysBetween(day.startsAt, day.startsAt);
-    const isMarked = marked !== undefined && from >= marked.from && to <= marked.to;
-    return (
-      <Pressable
-        role="checkbox"
-        aria-checked={isMarked}
-        aria-label={`${formatDate(from)}, ${countOf(day.sessions, "session")}`}
-        disabled={from > now}
-        onPress={() => setEnds(ends.length === 1 ? [...ends, from] : [from])}
-        className={cn(
-          "active:opacity-70",
-          isMarked ? "bg-ink/20" : "bg-ink/0",
-          from === marked?.from && "rounded-l-[14px]",
-          to === marked?.to && "rounded-r-[14px]",
-          from > now && "opacity-40",
-        )}
-      >
-        <View className="absolute inset-1 rounded-[10px] bg-card" />
-        <DayTile day={day} now={now} large />
-      </Pressable>
-    );
-  }
+  const drawDay = (day: CalendarDay) => (
+    <DayChoice
+      day={day}
+      marked={marked}
+      disabled={day.startsAt > now}
+      onPress={() => setEnds(ends.length === 1 ? [...ends, day.startsAt] : [day.startsAt])}
+    />
+  );
 
   return (
     <Sheet

@@ -4,6 +4,8 @@ import { useMemo, useState } from "react";
 import { useRead } from "@/data/requests";
 import { formatMonth } from "@/lib/dates";
 
+export type Month = ReturnType<typeof useMonth>;
+
 /** A month of my training that can be paged through, beginning with the one around `firstShown`. */
 export function useMonth(firstShown: number, now: number) {
   const [monthsLater, setMonthsLater] = useState(0);

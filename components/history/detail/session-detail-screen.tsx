@@ -72,7 +72,7 @@ function Actions({ log }: { log: SessionLog }) {
         label="Summary"
         variant="secondary"
         className="grow"
-        onPress={() => router.push(`/summary/${id}`)}
+        onPress={() => router.push(`/summary/${id}?from=history`)}
       />
       <Button
         label="Repeat"

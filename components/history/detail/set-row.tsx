@@ -1,6 +1,5 @@
 import type { Loading } from "@samebar/core/catalogue/exercise";
 import type { SessionLog } from "@samebar/core/history/session-log";
-import { RECORD_LABELS } from "@samebar/core/records/describe";
 import { setKey, type LoggedSet } from "@samebar/core/session/set";
 import { formatSet } from "@samebar/core/weights/format";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -15,12 +14,14 @@ import { RecordBadge } from "../badges";
 import { joinFacts } from "../facts";
 
 const LAYOUT = "min-h-11 flex-row items-center gap-3 py-1.5";
+const BEATEN = { weight: "weight", e1rm: "estimated 1RM", volume: "volume" };
 
 function notesOn(set: LoggedSet, log: SessionLog): string {
+  const beaten = log.myRecords[setKey(set)]?.map(({ kind }) => BEATEN[kind]);
   const heartRate = log.myHeartRates[setKey(set)];
   const logger = log.members.find(({ id }) => id === set.loggedBy)?.name ?? "a crewmate";
   return joinFacts(
-    ...(log.myRecords[setKey(set)] ?? []).map(({ kind }) => RECORD_LABELS[kind]),
+    beaten && `Best ${beaten.join(", ")}`,
     set.rpe !== null && `RPE ${set.rpe}`,
     heartRate !== undefined && `${heartRate} bpm`,
     set.loggedBy !== null && set.loggedBy !== set.userId && `Logged by ${logger}`,

@@ -53,7 +53,8 @@ export function FilterBar({ now, filters, onChange }: FilterBarProps) {
         label={exercise?.name ?? "Exercise"}
         selected={Boolean(exercise)}
         className="grow"
-        onPress={() => setChoosing("exercise")}
+        icon={exercise && X}
+        onPress={() => (exercise ? change({ exercise: undefined }) : setChoosing("exercise"))}
       />
       <Chip
         label={period ? formatPeriod(period, now) : "Dates"}

@@ -15,7 +15,8 @@ export function useOngoingSessions(): OpenSession[] {
   );
 }
 
-export function OngoingSessions({ sessions }: { sessions: OpenSession[] }) {
+export function OngoingSessions() {
+  const sessions = useOngoingSessions();
   if (sessions.length === 0) return null;
   return (
     <Card className="py-1">

@@ -7,8 +7,13 @@ import { BACK, BODY, FRONT, HEAD, OUTLINE } from "./body-shapes";
 
 export const opacityFor = (share: number) => 0.3 + 0.7 * share;
 
+interface BodyMapProps {
+  worked: Pick<MuscleWork, "muscle" | "share">[];
+  height?: number;
+}
+
 /** The body from the front and the back, with each muscle as bright as it was worked. */
-export function BodyMap({ worked }: { worked: MuscleWork[] }) {
+export function BodyMap({ worked, height = 280 }: BodyMapProps) {
   const { colors } = useTheme();
   const shares = new Map(worked.map((work) => [work.muscle, work.share]));
 
@@ -31,7 +36,7 @@ export function BodyMap({ worked }: { worked: MuscleWork[] }) {
 
   return (
     <View aria-hidden>
-      <Svg width="100%" height={280} viewBox={`0 0 ${2 * BODY.width} ${BODY.height}`}>
+      <Svg width="100%" height={height} viewBox={`0 0 ${2 * BODY.width} ${BODY.height}`}>
         {[FRONT, BACK].map((shapes, place) => (
           <G key={place} transform={`translate(${(place + 0.5) * BODY.width} 0)`}>
             {[1, -1].map((mirror) => drawHalf(shapes, mirror))}

@@ -3,7 +3,6 @@ import type { Block } from "@samebar/core/history/part";
 import { countOf } from "@samebar/core/text/count";
 import { formatChange, formatSet, formatVolume } from "@samebar/core/weights/format";
 import type { Unit } from "@samebar/core/weights/units";
-import { router } from "expo-router";
 import Dumbbell from "lucide-react-native/icons/dumbbell";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
@@ -56,13 +55,13 @@ function describeGain({ gainedKg, gainedReps }: TopSet, unit: Unit): string {
 }
 
 interface TopSetsProps {
-  sessionId: string;
   blocks: Block[];
   /** Undefined until the server has answered. */
   earlier?: LastTime["topSets"];
+  onSeeAll: () => void;
 }
 
-export function TopSets({ sessionId, blocks, earlier }: TopSetsProps) {
+export function TopSets({ blocks, earlier, onSeeAll }: TopSetsProps) {
   const { unit } = useMe();
   const topSets = compareTopSets(blocks, earlier ?? {});
   if (topSets.length === 0) return null;
@@ -95,11 +94,7 @@ export function TopSets({ sessionId, blocks, earlier }: TopSetsProps) {
             />
           );
         })}
-        <Button
-          label="See every set"
-          variant="link"
-          onPress={() => router.dismissTo(`/history/${sessionId}`)}
-        />
+        <Button label="See every set" variant="link" onPress={onSeeAll} />
       </List>
     </Card>
   );

@@ -4,23 +4,18 @@ import type { PersonalRecord } from "@samebar/core/records/bests";
 import { RECORD_LABELS } from "@samebar/core/records/describe";
 import { setKey } from "@samebar/core/session/set";
 import { formatChange, formatEstimate, formatSet } from "@samebar/core/weights/format";
-import type { Unit } from "@samebar/core/weights/units";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useState } from "react";
+import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { List, ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
+import { joinFacts } from "../facts";
 
 const SHOWN_AT_FIRST = 4;
-
-function describeGain({ kind, valueKg, previousKg }: PersonalRecord, unit: Unit): string {
-  const gainKg = valueKg - previousKg;
-  const gain = kind === "weight" ? formatChange(gainKg, unit) : `+${formatEstimate(gainKg, unit)}`;
-  return `${RECORD_LABELS[kind]} ${gain}`;
-}
 
 export function NewRecords({ log }: { log: SessionLog }) {
   const me = useMe();
@@ -39,25 +34,18 @@ export function NewRecords({ log }: { log: SessionLog }) {
       aria-label="New records"
       title="New records"
       icon={Trophy}
-      className="gap-1 pb-1"
+      className="gap-1 border-accent/40 pb-1"
     >
       <List>
         {shown.map(({ set, exercise, name, isMine }) => (
-          <ListRow
-            key={setKey(set)}
-            leading={<Avatar name={name} highlighted={isMine} />}
-            title={exercise.name}
-            subtitle={
-              log.myRecords[setKey(set)]
-                ?.map((record) => describeGain(record, me.unit))
-                .join("\n") ?? name
-            }
-            value={
-              <Text variant="label" tabular className="max-w-full">
-                {formatSet(set, me.unit, exercise.loading)}
-              </Text>
-            }
-          />
+          <View key={setKey(set)}>
+            <ListRow
+              leading={<Avatar name={name} highlighted={isMine} />}
+              title={formatSet(set, me.unit, exercise.loading)}
+              subtitle={joinFacts(isMine ? "You" : name, exercise.name)}
+            />
+            <Gains records={log.myRecords[setKey(set)]} />
+          </View>
         ))}
         {shown.length < records.length && (
           <Button
@@ -68,5 +56,26 @@ export function NewRecords({ log }: { log: SessionLog }) {
         )}
       </List>
     </Card>
+  );
+}
+
+function Gains({ records }: { records?: PersonalRecord[] }) {
+  const { unit } = useMe();
+  if (!records) return null;
+  return (
+    <View className="mb-3 ml-12 gap-1">
+      {records.map(({ kind, valueKg, previousKg }) => (
+        <View key={kind} className="flex-row flex-wrap justify-between gap-x-2">
+          <Text variant="caption" tone="muted">
+            {RECORD_LABELS[kind]}
+          </Text>
+          <Text variant="caption" tone="success" tabular className="font-semibold">
+            {kind === "e1rm"
+              ? `+${formatEstimate(valueKg - previousKg, unit)}`
+              : formatChange(valueKg - previousKg, unit)}
+          </Text>
+        </View>
+      ))}
+    </View>
   );
 }

@@ -1,6 +1,7 @@
 import { historyApi } from "@samebar/core/history/contract";
 import { partOf } from "@samebar/core/history/part";
 import type { SessionLog } from "@samebar/core/history/session-log";
+import { router } from "expo-router";
 import { ProgressionOffers } from "@/components/records/progression-offers";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
@@ -18,23 +19,33 @@ import { TopSets, VolumeChange } from "./last-time";
 import { MusclesCard } from "./muscles-card";
 import { NewRecords } from "./new-records";
 
-export function SummaryScreen({ sessionId }: { sessionId: string }) {
+interface SummaryScreenProps {
+  sessionId: string;
+  /** Opened from the session's detail, rather than as the session ends. */
+  fromHistory: boolean;
+}
+
+export function SummaryScreen({ sessionId, fromHistory }: SummaryScreenProps) {
   useFollowSession(sessionId);
   const query = useSessionLog(sessionId);
   const log = query.data;
+  const detail = `/history/${sessionId}` as const;
+  const openDetail = () => (fromHistory ? goBack(detail) : router.push(detail));
   return (
     <Screen
-      title={log?.status === "ended" ? "Session complete" : "Session summary"}
+      title={!fromHistory && log?.status === "ended" ? "Session complete" : "Session summary"}
       subtitle={joinFacts(log?.title, useWhenAndWho(log))}
-      back={false}
-      footer={<Button label="Done" size="lg" onPress={() => goBack("/")} />}
+      back={fromHistory && detail}
+      footer={
+        !fromHistory && <Button label="Done" size="lg" onPress={() => router.dismissTo("/")} />
+      }
     >
-      <LoadedLog query={query}>{(log) => <Summary log={log} />}</LoadedLog>
+      <LoadedLog query={query}>{(log) => <Summary log={log} onSeeAll={openDetail} />}</LoadedLog>
     </Screen>
   );
 }
 
-function Summary({ log }: { log: SessionLog }) {
+function Summary({ log, onSeeAll }: { log: SessionLog; onSeeAll: () => void }) {
   const mine = partOf(log, useMe().id);
   const { data: lastTime } = useRead(historyApi.lastTime, { params: { sessionId: log.id } });
   return (
@@ -49,7 +60,7 @@ function Summary({ log }: { log: SessionLog }) {
       <NewRecords log={log} />
       <ProgressionOffers sessionId={log.id} />
       <MusclesCard blocks={mine.blocks} />
-      <TopSets sessionId={log.id} blocks={mine.blocks} earlier={lastTime?.topSets} />
+      <TopSets blocks={mine.blocks} earlier={lastTime?.topSets} onSeeAll={onSeeAll} />
     </>
   );
 }

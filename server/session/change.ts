@@ -1,8 +1,8 @@
 import type { Receipt } from "@samebar/core/session/events";
-import { endIfAllDone } from "@samebar/core/session/lifecycle";
+import { endIfAllDone, hasJustClosed } from "@samebar/core/session/lifecycle";
 import { withLiftingOrder } from "@samebar/core/session/lifting-order";
 import { inJoiningOrder } from "@samebar/core/session/people";
-import { isOpen, type SessionState } from "@samebar/core/session/state";
+import type { SessionState } from "@samebar/core/session/state";
 import { eq } from "drizzle-orm";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
@@ -54,7 +54,7 @@ export function announceChange(
   // Taking part spends an allowance.
   if (listing(before) !== listing(after))
     ctx.realtime.refresh(crewIds, after.status === "live" ? ["sessions", "plan"] : ["sessions"]);
-  if (isOpen(before) && !isOpen(after)) settleSoon(ctx);
+  if (hasJustClosed(before, after)) settleSoon(ctx);
 }
 
 export async function changeSession(

@@ -38,9 +38,7 @@ export const sessionFeature: Feature = {
     on(sessionEvents.swap, swapExercise),
     on(sessionEvents.addItem, addExercise),
     on(sessionEvents.end, (ctx, sent) =>
-      command(ctx, sent, ({ state, now }) =>
-        end(state, sent.userId, Math.min(sent.payload.endedAt ?? now, now)),
-      ),
+      command(ctx, sent, ({ state, now }) => end(state, sent.userId, now, sent.payload.endedAt)),
     ),
     on(sessionEvents.leave, (ctx, sent) =>
       command(ctx, sent, ({ state }) => leave(state, sent.userId, sent.payload.userId)),

@@ -80,6 +80,23 @@ test("an end that was queued offline keeps its time", async () => {
   expect(await session.state()).toMatchObject({ status: "ended", endedAt });
 });
 
+test("a session that its host ended offline counts as ended, however late the phone syncs", async () => {
+  const { crewId, members } = await pair();
+  const [ada, ben] = members;
+  const session = await startSession(world, crewId, members);
+  const endedAt = world.clock.now() + HOUR;
+  world.clock.advance(DAY);
+  await world.runTimedWork();
+  await session.log(ada, { doneAt: endedAt - MINUTE });
+
+  const endAs = (member, at) => session.send(member, sessionEvents.end, { endedAt: at });
+  await expect(endAs(ben, endedAt)).rejects.toThrow("This session is over.");
+  await expect(endAs(ada, world.clock.now())).rejects.toThrow("This session is over.");
+  await endAs(ada, endedAt);
+
+  expect(await session.state()).toMatchObject({ status: "ended", endedAt });
+});
+
 test("it ends once those present have done all sets, an added one included", async () => {
   const { crewId, members } = await benchCrew(world, { Ada: 100, Ben: 60, Absent: 80 });
   const [ada, ben] = members;

@@ -3,6 +3,7 @@ import type { Receipt } from "@samebar/core/session/events";
 import { start } from "@samebar/core/session/lifecycle";
 import { invite, join } from "@samebar/core/session/people";
 import { isPresent, type SessionState } from "@samebar/core/session/state";
+import { HOUR } from "@samebar/core/time/durations";
 import type { Context } from "../context";
 import { requireMember, withCrewLocked } from "../crews/membership";
 import { sessions } from "../db/tables/session";
@@ -12,6 +13,9 @@ import { copyWorkout } from "../workouts/copy";
 import { announceChange, command, writeChange, type Changing, type Sent } from "./change";
 import { admit, refuseIfEngaged } from "./people";
 import { retarget } from "./targets";
+
+/** Each one notifies the crew. */
+const LOBBIES = { name: "lobbies", times: 60, perMs: HOUR, of: "sessions opened" };
 
 interface Lobby {
   crewId: string;
@@ -46,6 +50,7 @@ export async function openLobby(
   hostId: string,
   { crewId, workoutId, attendeeIds }: Lobby,
 ) {
+  await ctx.limiter.spend(LOBBIES, hostId);
   const now = ctx.clock.now();
   const opened = await withCrewLocked(ctx.db, crewId, async (tx) => {
     await requireMember(tx, crewId, hostId);

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { crewsApi } from "@samebar/core/crews/contract";
 import { sessionChanged, sessionEvents } from "@samebar/core/session/events";
 import { AS_PRESCRIBED } from "@samebar/core/session/state";
 import { DAY, MINUTE } from "@samebar/core/time/durations";
@@ -6,14 +7,7 @@ import { BENCH, benchCrew, enterOneRepMaxes } from "@samebar/dev/testing/lifters
 import { openLobby, startSession } from "@samebar/dev/testing/sessions";
 import { useWorld } from "@samebar/dev/testing/use-world";
 import { beforeEach, describe, expect, test } from "vitest";
-import { membershipOf } from "../crews/membership";
-import { crewMembers } from "../db/tables/crews";
-import {
-  closeCrewSession,
-  eraseFromSessions,
-  refreshInSessions,
-  removeFromCrewSessions,
-} from "./crew-changes";
+import { eraseFromSessions } from "./crew-changes";
 
 const world = useWorld();
 beforeEach(() => world.clock.freeze());
@@ -153,7 +147,6 @@ test("a 1RM entered in the lobby gives a target and a place in the order", async
   expect(names((await session.view()).exercises[0])).toEqual(["Ada", "Ben"]);
 
   await enterOneRepMaxes(ben, { [BENCH]: 60 });
-  await refreshInSessions(world.ctx, ben.id);
 
   expect((await session.view()).exercises[0].rows[0]).toMatchObject({ name: "Ben", targetKg: 45 });
 });
@@ -164,8 +157,7 @@ test("a member who is out of the crew hears no more, but their queued sets arriv
   const heard = [];
   (await session.socketOf(ben)).on(sessionChanged, (change) => heard.push(change));
 
-  await world.db.delete(crewMembers).where(membershipOf(crewId, ben.id));
-  await removeFromCrewSessions(world.ctx, crewId, ben.id);
+  await ada.api(crewsApi.removeMember, { params: { crewId, memberId: ben.id } });
   await session.log(ada);
   await session.send(ben, sessionEvents.setDone, { ...set, setNo: 2 });
 
@@ -190,16 +182,14 @@ test("a host who deletes their account is gone from the session, which goes on",
 test("deleting a crew frees its members for other sessions", async () => {
   const { crewId, session, ada, ben } = await trio();
   await session.log(ada);
-  await closeCrewSession(world.ctx, crewId);
+  await ada.api(crewsApi.delete, { params: { crewId } });
   const next = await startSession(world, await world.crew(ben, ada), [ben, ada]);
   expect(await next.state()).toMatchObject({ status: "live" });
 });
 
 describe("one phone", () => {
-  async function allowLogging(member, crewId, crewMayLog) {
-    await world.db.update(crewMembers).set({ crewMayLog }).where(membershipOf(crewId, member.id));
-    await refreshInSessions(world.ctx, member.id);
-  }
+  const allowLogging = (member, crewId, crewMayLog) =>
+    member.api(crewsApi.allowLogging, { params: { crewId }, body: { crewMayLog } });
 
   test("the crew logs for a member who allows it, until they withdraw that", async () => {
     const { crewId, session, ada, ben, cy } = await trio(2);

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { hasJustClosed } from "@samebar/core/session/lifecycle";
 import { setsLeft } from "@samebar/core/session/progress";
 import {
   findMember,
@@ -95,5 +96,5 @@ export async function saveOutline(
     .where(eq(sessions.id, id));
   if (before.items !== after.items) await saveItems(tx, after);
   await saveSeats(tx, before, after, now);
-  if (isOpen(before) && !isOpen(after)) await unsettleSets(tx, id);
+  if (hasJustClosed(before, after)) await unsettleSets(tx, id);
 }

@@ -86,8 +86,36 @@ function rowOf(
   };
 }
 
-/** Works out everything that a phone shows of a session. */
-export function viewSession(state: SessionState, viewer: Viewer): SessionView {
+export interface ViewedSession {
+  state: SessionState;
+  viewer: Viewer;
+  view: SessionView;
+}
+
+/** The exercises that no set has touched since `earlier`, if nothing else has changed. */
+function untouchedSince(
+  earlier: ViewedSession,
+  state: SessionState,
+  viewer: Viewer,
+): ExerciseView[] {
+  const { items, members, sets } = earlier.state;
+  if (viewer !== earlier.viewer || state.items !== items || state.members !== members) return [];
+  const changed = [
+    ...state.sets.filter((set, at) => set !== sets[at]),
+    ...sets.filter((set, at) => set !== state.sets[at]),
+  ];
+  return earlier.view.exercises.filter(
+    ({ item }) =>
+      !changed.some((set) => set.itemId === item.id || set.exerciseId === item.exercise.id),
+  );
+}
+
+/** Works out everything that a phone shows of a session. `earlier` only saves work. */
+export function viewSession(
+  state: SessionState,
+  viewer: Viewer,
+  earlier?: ViewedSession,
+): SessionView {
   const present = state.members.filter(isPresent);
   const me = present.filter((member) => member.userId === viewer.userId);
   // Offline, a phone waits only for those whose sets it logs itself.
@@ -95,8 +123,9 @@ export function viewSession(state: SessionState, viewer: Viewer): SessionView {
     (member) => viewer.connected || member.userId === viewer.userId || member.broughtAlong,
   );
 
-  const exercises = state.items.map((item) => {
-    const placeOf = (member: SessionMember) => assignmentOf(member, item.id).place ?? 0;
+  function viewExercise(item: SessionItem): ExerciseView {
+    const placeOf = (member: SessionMember) =>
+      assignmentOf(member, item.id).place ?? state.members.length;
     const rows = state.members
       .filter((member) => member.presence !== "invited")
       .sort((a, b) => placeOf(a) - placeOf(b))
@@ -104,10 +133,13 @@ export function viewSession(state: SessionState, viewer: Viewer): SessionView {
       .filter((row) => isPresent(row) || row.sets.length > 0);
     const waiting = rows.filter((row) => waitedFor.some(({ userId }) => userId === row.userId));
     return { item, rows, nextUpId: turnsToCome(waiting)[0]?.row.userId ?? null };
-  });
+  }
 
+  const untouched = earlier ? untouchedSince(earlier, state, viewer) : [];
   return {
-    exercises,
+    exercises: state.items.map(
+      (item) => untouched.find((exercise) => exercise.item.id === item.id) ?? viewExercise(item),
+    ),
     currentItemId: currentItem(state, waitedFor)?.id ?? null,
     myItemId: currentItem(state, me)?.id ?? null,
   };

@@ -31,6 +31,7 @@ export function createQueue(disk: Disk) {
 
   return {
     entries,
+    find,
     async restore(): Promise<void> {
       const stored = await disk.read<QueueEntry>(STORED_PREFIX);
       hold([...stored.filter(({ key }) => !find(key)), ...entries.getState()]);

@@ -1,5 +1,7 @@
+import type { SetReport } from "@samebar/core/session/events";
 import type { PlannedSet } from "@samebar/core/session/next-set";
-import { findSet, setKey, type LoggedSet } from "@samebar/core/session/set";
+import { pendingKey, type Pending } from "@samebar/core/session/pending";
+import { findSet, type LoggedSet } from "@samebar/core/session/set";
 import {
   assignmentOf,
   findMember,
@@ -18,6 +20,14 @@ type Lifted = Pick<LoggedSet, "actualKg" | "reps"> &
 
 type Correction = Partial<Pick<LoggedSet, "actualKg" | "reps" | "rpe" | "perSide">>;
 
+function setDone(
+  sessionId: string,
+  { loggedBy, ...set }: LoggedSet,
+  heartRate: number | null = null,
+) {
+  return { kind: "setDone", payload: { ...set, sessionId, heartRate } } satisfies Pending;
+}
+
 /** What a member does that shows at once and needs no connection. */
 export function queuedActions(
   account: Account,
@@ -28,22 +38,19 @@ export function queuedActions(
   // A change must win over what it replaces, even when this phone's clock is behind.
   const after = (earlier = 0, time = clock.now()) => Math.max(Math.round(time), earlier + 1);
 
-  function report(sessionId: string, set: LoggedSet, heartRate: number | null): void {
-    const { loggedBy, ...reported } = set;
-    queue.add({ kind: "setDone", payload: { ...reported, sessionId, heartRate } });
-  }
-
-  function revise(sessionId: string, shown: LoggedSet, change: Partial<LoggedSet>): void {
-    const queued = queue.entries
-      .getState()
-      .flatMap(({ kind, payload }) => (kind === "setDone" ? payload : []))
-      .find((payload) => payload.sessionId === sessionId && setKey(payload) === setKey(shown));
-    const set = { ...shown, ...findSet(stateOf(sessionId)?.sets ?? [], shown), ...queued };
-    report(
-      sessionId,
-      { ...set, ...change, editedAt: after(set.editedAt) },
-      queued?.heartRate ?? null,
-    );
+  /** Starts from the newest copy of the set, since the caller's may be from before a correction. */
+  function revise(
+    sessionId: string,
+    shown: LoggedSet,
+    change: (set: SetReport) => Partial<SetReport>,
+  ): void {
+    const known = setDone(sessionId, findSet(stateOf(sessionId)?.sets ?? [], shown) ?? shown);
+    const queued = queue.find(pendingKey(known));
+    const set = (queued?.kind === "setDone" ? queued : known).payload;
+    queue.add({
+      kind: "setDone",
+      payload: { ...set, ...change(set), editedAt: after(set.editedAt) },
+    });
   }
 
   return {
@@ -62,18 +69,20 @@ export function queuedActions(
         undone: false,
         loggedBy: account.userId,
       };
-      report(sessionId, set, heartRate);
+      queue.add(setDone(sessionId, set, heartRate));
       return set;
     },
 
-    correctSet: (sessionId: string, set: LoggedSet, correction: Correction): void => {
-      const { actualKg = set.actualKg, reps = set.reps, rpe = set.rpe } = correction;
-      // The plates that were noted no longer make a corrected weight.
-      const { perSide = actualKg === set.actualKg ? set.perSide : null } = correction;
-      revise(sessionId, set, { actualKg, reps, rpe, perSide, undone: false });
-    },
+    correctSet: (sessionId: string, shown: LoggedSet, correction: Correction): void =>
+      revise(sessionId, shown, (set) => {
+        const { actualKg = set.actualKg, reps = set.reps, rpe = set.rpe } = correction;
+        // The plates that were noted no longer make a corrected weight.
+        const { perSide = actualKg === set.actualKg ? set.perSide : null } = correction;
+        return { actualKg, reps, rpe, perSide, undone: false };
+      }),
 
-    undoSet: (sessionId: string, set: LoggedSet): void => revise(sessionId, set, { undone: true }),
+    undoSet: (sessionId: string, shown: LoggedSet): void =>
+      revise(sessionId, shown, () => ({ undone: true })),
 
     adjust: (
       sessionId: string,
@@ -96,7 +105,7 @@ export function queuedActions(
 
     /** Gives up a set that the server refused. */
     discard: ({ key }: { key: string }): void => {
-      const entry = queue.entries.getState().find((other) => other.key === key);
+      const entry = queue.find(key);
       if (entry?.refusal) queue.remove(entry);
     },
   };

@@ -1,14 +1,12 @@
+import { crewsApi } from "@samebar/core/crews/contract";
 import { HOUR, MINUTE } from "@samebar/core/time/durations";
 import { BENCH, benchCrew } from "@samebar/dev/testing/lifters";
 import { startPhone } from "@samebar/dev/testing/phone";
 import { startSession } from "@samebar/dev/testing/sessions";
 import { useWorld } from "@samebar/dev/testing/use-world";
 import { issueToken } from "@samebar/server/auth/devices";
-import { membershipOf } from "@samebar/server/crews/membership";
 import { devices } from "@samebar/server/db/tables/auth";
-import { crewMembers } from "@samebar/server/db/tables/crews";
 import { setLogs } from "@samebar/server/db/tables/session";
-import { removeFromCrewSessions } from "@samebar/server/session/crew-changes";
 import { eq } from "drizzle-orm";
 import { expect, onTestFinished, test } from "vitest";
 
@@ -212,11 +210,10 @@ test("a set from History is corrected offline, through the same queue", async ()
   expect(await stored()).toMatchObject([{ actualKg: 70, doneAt: set.doneAt }]);
 });
 
-test("a member who is removed from the crew loses sight of its session at once", async () => {
+test("a member who leaves the crew elsewhere loses sight of its session at once", async () => {
   const { crewId, session, phone, ada } = await training();
   phone.sessions.follow(session.id);
-  await world.db.delete(crewMembers).where(membershipOf(crewId, ada.id));
-  await removeFromCrewSessions(world.ctx, crewId, ada.id);
+  await ada.api(crewsApi.leave, { params: { crewId } });
 
   await expect.poll(() => phone.shown.errors[session.id]?.code).toBe("not_found");
   expect([phone.shown.sessions, phone.shown.mySessionId]).toEqual([{}, null]);

@@ -1,6 +1,6 @@
 import type { PayloadOf } from "@samebar/core/contract/event";
 import type { sessionEvents } from "@samebar/core/session/events";
-import { replaceEqualDeep } from "@tanstack/react-query";
+import { pendingKey } from "@samebar/core/session/pending";
 import { createStore } from "zustand/vanilla";
 import { perAccount } from "../account";
 import { createDisk } from "./disk";
@@ -34,19 +34,17 @@ export const sessionsOf = perAccount((account) => {
   });
   let restored = false;
 
-  const current = () =>
-    show({
-      userId,
-      restored,
-      now: account.services.clock.now(),
-      mirrors: mirrors.all,
-      entries: queue.entries.getState(),
-      connected: socket.connected.getState(),
-      storageFull: disk.full.getState(),
-    });
-  const store = createStore<Shown>(current);
-  // Whatever is unchanged keeps its identity, so a selector re-renders only for its own part.
-  const publish = () => store.setState(replaceEqualDeep(store.getState(), current()), true);
+  const sources = () => ({
+    userId,
+    restored,
+    now: account.services.clock.now(),
+    mirrors: mirrors.all,
+    entries: queue.entries.getState(),
+    connected: socket.connected.getState(),
+    storageFull: disk.full.getState(),
+  });
+  const store = createStore<Shown>(() => show(sources()));
+  const publish = () => store.setState((earlier) => show(sources(), earlier), true);
 
   const retiring = new WeakSet<QueueEntry["payload"]>();
 
@@ -83,11 +81,8 @@ export const sessionsOf = perAccount((account) => {
     join: (sessionId: string): Promise<void> => {
       const { mirror, release } = mirrors.hold(sessionId);
       // A leave that is still queued would otherwise undo this.
-      const entries = queue.entries
-        .getState()
-        .filter(({ payload }) => payload.sessionId === sessionId);
-      for (const entry of entries)
-        if (entry.kind === "leave" && entry.payload.userId === userId) queue.remove(entry);
+      const leave = queue.find(pendingKey({ kind: "leave", payload: { sessionId, userId } }));
+      if (leave) queue.remove(leave);
       return mirror.join().finally(release);
     },
     /** For what needs a connection. The change itself arrives like any other. */

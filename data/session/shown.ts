@@ -3,15 +3,14 @@ import type { SessionSnapshot } from "@samebar/core/session/events";
 import { seemsAbandoned } from "@samebar/core/session/lifecycle";
 import { applyPending, reportedSet } from "@samebar/core/session/pending";
 import type { LoggedSet } from "@samebar/core/session/set";
-import { takesPart, type SessionState } from "@samebar/core/session/state";
-import { viewSession, type SessionView } from "@samebar/core/session/view";
+import { takesPart } from "@samebar/core/session/state";
+import { viewSession, type ViewedSession } from "@samebar/core/session/view";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import type { Mirror } from "./mirror";
 import type { QueueEntry } from "./queue";
 
 /** The server's last state with this phone's queue applied on top. */
-export interface ShownSession {
-  state: SessionState;
-  view: SessionView;
+export interface ShownSession extends ViewedSession {
   mayTakeOver: boolean;
   /** The server has everything that was done on this phone. */
   synced: boolean;
@@ -52,23 +51,31 @@ interface Sources extends Pick<Shown, "restored" | "connected" | "storageFull"> 
 function showSession(
   snapshot: SessionSnapshot,
   { userId, connected, entries }: Sources,
+  earlier: ShownSession | undefined,
 ): ShownSession {
   const pending = entries.filter(
     (entry) => entry.payload.sessionId === snapshot.state.id && !entry.refusal,
   );
-  const state = pending.reduce(
-    (earlier, entry) => applyPending(earlier, entry, userId),
-    snapshot.state,
+  const state = replaceEqualDeep(
+    earlier?.state,
+    pending.reduce((soFar, entry) => applyPending(soFar, entry, userId), snapshot.state),
   );
+  const viewer = replaceEqualDeep(earlier?.viewer, {
+    userId,
+    connected,
+    bodyweightKg: snapshot.bodyweightKg,
+  });
   return {
     state,
-    view: viewSession(state, { userId, connected, bodyweightKg: snapshot.bodyweightKg }),
+    viewer,
+    view: viewSession(state, viewer, earlier),
     mayTakeOver: connected && snapshot.mayTakeOver && state.hostId !== userId,
     synced: pending.length === 0,
   };
 }
 
-export function show(sources: Sources): Shown {
+/** Whatever is as it was in `earlier` keeps its identity, so a selector re-renders only for its part. */
+export function show(sources: Sources, earlier?: Shown): Shown {
   const { userId, now, mirrors, entries, ...status } = sources;
   const shown: Shown = {
     ...status,
@@ -88,7 +95,7 @@ export function show(sources: Sources): Shown {
       shown.errors[sessionId] = error;
       continue;
     }
-    const session = showSession(snapshot, sources);
+    const session = showSession(snapshot, sources, earlier?.sessions[sessionId]);
     shown.sessions[sessionId] = session;
     const isStale = !hasLoaded && seemsAbandoned(session.state, now);
     if (takesPart(session.state, userId) && !isStale) shown.mySessionId = sessionId;
@@ -100,5 +107,5 @@ export function show(sources: Sources): Shown {
     if (refusal) shown.refused.push({ ...queued, message: refusal });
     else shown.queued.push(queued);
   }
-  return shown;
+  return replaceEqualDeep(earlier, shown);
 }

@@ -1,10 +1,12 @@
+import { deepStrictEqual } from "node:assert";
 import { setTimeout } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import { isRefusal } from "@samebar/core/contract/refusal";
+import { abandon } from "@samebar/core/session/lifecycle";
 import { setKey } from "@samebar/core/session/set";
 import type { SessionState } from "@samebar/core/session/state";
+import { viewSession } from "@samebar/core/session/view";
 import { SECOND } from "@samebar/core/time/durations";
-import { abandon } from "@samebar/core/session/lifecycle";
 import { setLogs } from "@samebar/server/db/tables/session";
 import { changeSession } from "@samebar/server/session/change";
 import { loadSession } from "@samebar/server/session/load";
@@ -63,7 +65,7 @@ function endSomehow(
     );
 }
 
-/** One session full of faults. The seed fixes the dice; real sockets decide who wins each race. */
+/** One session full of faults. The seed fixes who does what; real sockets decide who wins each race. */
 export async function simulate(world: World, servers: { port: number }[], seed: number) {
   const [dice, ledger] = [createDice(seed), createLedger()];
   const { sessionId, phones } = await fillGym(world, servers, dice);
@@ -76,9 +78,17 @@ export async function simulate(world: World, servers: { port: number }[], seed: 
     await waitOut(() => phones.filter(({ shown }) => !shown.sessions[sessionId]));
 
     for (let turn = 0; turn < TURNS; turn++) {
-      const [phone, move] = [dice.pick(phones), dice.pick(MOVES)];
+      // A move has dice of its own, so the way a race went doesn't change who does what next.
+      const [phone, move, moveDice] = [
+        dice.pick(phones),
+        dice.pick(MOVES),
+        createDice(seed * TURNS + turn),
+      ];
       const shown = phone?.shown.sessions[sessionId];
-      if (phone && shown) await move?.({ ...shown, world, dice, ledger, phone, race });
+      if (phone && shown) {
+        deepStrictEqual(shown.view, viewSession(shown.state, shown.viewer));
+        await move?.({ ...shown, world, dice: moveDice, ledger, phone, race });
+      }
       // After a restart, the member opens the session's screen again.
       phone?.sessions.follow(sessionId);
       if (turn === ENDING_TURN) endSomehow({ world, dice, race }, sessionId, phones);

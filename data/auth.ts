@@ -1,4 +1,5 @@
 import { authApi, type SignedIn } from "@samebar/core/auth/contract";
+import { deletionApi } from "@samebar/core/deletion/contract";
 import { createStore } from "zustand/vanilla";
 import { connectAccount, type Account, type DataServices } from "./account";
 import { createApi } from "./api";
@@ -62,6 +63,16 @@ export function createAuth(services: DataServices) {
       // Offline, the phone still forgets the token; it can be revoked from another device.
       void account.api(authApi.signOut).catch(() => undefined);
       await leave(account);
+    },
+    signOutEverywhere: async (account: Account): Promise<void> => {
+      await account.api(authApi.signOutEverywhere);
+      await leave(account);
+    },
+    /** Also clears all that the phone holds for the account, queued sets included. */
+    deleteAccount: async (account: Account): Promise<void> => {
+      await account.api(deletionApi.deleteAccount);
+      await leave(account);
+      await account.storage.clear("");
     },
   };
 }

@@ -2,6 +2,8 @@ import { accountFeature } from "./account/feature";
 import { authFeature } from "./auth/feature";
 import { crewsFeature } from "./crews/feature";
 import { exercisesFeature } from "./exercises/feature";
+import { deletionFeature } from "./deletion/feature";
+import { exportFeature } from "./export/feature";
 import type { Feature } from "./feature";
 import { historyFeature } from "./history/feature";
 import { invitesFeature } from "./invites/feature";
@@ -22,6 +24,8 @@ export const features: Feature[] = [
   authFeature,
   passkeysFeature,
   accountFeature,
+  exportFeature,
+  deletionFeature,
   crewsFeature,
   invitesFeature,
   peopleFeature,

@@ -2,12 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { GOALS } from "@samebar/core/account/goals";
 import { DAYS_PER_WEEK, goal, profileForm } from "@samebar/core/account/profile";
 import type { Unit } from "@samebar/core/weights/units";
-import Target from "lucide-react-native/icons/target";
-import UserRound from "lucide-react-native/icons/user-round";
-import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import type * as z from "zod";
-import { Card } from "@/components/ui/card";
 import { FormField } from "@/components/ui/form-field";
 import { Segmented } from "@/components/ui/segmented";
 import { Stepper } from "@/components/ui/stepper";
@@ -18,58 +14,58 @@ export function useProfileForm(unit: Unit, defaultValues: z.input<ReturnType<typ
   return useForm({ resolver: zodResolver(profileForm(unit)), defaultValues });
 }
 
-interface ProfileFieldsProps {
-  control: ReturnType<typeof useProfileForm>["control"];
-  unit: Unit;
-  /** Asked before the bodyweight, which is typed in that unit. */
-  unitChoice?: ReactNode;
+type InForm = Pick<ReturnType<typeof useProfileForm>, "control">;
+
+export function NameField({ control }: InForm) {
+  return (
+    <FormField
+      control={control}
+      name="name"
+      label="Name"
+      hint="Your crew sees it, and friends find you by it."
+      autoComplete="name"
+      autoCapitalize="words"
+      autoCorrect={false}
+    />
+  );
 }
 
-export function ProfileFields({ control, unit, unitChoice }: ProfileFieldsProps) {
+export function BodyweightField({ control, unit }: InForm & { unit: Unit }) {
+  return (
+    <FormField
+      control={control}
+      name="bodyweightKg"
+      label="Bodyweight"
+      hint="Only you see it. It counts in pull-ups and dips."
+      suffix={unit}
+      inputMode="decimal"
+    />
+  );
+}
+
+export function TrainingFields({ control }: InForm) {
   return (
     <>
-      <Card title="About you" icon={UserRound} className="gap-4">
-        <FormField
-          control={control}
-          name="name"
-          label="Name"
-          hint="Your crew sees it, and friends find you by it."
-          autoComplete="name"
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        {unitChoice}
-        <FormField
-          control={control}
-          name="bodyweightKg"
-          label="Bodyweight"
-          hint="Only you see it. It counts in pull-ups and dips."
-          suffix={unit}
-          inputMode="decimal"
-        />
-      </Card>
-      <Card title="Training" icon={Target} className="gap-4">
-        <Controller
-          control={control}
-          name="goal"
-          render={({ field: { value, onChange } }) => (
-            <Segmented
-              label="Goal"
-              hint={GOALS[value].meaning}
-              options={GOAL_OPTIONS}
-              value={value}
-              onChange={onChange}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="daysPerWeek"
-          render={({ field: { value, onChange } }) => (
-            <Stepper label="Days per week" {...DAYS_PER_WEEK} value={value} onChange={onChange} />
-          )}
-        />
-      </Card>
+      <Controller
+        control={control}
+        name="goal"
+        render={({ field: { value, onChange } }) => (
+          <Segmented
+            label="Goal"
+            hint={GOALS[value].meaning}
+            options={GOAL_OPTIONS}
+            value={value}
+            onChange={onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="daysPerWeek"
+        render={({ field: { value, onChange } }) => (
+          <Stepper label="Days per week" {...DAYS_PER_WEEK} value={value} onChange={onChange} />
+        )}
+      />
     </>
   );
 }

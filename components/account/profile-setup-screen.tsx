@@ -1,13 +1,18 @@
 import { accountApi } from "@samebar/core/account/contract";
 import { usualRack } from "@samebar/core/weights/rack";
 import type { Unit } from "@samebar/core/weights/units";
+import Dumbbell from "lucide-react-native/icons/dumbbell";
+import Target from "lucide-react-native/icons/target";
+import UserRound from "lucide-react-native/icons/user-round";
 import { useState } from "react";
+import { ReferralEntry } from "@/components/referrals/referral-entry";
 import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
 import { showRefusal } from "@/components/ui/form-field";
 import { Screen } from "@/components/ui/screen";
 import { useAuth } from "@/data/provider";
 import { useAction } from "@/data/requests";
-import { ProfileFields, useProfileForm } from "./profile-fields";
+import { BodyweightField, NameField, TrainingFields, useProfileForm } from "./profile-fields";
 import { RackFields, UnitChoice } from "./rack-fields";
 
 export function ProfileSetupScreen() {
@@ -36,12 +41,18 @@ export function ProfileSetupScreen() {
       back={false}
       footer={<Button label="Continue" size="lg" loading={setUp.isPending} onPress={submit} />}
     >
-      <ProfileFields
-        control={form.control}
-        unit={rack.unit}
-        unitChoice={<UnitChoice value={rack.unit} onChange={chooseUnit} />}
-      />
-      <RackFields rack={rack} onChange={setRack} />
+      <Card title="About you" icon={UserRound} className="gap-4">
+        <NameField control={form.control} />
+        <UnitChoice value={rack.unit} onChange={chooseUnit} />
+        <BodyweightField control={form.control} unit={rack.unit} />
+      </Card>
+      <Card title="Training" icon={Target} className="gap-4">
+        <TrainingFields control={form.control} />
+      </Card>
+      <Card title="Bar and plates" icon={Dumbbell} className="gap-4">
+        <RackFields rack={rack} onChange={setRack} />
+      </Card>
+      <ReferralEntry />
       <Button label="Use another e-mail address" variant="ghost" tone="muted" onPress={signOut} />
     </Screen>
   );

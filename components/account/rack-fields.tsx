@@ -1,9 +1,7 @@
 import { formatWeight } from "@samebar/core/weights/format";
 import { BARS, SMALLEST_PLATES } from "@samebar/core/weights/rack";
 import { toKg, unit as units, type Rack, type Unit } from "@samebar/core/weights/units";
-import Dumbbell from "lucide-react-native/icons/dumbbell";
 import { useState } from "react";
-import { Card } from "@/components/ui/card";
 import { Segmented } from "@/components/ui/segmented";
 import { OtherBarSheet } from "./other-bar-sheet";
 
@@ -23,7 +21,7 @@ export function RackFields({ rack, onChange }: { rack: Rack; onChange: (rack: Ra
   const isUsualBar = usualBars.some((bar) => bar.value === barKg);
 
   return (
-    <Card title="Bar and plates" icon={Dumbbell} className="gap-4">
+    <>
       <Segmented<number | "other">
         label="Barbell"
         options={[
@@ -49,6 +47,6 @@ export function RackFields({ rack, onChange }: { rack: Rack; onChange: (rack: Ra
           onClose={() => setTypingBar(false)}
         />
       )}
-    </Card>
+    </>
   );
 }

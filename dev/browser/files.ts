@@ -12,12 +12,15 @@ export const files: Files = {
       };
       input.click();
     }),
-  share({ name, mimeType, text }) {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  async share({ name, mimeType, write }) {
+    const pieces: string[] = [];
+    await write((text) => pieces.push(text));
+    const href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
     Object.assign(document.createElement("a"), { href, download: name }).click();
     URL.revokeObjectURL(href);
-    return Promise.resolve();
   },
+  // A download leaves no copy with the app.
+  discardShared: () => undefined,
 };
 
 export const sharing: Sharing = {

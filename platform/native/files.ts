@@ -1,9 +1,11 @@
 import { setStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import type { Files, Sharing } from "../files";
+
+const outbox = () => new Directory(Paths.cache, "outbox");
 
 export const files: Files = {
   async pick() {
@@ -13,11 +15,15 @@ export const files: Files = {
     const file = new File(picked.uri);
     return { name: picked.name, bytes: file.size, text: () => file.text() };
   },
-  async share({ name, mimeType, text }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
-    file.write(text);
+  async share({ name, mimeType, write }) {
+    const file = new File(outbox(), name);
+    file.create({ overwrite: true, intermediates: true });
+    await write((text) => file.write(text, { append: true }));
+    // The file stays, because on Android the receiving app may read it after the sheet has closed.
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+  discardShared() {
+    if (outbox().exists) outbox().delete();
   },
 };
 

@@ -2,12 +2,21 @@ import type { AccountChanges, Profile } from "@samebar/core/account/profile";
 import { fold } from "@samebar/core/text/fold";
 import { eq } from "drizzle-orm";
 import type { Context } from "../context";
-import { listCrews } from "../crews/crews";
 import { users } from "../db/tables/account";
+import { recordWeighIn } from "../records/weigh-ins";
+import { refreshInSessions } from "../session/crew-changes";
+import { withCrewmates } from "./crewmates";
 import { requireTimeZone } from "./time-zone";
 
 /** Crewmates see the name, and the targets that follow from the rest. */
-const NOTICED_BY_CREW = ["name", "unit", "barKg", "minPlateKg", "bodyweightKg"] as const;
+const NOTICED_BY_CREW = [
+  "name",
+  "unit",
+  "barKg",
+  "minPlateKg",
+  "bodyweightKg",
+  "warmUpSets",
+] as const;
 
 export function setUpProfile(ctx: Context, userId: string, profile: Profile): Promise<void> {
   return updateAccount(ctx, userId, { ...profile, hasProfile: true });
@@ -18,23 +27,29 @@ export async function updateAccount(
   userId: string,
   changes: AccountChanges & { hasProfile?: true },
 ): Promise<void> {
-  const { name, timeZone } = changes;
+  const { name, bodyweightKg, timeZone } = changes;
   if (Object.keys(changes).length === 0) return;
   if (timeZone !== undefined) requireTimeZone(timeZone);
 
-  await ctx.db
-    .update(users)
-    .set({ ...changes, nameKey: name && fold(name) })
-    .where(eq(users.id, userId));
+  await ctx.db.transaction(async (tx) => {
+    await tx
+      .update(users)
+      .set({ ...changes, nameKey: name && fold(name) })
+      .where(eq(users.id, userId));
+    if (bodyweightKg) await recordWeighIn(tx, userId, bodyweightKg, ctx.clock.now());
+  });
 
   ctx.realtime.refresh([userId], timeZone ? ["account", "history", "plan"] : ["account"]);
   if (NOTICED_BY_CREW.some((field) => field in changes)) await tellCrews(ctx, userId);
 }
 
 async function tellCrews(ctx: Context, userId: string): Promise<void> {
-  const crewmates = (await listCrews(ctx.db, userId)).flatMap((crew) => crew.members);
-  ctx.realtime.refresh(
-    [userId, ...crewmates.map(({ id }) => id)],
-    ["crews", "workouts", "sessions", "history", "records"],
-  );
+  await refreshInSessions(ctx, userId);
+  ctx.realtime.refresh(await withCrewmates(ctx.db, userId), [
+    "crews",
+    "workouts",
+    "sessions",
+    "history",
+    "records",
+  ]);
 }

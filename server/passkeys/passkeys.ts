@@ -1,7 +1,16 @@
 import { checked, Refusal } from "@samebar/core/contract/refusal";
 import type { Passkey, PasskeyProof, WebAuthnJson } from "@samebar/core/passkeys/contract";
 import { HOUR } from "@samebar/core/time/durations";
-import { generateRegistrationOptions, verifyRegistrationResponse } from "@simplewebauthn/server";
+import {
+  generateRegistrationOptions,
+  verifyRegistrationResponse,
+  type RegistrationResponseJSON,
+} from "@simplewebauthn/server";
+import {
+  decodeAttestationObject,
+  isoBase64URL,
+  type AttestationObject,
+} from "@simplewebauthn/server/helpers";
 import { and, eq } from "drizzle-orm";
 import { readMe } from "../account/me";
 import type { Context } from "../context";
@@ -55,13 +64,27 @@ export async function beginAddingPasskey(ctx: Context, userId: string): Promise<
   return { ...options };
 }
 
-export async function addPasskey(ctx: Context, userId: string, proof: PasskeyProof): Promise<void> {
-  const verdict = await verifyRegistrationResponse({
-    response: checked(newCredential, proof.credential),
+async function verified(ctx: Context, userId: string, response: RegistrationResponseJSON) {
+  // We ask for no certificates, and checking them would fetch from addresses that they name.
+  const attestation = decodeAttestationObject(
+    isoBase64URL.toBuffer(response.response.attestationObject),
+  );
+  if (attestation.get("fmt") !== "none" && !isSelfAttested(attestation)) return undefined;
+
+  const { registrationInfo } = await verifyRegistrationResponse({
+    response,
     expectedChallenge: (challenge) => redeemChallenge(ctx, `add for ${userId}`, challenge),
     ...expectedRelyingParty(ctx.settings),
-  }).catch(() => undefined);
-  const credential = verdict?.registrationInfo?.credential;
+  });
+  return registrationInfo?.credential;
+}
+
+const isSelfAttested = (attestation: AttestationObject) =>
+  attestation.get("fmt") === "packed" && !attestation.get("attStmt").get("x5c");
+
+export async function addPasskey(ctx: Context, userId: string, proof: PasskeyProof): Promise<void> {
+  const response = checked(newCredential, proof.credential);
+  const credential = await verified(ctx, userId, response).catch(() => undefined);
   if (!credential || credential.id.length > MAX_CREDENTIAL_ID_LENGTH)
     throw new Refusal("invalid", "We couldn't verify that passkey. Try adding it again.");
 
@@ -70,7 +93,7 @@ export async function addPasskey(ctx: Context, userId: string, proof: PasskeyPro
     .values({
       userId,
       credentialId: credential.id,
-      publicKey: Buffer.from(credential.publicKey).toString("base64url"),
+      publicKey: isoBase64URL.fromBuffer(credential.publicKey),
       counter: credential.counter,
       name: proof.deviceName,
       createdAt: ctx.clock.now(),

@@ -6,6 +6,7 @@ import {
   generateAuthenticationOptions,
   verifyAuthenticationResponse,
 } from "@simplewebauthn/server";
+import { isoBase64URL } from "@simplewebauthn/server/helpers";
 import { eq } from "drizzle-orm";
 import { admitDevice } from "../auth/devices";
 import type { Context } from "../context";
@@ -49,7 +50,7 @@ export async function signInWithPasskey(ctx: Context, proof: PasskeyProof): Prom
     response,
     credential: {
       id: passkey.credentialId,
-      publicKey: new Uint8Array(Buffer.from(passkey.publicKey, "base64url")),
+      publicKey: isoBase64URL.toBuffer(passkey.publicKey),
       counter: passkey.counter,
     },
     expectedChallenge: (challenge) => redeemChallenge(ctx, "sign-in", challenge),

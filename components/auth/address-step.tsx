@@ -8,6 +8,7 @@ import { PrivacyFacts } from "@/components/account/privacy-facts";
 import { PasskeySignIn } from "@/components/passkeys/passkey-sign-in";
 import { Button } from "@/components/ui/button";
 import { FormField, showRefusal } from "@/components/ui/form-field";
+import { Logo } from "@/components/ui/logo";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Sheet } from "@/components/ui/sheet";
@@ -62,9 +63,12 @@ export function AddressStep({ email, onSent }: AddressStepProps) {
       }
     >
       <Row className="flex-wrap justify-between pt-2">
-        <Text level={1} variant="heading" className="font-extrabold">
-          <Text tone="accent">Same</Text>bar
-        </Text>
+        <Row className="gap-2">
+          <Logo size={36} />
+          <Text level={1} variant="heading" className="font-extrabold">
+            <Text tone="accent">Same</Text>bar
+          </Text>
+        </Row>
         <PrivacyButton />
       </Row>
       <View className="grow justify-center gap-6">

@@ -44,7 +44,7 @@ export async function admitDevice(ctx: Context, userId: string, name: string): P
     .where(eq(devices.userId, userId))
     .orderBy(desc(devices.lastSeenAt))
     .offset(MAX_DEVICES);
-  await revoke(ctx, inArray(devices.id, longestUnused));
+  await signOutDevices(ctx, inArray(devices.id, longestUnused));
   ctx.realtime.refresh([userId], ["account"]);
   return { token, me: await readMe(ctx.db, userId) };
 }
@@ -82,7 +82,10 @@ export async function listDevices(ctx: Context, caller: Caller): Promise<SignedI
 }
 
 /** Revokes the tokens of the devices that meet every condition, and closes their sockets. */
-async function revoke(ctx: Context, ...conditions: [SQL, ...SQL[]]): Promise<number> {
+export async function signOutDevices(
+  ctx: Context,
+  ...conditions: [SQL, ...SQL[]]
+): Promise<number> {
   const revoked = await ctx.db
     .delete(devices)
     .where(and(...conditions))
@@ -92,15 +95,15 @@ async function revoke(ctx: Context, ...conditions: [SQL, ...SQL[]]): Promise<num
 }
 
 export async function signOutDevice(ctx: Context, userId: string, deviceId: string): Promise<void> {
-  const revoked = await revoke(ctx, eq(devices.userId, userId), eq(devices.id, deviceId));
+  const revoked = await signOutDevices(ctx, eq(devices.userId, userId), eq(devices.id, deviceId));
   if (revoked === 0) throw new Refusal("not_found", "That device is already signed out.");
   ctx.realtime.refresh([userId], ["account"]);
 }
 
 export async function signOutEverywhere(ctx: Context, userId: string): Promise<void> {
-  await revoke(ctx, eq(devices.userId, userId));
+  await signOutDevices(ctx, eq(devices.userId, userId));
 }
 
 export async function forgetExpiredDevices(ctx: Context): Promise<void> {
-  await revoke(ctx, lte(devices.lastSeenAt, ctx.clock.now() - EXPIRES_UNUSED_AFTER));
+  await signOutDevices(ctx, lte(devices.lastSeenAt, ctx.clock.now() - EXPIRES_UNUSED_AFTER));
 }

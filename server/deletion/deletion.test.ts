@@ -63,8 +63,10 @@ test("deleting in mid-session leaves no trace in any table, and crewmates lose n
   expect([await setsOf(member), await setsOf(latecomer)]).toEqual(kept);
   expect(await member.api(crewsApi.mine)).toMatchObject([{ ownerId: member.id }]);
   expect(await live.state(member)).toMatchObject({ status: "live", hostId: member.id });
-  const { members } = await member.api(historyApi.session, { params: { sessionId: past.id } });
-  expect(members.map(({ name }) => name).sort()).toEqual(["Former member", "Mia", "Rex"]);
+  expect(await member.api(historyApi.session, { params: { sessionId: past.id } })).toMatchObject({
+    members: [{ name: "Mia" }, { name: "Rex" }],
+    formerMembers: 1,
+  });
 });
 
 test("a session and its crew go with the last of their members", async () => {

@@ -10,6 +10,7 @@ import { ownExercises } from "../db/tables/exercises";
 import { passkeys } from "../db/tables/passkeys";
 import { blocks } from "../db/tables/people";
 import { paidPeriods, proGifts, usage } from "../db/tables/plans";
+import { recaps } from "../db/tables/recap";
 import {
   exerciseNotes,
   lifts,
@@ -101,6 +102,7 @@ export const SECTIONS: Record<string, Section> = {
   paidPeriods: rowsOf(paidPeriods.userId),
   proGifts: rowsOf(proGifts.userId, proGifts.earnedBy),
   usage: rowsOf(usage.userId, usage.heldUntil),
+  recaps: rowsOf(recaps.userId, recaps.unsubscribeToken),
   referrals: { tables: [referralCodes, referrals], read: readReferrals },
 };
 

@@ -17,9 +17,12 @@ export const entries = [
   })),
   call(recordsApi.removeOneRepMax, SIGNED_IN, () => ({ params })),
   call(recordsApi.listOffers, SIGNED_IN, ({ past }) => ({ params: { sessionId: past.id } })),
-  call(recordsApi.takeOffer, PERSONAL, ({ past }) => ({
-    params: { ...params, sessionId: past.id },
-  })),
+  call(recordsApi.takeOffer, PERSONAL, async ({ live, owner }) => {
+    await live.log(owner);
+    await live.log(owner);
+    await live.end();
+    return { params: { ...params, sessionId: live.id } };
+  }),
   call(recordsApi.listNotes, SIGNED_IN),
   call(recordsApi.saveNote, SIGNED_IN, () => ({ params, body: { text: "Seat at 4" } })),
   call(recordsApi.listWeighIns, SIGNED_IN),

@@ -3,7 +3,12 @@ import type { Stack, StackingRules } from "./stack";
 
 /** Every plate, in kg or lb, is a whole number of these. */
 const GRAIN = 1.25;
-const IMPOSSIBLE = 10_000;
+const IMPOSSIBLE = 2 ** 28;
+const ONE_PLATE = 2 ** 16;
+
+/** Of two plans that move as many plates, the one that moves less iron costs less. */
+export const plateCost = (plate: number) => ONE_PLATE + plate / GRAIN;
+export const platesIn = (cost: number) => Math.floor(cost / ONE_PLATE);
 
 /**
  * Lifts that follow one another over the same inner plates. A group is loaded in one of two ways:
@@ -16,12 +21,12 @@ export interface Group {
   repeats: number;
   /** The sizes that may go on for it. */
   plates: number[];
-  /** By grains already on the bar, the fewest plates still to put on if stacks had no limits. */
-  fewest: Int16Array;
+  /** By grains already on the bar, the least that loading it would cost if stacks had no limits. */
+  least: Int32Array;
 }
 
-export function fewestPlates(group: Group, weightOnBar: number): number {
-  return group.fewest[weightOnBar / GRAIN] ?? IMPOSSIBLE;
+export function leastCost(group: Group, weightOnBar: number): number {
+  return group.least[weightOnBar / GRAIN] ?? IMPOSSIBLE;
 }
 
 function comesNext(fixed: Stack, weightOnBar: number, plate: number): boolean {
@@ -38,15 +43,15 @@ export function makeGroup(
   rules: StackingRules,
 ): Group {
   const top = Math.min(...loads.map((load) => load.weight)) / GRAIN;
-  const fewest = new Int16Array(top + 1).fill(IMPOSSIBLE);
-  if (splits.length === 0) fewest[top] = 0;
+  const least = new Int32Array(top + 1).fill(IMPOSSIBLE);
+  if (splits.length === 0) least[top] = 0;
 
   for (const split of splits) {
-    const first = split[0].fewest;
-    const second = split[1].fewest;
+    const first = split[0].least;
+    const second = split[1].least;
     for (let base = 0; base <= top; base++) {
       const both = (first[base] ?? IMPOSSIBLE) + (second[base] ?? IMPOSSIBLE);
-      if (both < (fewest[base] ?? IMPOSSIBLE)) fewest[base] = both;
+      if (both < (least[base] ?? IMPOSSIBLE)) least[base] = both;
     }
   }
 
@@ -54,10 +59,10 @@ export function makeGroup(
   const plates = fixed[0] ? [...new Set(fixed[0])] : rules.plates;
   for (let base = top - 1; base >= 0; base--) {
     for (const plate of plates) {
-      const withPlate = repeats + (fewest[base + plate / GRAIN] ?? IMPOSSIBLE);
-      if (withPlate >= (fewest[base] ?? IMPOSSIBLE)) continue;
-      if (fixed.every((stack) => comesNext(stack, base * GRAIN, plate))) fewest[base] = withPlate;
+      const withPlate = repeats * plateCost(plate) + (least[base + plate / GRAIN] ?? IMPOSSIBLE);
+      if (withPlate >= (least[base] ?? IMPOSSIBLE)) continue;
+      if (fixed.every((stack) => comesNext(stack, base * GRAIN, plate))) least[base] = withPlate;
     }
   }
-  return { loads, splits, repeats, plates, fewest };
+  return { loads, splits, repeats, plates, least };
 }

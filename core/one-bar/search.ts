@@ -1,4 +1,4 @@
-import { fewestPlates, type Group } from "./group";
+import { leastCost, plateCost, platesIn, type Group } from "./group";
 import type { Load } from "./lift";
 import { stackWeight, type Stack, type StackingRules } from "./stack";
 
@@ -6,7 +6,7 @@ import { stackWeight, type Stack, type StackingRules } from "./stack";
 const MAX_STEPS = 300;
 
 interface Loading {
-  platesOn: number;
+  cost: number;
   turns: { load: Load; stack: Stack }[];
 }
 
@@ -15,11 +15,11 @@ type Choice = { atBest: number } & ({ plate: number } | { split: [Group, Group] 
 function choicesFor(group: Group, weight: number): Choice[] {
   const choices: Choice[] = group.plates.map((plate) => ({
     plate,
-    atBest: group.repeats + fewestPlates(group, weight + plate),
+    atBest: group.repeats * plateCost(plate) + leastCost(group, weight + plate),
   }));
   let bestSplit: Choice | undefined;
   for (const split of group.splits) {
-    const atBest = fewestPlates(split[0], weight) + fewestPlates(split[1], weight);
+    const atBest = leastCost(split[0], weight) + leastCost(split[1], weight);
     if (!bestSplit || atBest < bestSplit.atBest) bestSplit = { split, atBest };
   }
   if (bestSplit) choices.push(bestSplit);
@@ -45,16 +45,16 @@ export function cheapestTurns(root: Group, rules: StackingRules): Loading["turns
   function follow(choice: Choice, group: Group, stack: Stack): Loading {
     if ("plate" in choice) {
       const rest = solve(group, [...stack, choice.plate]);
-      return { platesOn: group.repeats + rest.platesOn, turns: rest.turns };
+      return { cost: group.repeats * plateCost(choice.plate) + rest.cost, turns: rest.turns };
     }
     const [first, second] = [solve(choice.split[0], stack), solve(choice.split[1], stack)];
-    return { platesOn: first.platesOn + second.platesOn, turns: [...first.turns, ...second.turns] };
+    return { cost: first.cost + second.cost, turns: [...first.turns, ...second.turns] };
   }
 
   function solve(group: Group, stack: Stack): Loading {
     const weight = stackWeight(stack);
-    if (group.splits.length === 0 && fewestPlates(group, weight) === 0) {
-      return { platesOn: 0, turns: group.loads.map((load) => ({ load, stack })) };
+    if (group.splits.length === 0 && leastCost(group, weight) === 0) {
+      return { cost: 0, turns: group.loads.map((load) => ({ load, stack })) };
     }
     const byStack = solved.get(group) ?? new Map<string, Loading>();
     const known = byStack.get(stack.join());
@@ -62,12 +62,12 @@ export function cheapestTurns(root: Group, rules: StackingRules): Loading["turns
     solved.set(group, byStack);
 
     steps++;
-    let best: Loading = { platesOn: Infinity, turns: [] };
+    let best: Loading = { cost: Infinity, turns: [] };
     for (const choice of choicesFor(group, weight)) {
-      if (choice.atBest >= best.platesOn) break;
+      if (platesIn(choice.atBest) >= platesIn(best.cost)) break;
       if ("plate" in choice && !suitsAll(group.loads, stack, choice.plate, rules)) continue;
       const loading = follow(choice, group, stack);
-      if (loading.platesOn < best.platesOn) best = loading;
+      if (loading.cost < best.cost) best = loading;
       if (steps > MAX_STEPS) break;
     }
     byStack.set(stack.join(), best);

@@ -11,6 +11,8 @@ import { SwapSheet } from "@/components/workouts/swap-sheet";
 import { useSessions } from "@/data/session/hooks";
 import { useLive, useSessionId } from "./use-live";
 
+const LONGEST_LARGE_NAME = 22;
+
 export function ExerciseHeading({ item }: { item: SessionItem }) {
   const sessionId = useSessionId();
   const sessions = useSessions();
@@ -19,25 +21,28 @@ export function ExerciseHeading({ item }: { item: SessionItem }) {
   const { exercise } = item;
 
   return (
-    <View>
-      <View className="flex-row flex-wrap items-center justify-between">
-        <Text level={1} variant="heading" className="shrink grow basis-[10rem] font-extrabold">
-          {exercise.name}
-        </Text>
+    <View className="-mb-1.5">
+      <Text
+        level={1}
+        variant={exercise.name.length > LONGEST_LARGE_NAME ? "heading" : "title"}
+        maxFontSizeMultiplier={1.3}
+        className="pt-2 font-extrabold"
+      >
+        {exercise.name}
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-1">
+        <View className="shrink grow basis-[9rem]">
+          <LastPerformance exercise={exercise} reps={item.reps} />
+        </View>
+        <ExerciseNote exercise={exercise} />
         <Button
           label="Swap"
           icon={ArrowLeftRight}
           variant="link"
           size="sm"
-          className="gap-1.5 px-1"
+          className="gap-1.5 px-0"
           onPress={() => setSwapping(item)}
         />
-      </View>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <LastPerformance exercise={exercise} reps={item.reps} />
-        </View>
-        <ExerciseNote exercise={exercise} />
       </View>
       <SwapSheet
         workoutId={workoutId}

@@ -4,7 +4,6 @@ import { ScrollView } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { useServices } from "@/hooks/use-services";
-import { CatchUpNotice } from "./catch-up-notice";
 import { CrewRows } from "./crew/crew-rows";
 import { MySetsCard } from "./crew/my-sets-card";
 import { Dock } from "./dock/dock";
@@ -28,7 +27,7 @@ export function LiveScreen() {
       <ScrollView
         tabIndex={0}
         keyboardDismissMode="on-drag"
-        className="min-h-[20%] flex-1"
+        className="min-h-[18%] flex-1"
         contentContainerClassName="gap-2 px-4 pb-2"
       >
         <ExerciseHeading item={item} />
@@ -43,7 +42,7 @@ export function LiveScreen() {
         )}
         <RefusedSets />
         <TakeOverNotice />
-        <CatchUpNotice />
+
         <CrewRows itemId={item.id} />
         <MySetsCard item={item} />
       </ScrollView>

@@ -22,7 +22,7 @@ function firstUnfinished(view: SessionView, userId: string): ExerciseView | unde
   return view.exercises.find((exercise) => findRow(exercise, userId)?.nextSet);
 }
 
-/** Those still at an exercise. A latecomer who has not got that far is not among them. */
+/** Those still at an exercise. Someone who has not got that far is not among them. */
 export function stillLifting(view: SessionView, exercise: ExerciseView): LifterRow[] {
   if (exercise.nextUpId === null) return [];
   return exercise.rows
@@ -40,21 +40,4 @@ export function focusItemId(view: SessionView, userId: string, shownId: string |
   const hasFinished = mine && !mine.nextSet && !mine.skipped;
   if (shown && hasFinished && stillLifting(view, shown).length > 0) return shownId;
   return view.myItemId ?? view.currentItemId ?? view.exercises.at(-1)?.item.id ?? null;
-}
-
-/** For a latecomer who has logged nothing: where the crew has got to, and what lies before that. */
-export function catchUp(view: SessionView, userId: string) {
-  const begun = (row: LifterRow) => row.sets.length > 0;
-  if (view.exercises.some(({ rows }) => rows.some((row) => row.userId === userId && begun(row)))) {
-    return null;
-  }
-  const lifters = view.exercises.flatMap(({ rows }) => rows.filter(begun).filter(isPresent));
-  const crewAt = view.exercises.find((exercise) =>
-    lifters.some((row) => findRow(exercise, row.userId)?.nextSet),
-  );
-  if (!crewAt) return null;
-  const missed = view.exercises
-    .slice(0, view.exercises.indexOf(crewAt))
-    .filter((exercise) => findRow(exercise, userId)?.nextSet);
-  return missed.length > 0 ? { crewAt: crewAt.item, missed: missed.map(({ item }) => item) } : null;
 }

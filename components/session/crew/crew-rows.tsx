@@ -1,10 +1,8 @@
 import { changeText } from "@samebar/core/one-bar/change";
 import { findExercise, findRow } from "@samebar/core/session/focus";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { Sheet } from "@/components/ui/sheet";
-import { useAccount } from "@/data/provider";
-import { useServices } from "@/hooks/use-services";
 import { useLive } from "../use-live";
 import { useNextChanges } from "../use-next-changes";
 import { CrewRow } from "./crew-row";
@@ -14,16 +12,9 @@ export const MOST_ROOMY_ROWS = 5;
 
 /** A row for each member, in lifting order. A row opens that member's sets. */
 export function CrewRows({ itemId }: { itemId: string }) {
-  const { userId } = useAccount();
-  const { device } = useServices();
   const exercise = useLive(({ view }) => findExercise(view, itemId));
   const changes = useNextChanges(itemId);
   const [openedId, setOpenedId] = useState<string | null>(null);
-
-  const isMyTurn = exercise?.nextUpId === userId;
-  useEffect(() => {
-    if (isMyTurn) device.announce("You're up");
-  }, [device, isMyTurn]);
 
   if (!exercise) return null;
   return (

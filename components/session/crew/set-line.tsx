@@ -1,7 +1,8 @@
 import type { PlannedSet } from "@samebar/core/session/next-set";
 import type { LoggedSet } from "@samebar/core/session/set";
 import { findMember, type SessionItem } from "@samebar/core/session/state";
-import { formatWeight } from "@samebar/core/weights/format";
+import { countOf } from "@samebar/core/text/count";
+import { formatSet } from "@samebar/core/weights/format";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trophy from "lucide-react-native/icons/trophy";
 import { memo } from "react";
@@ -31,7 +32,10 @@ export const SetLine = memo(function SetLine({ item, set, isRecord, onOpen }: Se
 
   const exercise = exerciseOf(item, set);
   const kg = "doneAt" in set ? set.actualKg : set.weightKg;
-  const result = `${kg === null ? "–" : formatWeight(kg, unit, exercise.loading)} × ${set.reps}`;
+  const result =
+    kg === null
+      ? countOf(set.reps, "rep")
+      : formatSet({ ...set, actualKg: kg }, unit, exercise.loading);
   const details = [
     exercise.id !== item.exercise.id && exercise.name,
     logged?.rpe && `RPE ${logged.rpe}`,

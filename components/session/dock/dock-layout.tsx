@@ -16,17 +16,19 @@ interface DockLayoutProps {
   action: ButtonProps;
   /** The buttons have just changed their meaning, and ignore taps. */
   settling: boolean;
+  fields?: ReactNode;
   children: ReactNode;
 }
 
-/** Undo and the big button keep their place; where large text leaves no room, the rest scrolls. */
-export function DockLayout({ restSec, action, settling, children }: DockLayoutProps) {
+/** The fields and buttons keep their place. Where a keyboard leaves no room, the rest scrolls. */
+export function DockLayout({ restSec, action, settling, fields, children }: DockLayoutProps) {
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
         <RestBar restSec={restSec} />
-        <View className="min-h-[122px] justify-center gap-1.5 px-4 pt-2">{children}</View>
+        <View className="px-4 pt-2">{children}</View>
       </ScrollView>
+      {fields ? <View className="px-4 pt-1.5">{fields}</View> : null}
       <View className="flex-row items-end gap-2 px-4 py-2">
         <UndoButton disabled={settling} />
         <Button size="lg" className="flex-1" disabled={settling} {...action} />

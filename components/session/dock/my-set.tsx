@@ -47,10 +47,11 @@ export function MySet({ item, row, set, settling }: MySetProps) {
     <DockLayout
       restSec={item.restSec}
       settling={settling}
+      fields={<SetFields draft={draft} />}
       action={{ label: "Done", icon: Check, onPress: done }}
     >
       <SetGuide row={row} set={set} draft={draft} />
-      <SetFields draft={draft} />
+
       {question}
     </DockLayout>
   );

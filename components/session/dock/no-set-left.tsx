@@ -3,6 +3,7 @@ import type { SessionItem } from "@samebar/core/session/state";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import Flag from "lucide-react-native/icons/flag";
 import { useState } from "react";
+import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { listNames } from "../labels";
 import { FinishSheet } from "../manage/finish-sheet";
@@ -36,14 +37,16 @@ export function NoSetLeft({ item, skipped, settling, onShow }: NoSetLeftProps) {
           : { label: "Finish", icon: Flag, onPress: () => setFinishing(true) }),
       }}
     >
-      <Text variant="subheading" className="text-center">
-        {next ? `You ${skipped ? "skipped" : "finished"} this one` : "That was your last set"}
-      </Text>
-      <Text tone="muted" className="text-center">
-        {[lifting && `Still lifting: ${lifting}`, next && `Next: ${next.exercise.name}`]
-          .filter(Boolean)
-          .join("\n") || "Good work."}
-      </Text>
+      <View className="min-h-[112px] justify-center gap-1.5">
+        <Text variant="subheading" className="text-center">
+          {next ? `You ${skipped ? "skipped" : "finished"} this one` : "That was your last set"}
+        </Text>
+        <Text tone="muted" className="text-center">
+          {[lifting && `Still lifting: ${lifting}`, next && `Next: ${next.exercise.name}`]
+            .filter(Boolean)
+            .join("\n") || "Good work."}
+        </Text>
+      </View>
       <FinishSheet open={finishing} onClose={() => setFinishing(false)} />
     </DockLayout>
   );

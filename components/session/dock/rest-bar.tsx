@@ -50,7 +50,14 @@ function Countdown({ rest }: { rest: Rest }) {
     <>
       <View className="flex-row items-center gap-2">
         <Icon as={Timer} size={18} tone={isOver ? "success" : "accent"} />
-        <Text role="timer" variant="title" tone={isOver ? "success" : "ink"} tabular>
+        <Text
+          role="timer"
+          variant="title"
+          tone={isOver ? "success" : "ink"}
+          tabular
+          maxFontSizeMultiplier={1.3}
+          className="text-[28px] leading-[34px]"
+        >
           {formatCountdown(leftMs)}
         </Text>
       </View>

@@ -1,13 +1,18 @@
 import { changeText } from "@samebar/core/one-bar/change";
+import type { NextChange } from "@samebar/core/one-bar/next-changes";
+import { findExercise } from "@samebar/core/session/focus";
 import type { PlannedSet } from "@samebar/core/session/next-set";
 import type { LifterRow } from "@samebar/core/session/view";
 import { formatWeight } from "@samebar/core/weights/format";
 import { plateHint, plateHintText } from "@samebar/core/weights/plates";
+import { useEffect } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
+import { useServices } from "@/hooks/use-services";
 import { AssistChoice } from "../entry/set-fields";
 import type { SetDraft } from "../entry/use-set-draft";
 import { setName } from "../labels";
+import { useLive } from "../use-live";
 import { useNextChange } from "../use-next-changes";
 import { BarChange, LoadedBar } from "./plates";
 
@@ -21,22 +26,40 @@ function adviceFor({ row, set, draft: { weightKg, loading, unit } }: SetGuidePro
   const plates = weightKg === null ? null : plateHintText(weightKg, loading, row.rack);
   if (plates) return plates;
   if (set.targetKg !== null) return `Target: ${formatWeight(set.targetKg, unit, loading)}`;
-  return weightKg === null ? "No 1RM yet: enter a weight" : formatWeight(weightKg, unit, loading);
+  return set.weightKg === null ? "No 1RM yet: choose a weight" : "No 1RM yet";
+}
+
+/** Also tells a screen reader each time that it becomes so. */
+function useIsMyTurn({ itemId, userId }: PlannedSet): boolean {
+  const { device } = useServices();
+  const isMyTurn = useLive(
+    ({ view }) => view.myItemId === itemId && findExercise(view, itemId)?.nextUpId === userId,
+  );
+  useEffect(() => {
+    if (isMyTurn) device.announce("You're up");
+  }, [device, isMyTurn]);
+  return isMyTurn;
+}
+
+function outcomeOf({ keep, add, after }: NextChange): string {
+  const stack = [...keep, ...add].join(" + ");
+  return `${stack ? `Makes ${stack} per side` : "No plates"}${after ? `, after ${after}` : ""}`;
 }
 
 /** Which set this is and how to load it, following the weight as it is changed. */
 export function SetGuide({ row, set, draft }: SetGuideProps) {
   const { weightKg, loading, unit } = draft;
   const change = useNextChange(set, weightKg);
+  const isMyTurn = useIsMyTurn(set);
   const warmUps = row.warmUps.length + row.toCome.filter(({ warmUp }) => warmUp).length;
   const stack = weightKg === null ? [] : plateHint(weightKg, row.rack)?.perSide;
 
   return (
     <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
       <View className="shrink grow basis-[6.5rem]">
-        <Text variant="overline" tone="muted" numberOfLines={1}>
+        <Text variant="overline" tone="muted">
           {`${setName(set)} of ${set.warmUp ? warmUps : row.plannedSets}`}
-          {change?.after ? ` · after ${change.after}` : ""}
+          {isMyTurn && <Text tone="accent"> · Your turn</Text>}
         </Text>
         <Text variant="label" tabular>
           {change ? changeText(change) : adviceFor({ row, set, draft })}
@@ -45,6 +68,11 @@ export function SetGuide({ row, set, draft }: SetGuideProps) {
       {loading === "bodyweight" && <AssistChoice draft={draft} />}
       {change && <BarChange change={change} unit={unit} />}
       {!change && loading === "bar" && stack && <LoadedBar stack={stack} unit={unit} />}
+      {change && (
+        <Text variant="caption" tone="muted" numberOfLines={2} className="w-full">
+          {outcomeOf(change)}
+        </Text>
+      )}
     </View>
   );
 }

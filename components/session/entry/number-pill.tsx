@@ -1,13 +1,15 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { StyleSheet, TextInput, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useTheme } from "@/hooks/use-theme";
 import { cn } from "@/lib/cn";
 
-const NARROW_SCREEN = 375;
+const LARGEST_FONT = 32;
+/** Of a digit in Inter ExtraBold, as a share of the font size. */
+const DIGIT_WIDTH = 0.68;
 
 interface NumberPillProps {
   label: string;
@@ -35,7 +37,8 @@ export function NumberPill({
 }: NumberPillProps) {
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
-  const roomFor = useWindowDimensions().width < NARROW_SCREEN ? 3 : 5;
+  const [room, setRoom] = useState(Infinity);
+  const fontSize = Math.max(Math.min(room / (DIGIT_WIDTH * text.length), LARGEST_FONT), 16);
   const step = (direction: 1 | -1) => (
     <IconButton
       icon={direction > 0 ? Plus : Minus}
@@ -54,7 +57,10 @@ export function NumberPill({
       )}
     >
       {step(-1)}
-      <View className="flex-1 pb-1">
+      <View
+        className="flex-1 pb-1"
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || Infinity)}
+      >
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -74,7 +80,7 @@ export function NumberPill({
             onBlur?.();
           }}
           className="h-11 w-full p-0 font-extrabold text-ink web:outline-none"
-          style={[styles.number, { fontSize: text.length > roomFor ? 22 : 32 }]}
+          style={[styles.number, { fontSize }]}
           {...input}
         />
         <Text

@@ -38,7 +38,7 @@ export function SetFields({ draft }: { draft: SetDraft }) {
           error={draft.repsError}
           onChangeText={draft.typeReps}
           onStep={draft.stepReps}
-          className="min-w-[132px] flex-[2]"
+          className="min-w-[122px] flex-[2]"
         />
       </View>
     </View>

@@ -25,7 +25,9 @@ interface SetSheetProps {
 }
 
 /** Corrects or undoes a logged set, or logs a planned one with more than one tap can say. */
-export function SetSheet({ item, row, set, onClose }: SetSheetProps) {
+export function SetSheet({ onClose, ...opened }: SetSheetProps) {
+  // Held, since the crew may move on to another exercise behind the sheet.
+  const [{ item, row, set }] = useState(opened);
   const sessionId = useSessionId();
   const sessions = useSessions();
   const logSet = useLogSet();

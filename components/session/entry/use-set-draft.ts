@@ -27,6 +27,8 @@ interface Edits {
   submitted?: boolean;
 }
 
+const signed = (kg: number, assisted: boolean) => (assisted && kg > 0 ? -kg : kg);
+
 export type SetDraft = ReturnType<typeof useSetDraft>;
 
 /** A set's weight and reps while they are typed or stepped. `onWeight` hears each settled weight. */
@@ -42,15 +44,18 @@ export function useSetDraft(start: Start, onWeight?: (kg: number) => void) {
     assisted = (start.weightKg ?? 0) < 0,
     submitted,
   } = edits;
-  const weight = (assisted ? assistanceLimit : setWeightLimit)
-    .typed(rack.unit)
-    .safeParse(weightText);
+  const limit = assisted ? assistanceLimit : setWeightLimit;
+  const weight = limit.typed(rack.unit).safeParse(weightText);
   const reps = typedReps.safeParse(repsText);
-  const weightKg = weight.success ? (assisted ? 0 - weight.data : weight.data) : null;
+  const weightKg = weight.success ? signed(weight.data, assisted) : null;
 
-  function setWeight(kg: number) {
-    edit({ weightText: weightAsTyped(kg, rack.unit), assisted: kg < 0 });
-    onWeight?.(kg);
+  /** − and + act on the number as it is shown, also when that is assistance. */
+  function stepWeight(direction: 1 | -1) {
+    const from = weightKg ?? start.weightKg;
+    const stepped = stepKg(Math.abs(from ?? 0), direction, loading, rack);
+    const size = from === null && loading === "bar" ? rack.barKg : limit.clamp(stepped);
+    edit({ weightText: weightAsTyped(size, rack.unit), assisted });
+    onWeight?.(signed(size, assisted));
   }
 
   return {
@@ -69,12 +74,7 @@ export function useSetDraft(start: Start, onWeight?: (kg: number) => void) {
     typeReps: (text: string) => edit({ repsText: text }),
     settleWeight: () => weightKg !== null && weightKg !== start.weightKg && onWeight?.(weightKg),
     setAssisted: (isAssisted: boolean) => edit({ assisted: isAssisted }),
-    stepWeight: (direction: 1 | -1) =>
-      setWeight(
-        weightKg === null && loading === "bar"
-          ? (start.weightKg ?? rack.barKg)
-          : stepKg(weightKg ?? start.weightKg ?? 0, direction, loading, rack),
-      ),
+    stepWeight,
     stepReps: (direction: 1 | -1) => {
       const next = (reps.data ?? start.reps) + direction;
       edit({ repsText: String(Math.min(Math.max(next, 1), MAX_REPS)) });

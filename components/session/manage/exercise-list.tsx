@@ -1,7 +1,7 @@
 import { sessionEvents } from "@samebar/core/session/events";
 import { findExercise, findRow } from "@samebar/core/session/focus";
 import { formatWeight } from "@samebar/core/weights/format";
-import { describePrescription, usualPrescription } from "@samebar/core/workouts/prescription";
+import { usualPrescription } from "@samebar/core/workouts/prescription";
 import type { WorkoutItem } from "@samebar/core/workouts/workout";
 import Plus from "lucide-react-native/icons/plus";
 import Trash2 from "lucide-react-native/icons/trash-2";
@@ -117,29 +117,31 @@ function ExerciseLine({
   const me = useMe();
   const row = useLive(({ view }) => findRow(findExercise(view, item.id), me.id));
   const kg = row?.toCome.at(-1)?.weightKg ?? row?.targetKg ?? null;
-  const weight = kg !== null && formatWeight(kg, me.unit, item.exercise.loading);
-  const layout = "min-h-14 flex-1 justify-center gap-0.5 py-2";
+  const load =
+    kg === null
+      ? `${Math.round(item.pct1rm * 100)}%`
+      : formatWeight(kg, me.unit, item.exercise.loading);
   const content = (
-    <>
+    <View className="min-h-14 flex-1 justify-center gap-0.5 py-2">
       <Text variant="label" tone={isShown ? "accent" : "ink"}>
         {item.exercise.name}
       </Text>
-      <Text variant="caption" tone="muted">
-        {[row?.skipped ? "Skipped" : weight, describePrescription(item)]
-          .filter(Boolean)
-          .join(" · ")}
-      </Text>
-    </>
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant="caption" tone="muted">
+          {row?.skipped ? "Skipped" : `${item.sets} × ${item.reps} · ${load}`}
+        </Text>
+        {onShow && row && <SetTicks row={row} />}
+      </View>
+    </View>
   );
-  if (!onShow) return <View className={layout}>{content}</View>;
+  if (!onShow) return content;
   return (
     <Pressable
       role="button"
       onPress={() => onShow(item.id)}
-      className={`${layout} active:opacity-70`}
+      className="flex-1 flex-row active:opacity-70"
     >
       {content}
-      {row && <SetTicks row={row} />}
     </Pressable>
   );
 }

@@ -1,4 +1,18 @@
 import { expect, type Locator, type Page } from "@playwright/test";
+import { BENCH, enterOneRepMaxes } from "@samebar/dev/testing/lifters";
+import { startSession } from "@samebar/dev/testing/sessions";
+import type { ItemSketch } from "@samebar/dev/testing/workouts";
+import type { World } from "@samebar/dev/testing/world";
+
+/** A live session of Ana, who hosts and benches 100 kg, and Ben, who benches 60. */
+export async function startPair(world: World, items: ItemSketch[]) {
+  const [ana, ben] = [await world.member("Ana"), await world.member("Ben")];
+  await enterOneRepMaxes(ana, { [BENCH]: 100 });
+  await enterOneRepMaxes(ben, { [BENCH]: 60 });
+  const members = [ana, ben];
+  const session = await startSession(world, await world.crew(ana, ben), members, items);
+  return { ana, ben, members, session, path: `/session/${session.id}` };
+}
 
 export const button = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole("button", { name, exact: true });

@@ -4,12 +4,14 @@ import { formatShareCode, shareCode } from "@samebar/core/text/share-code";
 import { router, useLocalSearchParams } from "expo-router";
 import Gift from "lucide-react-native/icons/gift";
 import { useEffect } from "react";
+import { View } from "react-native";
+import { CrewBars } from "@/components/auth/crew-bars";
 import { NotFoundScreen } from "@/components/shell/not-found-screen";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
-import { EmptyState } from "@/components/ui/empty-state";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
 import { toast } from "@/components/ui/toast";
 import { useAuth } from "@/data/provider";
 import { useAction } from "@/data/requests";
@@ -23,15 +25,19 @@ export function ReferralLinkScreen() {
   if (!code) return <NotFoundScreen />;
   return (
     <Screen
-      title="You're invited"
+      title="You're invited" className="justify-center gap-8"
       footer={hasProfile ? <UseCode code={code} /> : <SignUp code={code} />}
     >
-      <EmptyState
-        icon={Gift}
-        title="Lift with your friends"
-        message={`Samebar gives your crew one workout and each of you your own weights. Everything is free for your first ${TRIAL_DAYS} days.`}
-        action={<Badge label={`Referral code ${formatShareCode(code)}`} tone="accent" />}
-      />
+      <CrewBars />
+      <View className="items-center gap-3">
+        <Text level={2} variant="title" className="text-center">
+          Lift with your friends
+        </Text>
+        <Text tone="muted" className="text-center">
+          {`Samebar gives your crew one workout and each of you your own weights. Everything is free for your first ${TRIAL_DAYS} days.`}
+        </Text>
+        <Badge icon={Gift} label={`Referral code ${formatShareCode(code)}`} tone="accent" />
+      </View>
     </Screen>
   );
 }

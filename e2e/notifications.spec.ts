@@ -5,7 +5,10 @@ import { pushTargets } from "@samebar/server/notifications/push-tokens";
 import { button } from "./support/live";
 import { expect, test } from "./support/test";
 
-test("notifications: offered once there is a crew, and each opens its screen", async ({ world, openPhone }) => {
+test("notifications: offered once there is a crew, and each opens its screen", async ({
+  world,
+  openPhone,
+}) => {
   const [ada, ben] = [await world.member("Ada"), await world.member("Ben")];
   await enterOneRepMaxes(ada, { [BENCH]: 100 });
   const phone = await openPhone(ada);
@@ -20,7 +23,10 @@ test("notifications: offered once there is a crew, and each opens its screen", a
   await expect.poll(() => pushTargets(world.db, ada.id)).toHaveLength(1);
 
   await phone.getByRole("tab", { name: "Records" }).click();
-  await ben.api(invitesApi.invitePerson, { params: { crewId: await world.crew(ben) }, body: { personId: ada.id } });
+  await ben.api(invitesApi.invitePerson, {
+    params: { crewId: await world.crew(ben) },
+    body: { personId: ada.id },
+  });
   await tap("Ben invites you");
   await expect(button(phone, /^Accept/)).toBeVisible();
 

@@ -4,7 +4,10 @@ import { openLobby, startSession } from "@samebar/dev/testing/sessions";
 import { button, joinSession } from "./support/live";
 import { expect, test } from "./support/test";
 
-test("check 9: a free member who has used 3 generations sees the upgrade screen, and a Pro member does not", async ({ world, openPhone }) => {
+test("check 9: a free member who has used 3 generations sees the upgrade screen, and a Pro member does not", async ({
+  world,
+  openPhone,
+}) => {
   const [ada, ben] = [await freeMember(world, "Ada"), await freeMember(world, "Ben")];
   const crewId = await world.crew(ada, ben);
   for (const member of [ada, ben]) await generateWorkouts(member, crewId, 3);
@@ -29,14 +32,17 @@ test("check 9: a free member who has used 3 generations sees the upgrade screen,
   });
 });
 
-test("upgrade: a member who is out of sessions learns it in the lobby, pays and joins", async ({ world, openPhone }) => {
+test("upgrade: a member who is out of sessions learns it in the lobby, pays and joins", async ({
+  world,
+  openPhone,
+}) => {
   const [ada, ben] = [await freeMember(world, "Ada"), await world.member("Ben")];
   const crewId = await world.crew(ben, ada);
   await (await startSession(world, crewId, [ben, ada])).end();
   await (await startSession(world, crewId, [ben, ada])).end();
 
   const phone = await openPhone(ada);
-  await expect(phone.getByText("3 AI workouts and 0 sessions left this month")).toBeVisible();
+  await expect(phone.getByText("3 workouts, 0 sessions left this month")).toBeVisible();
   await button(phone, "Start session").click();
   await expect(phone.getByText("You're out of sessions")).toBeVisible();
 
@@ -55,7 +61,10 @@ test("upgrade: a member who is out of sessions learns it in the lobby, pays and 
   await expect(phone.getByText("You're out of sessions")).toBeHidden();
 });
 
-test("upgrade: locked history says how many sessions wait, and unlocks", async ({ world, openPhone }) => {
+test("upgrade: locked history says how many sessions wait, and unlocks", async ({
+  world,
+  openPhone,
+}) => {
   world.clock.advance(-31 * DAY);
   const [ada, ben] = [await world.member("Ada"), await world.member("Ben")];
   const session = await startSession(world, await world.crew(ada, ben), [ada, ben]);
@@ -70,7 +79,10 @@ test("upgrade: locked history says how many sessions wait, and unlocks", async (
   await expect(button(phone, /425/)).toBeVisible();
 });
 
-test("restore: a purchase that never reached the server is found again", async ({ world, openPhone }) => {
+test("restore: a purchase that never reached the server is found again", async ({
+  world,
+  openPhone,
+}) => {
   const ada = await freeMember(world, "Ada");
   const phone = await openPhone(ada, "/settings");
   await expect(phone.getByText("Free plan")).toBeVisible();

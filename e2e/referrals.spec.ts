@@ -4,7 +4,10 @@ import { button } from "./support/live";
 import { signIn } from "./support/sign-up";
 import { expect, test } from "./support/test";
 
-test("referral: a shared link becomes 30 days of Pro when the friend upgrades", async ({ world, openPhone }) => {
+test("referral: a shared link becomes 30 days of Pro when the friend upgrades", async ({
+  world,
+  openPhone,
+}) => {
   const ada = await openPhone(await world.member("Ada"), "/settings", {
     permissions: ["clipboard-read", "clipboard-write"],
   });
@@ -33,7 +36,10 @@ test("referral: a shared link becomes 30 days of Pro when the friend upgrades", 
   await expect(ada.getByText("Pro: 30 days left")).toBeVisible();
 });
 
-test("referral: a code typed at sign-up is checked beside its field", async ({ world, openPhone }) => {
+test("referral: a code typed at sign-up is checked beside its field", async ({
+  world,
+  openPhone,
+}) => {
   const { code } = await (await world.member("Ada")).api(referralsApi.mine);
   const phone = await openPhone(null);
   await signIn(phone, world, "ben@example.com");

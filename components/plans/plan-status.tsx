@@ -1,5 +1,4 @@
 import { countOf } from "@samebar/core/text/count";
-import { ALLOWANCE_NOUNS } from "@samebar/core/plans/limits";
 import { Card } from "@/components/ui/card";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useStanding } from "@/data/plans";
@@ -14,7 +13,7 @@ export function PlanStatus() {
 
   const { left } = standing;
   const allowance = left
-    ? `${countOf(left.generations, ALLOWANCE_NOUNS.generations)} and ${countOf(left.sessions, "session")} left this month`
+    ? `${countOf(left.generations, "workout")}, ${countOf(left.sessions, "session")} left this month`
     : undefined;
   return (
     <Card className="py-1">

@@ -44,6 +44,7 @@ function Store({ billing }: { billing: Billing }) {
   const [plan, setPlan] = useState<PaidPlan>("pro_yearly");
   return (
     <UpgradeFrame
+      last={<Restore billing={billing} />}
       footer={prices.data && <Checkout billing={billing} plan={plan} prices={prices.data} />}
     >
       <Loaded query={prices} skeleton={<Skeleton className="h-32 rounded-2xl" />}>
@@ -55,35 +56,31 @@ function Store({ billing }: { billing: Billing }) {
 
 function Checkout({ billing, plan, prices }: { billing: Billing; plan: PaidPlan; prices: Prices }) {
   const current = useStanding().data?.entitlement;
-  const purchase = usePurchase(billing);
-  const restore = useRestore(billing);
+  const { mutate, isPending } = usePurchase(billing);
+  const paidFor = current && isSubscribed(current) ? current.plan : null;
   // A month bought inside a paid year would add nothing.
-  const isCovered =
-    current !== undefined && (isPaying(current, plan) || isPaying(current, "pro_yearly"));
-  const verb = current && isSubscribed(current) ? "Switch" : "Upgrade";
+  if (paidFor === plan || paidFor === "pro_yearly")
+    return <Button label="Done" variant="secondary" size="lg" onPress={() => goBack()} />;
   return (
-    <>
-      <Button
-        label={isCovered ? "You have Pro" : `${verb} for ${priceOf(plan, prices)}`}
-        size="lg"
-        loading={purchase.isPending}
-        disabled={isCovered || restore.isPending}
-        onPress={() =>
-          purchase.mutate(plan, { onSuccess: (now) => isPaying(now, plan) && goBack() })
-        }
-      />
-      <Button
-        label="Restore purchases"
-        variant="ghost"
-        tone="muted"
-        size="sm"
-        className="-my-1"
-        loading={restore.isPending}
-        disabled={purchase.isPending}
-        onPress={() =>
-          restore.mutate(undefined, { onSuccess: (now) => isSubscribed(now) && goBack() })
-        }
-      />
-    </>
+    <Button
+      label={`${paidFor ? "Switch" : "Upgrade"} for ${priceOf(plan, prices)}`}
+      size="lg"
+      loading={isPending}
+      onPress={() => mutate(plan, { onSuccess: (bought) => isPaying(bought, plan) && goBack() })}
+    />
+  );
+}
+
+function Restore({ billing }: { billing: Billing }) {
+  const { mutate, isPending } = useRestore(billing);
+  return (
+    <Button
+      label="Restore purchases"
+      variant="link"
+      size="sm"
+      className="-my-3"
+      loading={isPending}
+      onPress={() => mutate(undefined, { onSuccess: (found) => isSubscribed(found) && goBack() })}
+    />
   );
 }

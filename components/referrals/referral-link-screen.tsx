@@ -25,7 +25,8 @@ export function ReferralLinkScreen() {
   if (!code) return <NotFoundScreen />;
   return (
     <Screen
-      title="You're invited" className="justify-center gap-8"
+      title="You're invited"
+      className="justify-center gap-8"
       footer={hasProfile ? <UseCode code={code} /> : <SignUp code={code} />}
     >
       <CrewBars />

@@ -22,6 +22,9 @@ export function createLocalNotifier(services: Services): Pick<Notifier, "registe
         link = { token, socket: openSocket({ apiUrl, token }) };
         link.socket.on(pushed, show);
       }
+      // Nothing is kept for a phone that isn't listening yet.
+      const { connected } = link.socket;
+      if (!connected.getState()) await new Promise((resolve) => connected.subscribe(resolve));
       return pushToken;
     },
   };

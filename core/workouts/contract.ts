@@ -1,16 +1,14 @@
 import * as z from "zod";
-import { equipment, exercise, exerciseId } from "../catalogue/exercise";
+import { equipment, exercise } from "../catalogue/exercise";
 import { endpoints } from "../contract/endpoint";
 import { id } from "../contract/fields";
 import { ofCrew } from "../crews/contract";
 import { choices } from "./choices";
 import { lastTrained } from "./suggestion";
-import { MAX_WORKOUT_ITEMS, prescription, routineName, split, workout } from "./workout";
+import { MAX_WORKOUT_ITEMS, plannedItem, routineName, split, workout } from "./workout";
 
 const ofWorkout = z.object({ workoutId: id });
 const ofItem = ofWorkout.extend({ itemId: id });
-
-const plannedItem = prescription.extend({ exerciseId });
 
 const workoutOutline = z.object({ id, title: z.string(), exerciseNames: z.array(z.string()) });
 export type WorkoutOutline = z.infer<typeof workoutOutline>;

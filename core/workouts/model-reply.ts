@@ -1,10 +1,10 @@
-import * as z from "zod";
 import type { Exercise } from "../catalogue/exercise";
 import { ALTERNATIVES, MAX_GENERATED_ITEMS } from "./candidates";
 import { madeLiftable } from "./prescription";
-import { prescription, type PlannedItem } from "./workout";
+import { plannedItem, type PlannedItem } from "./workout";
 
-const proposedItem = prescription.extend({ exerciseId: z.string() });
+// Checked again after lowering: past 45 reps, no share within the limits can be lifted.
+const proposedItem = plannedItem.transform(madeLiftable).pipe(plannedItem);
 
 /**
  * The entries of the last usable list in a reply. Models wrap their answer in prose, code fences
@@ -26,8 +26,7 @@ export function itemsInReply(reply: string, offered: readonly Exercise[]): Plann
   return lastList(reply, (entry) => proposedItem.safeParse(entry).data)
     .filter(({ exerciseId }) => offered.some(({ id }) => id === exerciseId))
     .filter((item, _, all) => item === all.find(({ exerciseId }) => exerciseId === item.exerciseId))
-    .slice(0, MAX_GENERATED_ITEMS)
-    .map(madeLiftable);
+    .slice(0, MAX_GENERATED_ITEMS);
 }
 
 export function alternativesInReply(reply: string, offered: readonly Exercise[]): Exercise[] {

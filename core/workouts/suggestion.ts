@@ -49,19 +49,14 @@ export function suggestSplit(
   );
   if (recent.length === 0) return null;
 
-  const rests = inOrderOfHabit(crew.lastSplit).map((split) => {
-    const worked = recent.filter((entry) => LARGE_MUSCLES[split].includes(entry.muscle));
-    const latest = attendeeIds.map((attendeeId) =>
-      Math.max(
-        horizon,
-        ...worked.filter(({ userId }) => userId === attendeeId).map(({ at }) => at),
-      ),
-    );
-    const totalMs = latest.reduce((sum, at) => sum + (now - at), 0);
-    return { split, totalMs, lastTrainedAt: worked.length > 0 ? Math.max(...latest) : null };
+  // A split is only as rested as the attendee who trained it last.
+  const suggestions = inOrderOfHabit(crew.lastSplit).map((split) => {
+    const times = recent
+      .filter((entry) => LARGE_MUSCLES[split].includes(entry.muscle))
+      .map(({ at }) => at);
+    return { split, lastTrainedAt: times.length > 0 ? Math.max(...times) : null };
   });
-  const { split, lastTrainedAt } = rests.reduce((best, rest) =>
-    rest.totalMs > best.totalMs ? rest : best,
+  return suggestions.reduce((best, other) =>
+    (other.lastTrainedAt ?? 0) < (best.lastTrainedAt ?? 0) ? other : best,
   );
-  return { split, lastTrainedAt };
 }

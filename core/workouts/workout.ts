@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { equipment, exercise, muscle } from "../catalogue/exercise";
+import { equipment, exercise, exerciseId, muscle } from "../catalogue/exercise";
 import { id, lineOfText } from "../contract/fields";
 import { reps } from "../weights/limits";
 
@@ -35,7 +35,8 @@ export const workoutItem = prescription.extend({ id, exercise });
 export type WorkoutItem = z.infer<typeof workoutItem>;
 
 /** An item as it is stored, or about to be. */
-export type PlannedItem = Prescription & { exerciseId: string };
+export const plannedItem = prescription.extend({ exerciseId });
+export type PlannedItem = z.infer<typeof plannedItem>;
 
 export const routineName = lineOfText(1, 40);
 

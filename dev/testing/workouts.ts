@@ -1,5 +1,6 @@
+import type { Choices } from "@samebar/core/workouts/choices";
 import { workoutsApi } from "@samebar/core/workouts/contract";
-import type { PlannedItem, Workout } from "@samebar/core/workouts/workout";
+import type { PlannedItem, Workout, WorkoutItem } from "@samebar/core/workouts/workout";
 import type { Member } from "./world";
 
 /** An exercise id alone stands for 3 × 5 at 75% with 90 s of rest. */
@@ -20,4 +21,25 @@ export function makeWorkout(
     params: { crewId },
     body: { items: items.map(plannedItem) },
   });
+}
+
+/** Asks for a Push workout that `member` attends, but for what `chosen` says. */
+export function generateWorkout(
+  member: Member,
+  crewId: string,
+  chosen?: Partial<Choices>,
+): Promise<Workout> {
+  return member.api(workoutsApi.generate, {
+    params: { crewId },
+    body: { split: "push", attendeeIds: [member.id], ...chosen },
+  });
+}
+
+export const exerciseIdsOf = ({ items }: { items: WorkoutItem[] }) =>
+  items.map(({ exercise }) => exercise.id);
+
+export function itemAt<Item>({ items }: { items: Item[] }, position: number): Item {
+  const item = items[position];
+  if (!item) throw new Error(`The workout has no item ${position}`);
+  return item;
 }

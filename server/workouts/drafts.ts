@@ -4,7 +4,7 @@ import { DAY, HOUR } from "@samebar/core/time/durations";
 import { withinLimits } from "@samebar/core/workouts/prescription";
 import { musclesIn } from "@samebar/core/workouts/splits";
 import { MAX_WORKOUT_ITEMS, type PlannedItem, type Workout } from "@samebar/core/workouts/workout";
-import { and, eq, getTableColumns, gte, isNull, lt, ne, or } from "drizzle-orm";
+import { and, eq, getTableColumns, gte, isNotNull, isNull, lt, ne, or } from "drizzle-orm";
 import type { Context } from "../context";
 import { requireMember } from "../crews/membership";
 import type { Db } from "../db/database";
@@ -62,7 +62,7 @@ export async function repeatSession(
 ): Promise<Workout> {
   await requireMember(ctx.db, crewId, userId);
   await ctx.limiter.spend(DRAFTS, userId);
-  const tookPart = eq(sessionMembers.userId, userId);
+  const tookPart = and(eq(sessionMembers.userId, userId), isNotNull(sessionMembers.joinedAt));
   const [source] = await ctx.db
     .select(getTableColumns(workouts))
     .from(sessions)

@@ -1,7 +1,7 @@
 import { equipment } from "@samebar/core/catalogue/exercise";
 import type { Habits } from "@samebar/core/workouts/contract";
 import { REST_HORIZON_MS, type LastTrained } from "@samebar/core/workouts/suggestion";
-import { and, desc, eq, getTableColumns, gt, isNotNull, not, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, gt, not, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { requireMember } from "../crews/membership";
 import type { Db } from "../db/database";
@@ -16,7 +16,7 @@ export function lastWorkouts(db: Db, crewId: string, count: number): Promise<Wor
     .select(getTableColumns(workouts))
     .from(sessions)
     .innerJoin(workouts, eq(workouts.id, sessions.workoutId))
-    .where(and(eq(sessions.crewId, crewId), isNotNull(sessions.startedAt)))
+    .where(and(eq(sessions.crewId, crewId), eq(sessions.wentLive, true)))
     .orderBy(desc(sessions.startedAt))
     .limit(count);
 }

@@ -61,6 +61,10 @@ export const triceps = [
     "Hold your upper arm level with the floor.",
     "Straighten it and pause.",
   ]),
+  press("dumbbell-close-grip-press", "Dumbbell close-grip press", "dumbbells", [
+    "Lie flat and squeeze the dumbbells together.",
+    "Lower them to your breastbone with elbows tucked.",
+  ]),
   extension("barbell-skull-crusher", "Barbell skull crusher", "bar", [
     "Take a narrow grip over your shoulders.",
     "Bend only your elbows and keep them in.",

@@ -72,6 +72,8 @@ export function ReorderList<Item extends WorkoutItem>({
       rowGap={8}
       overDrag="vertical"
       dragActivationDelay={0}
+      // A handle does nothing else, so a quick pull is a drag too.
+      dragActivationFailOffset={Infinity}
       activeItemScale={1.02}
       activeItemShadowOpacity={0}
       enableActiveItemSnap={false}

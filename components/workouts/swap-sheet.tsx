@@ -43,7 +43,7 @@ function OpenSwapSheet({ workoutId, item, onClose, onChoose }: SwapSheetProps) {
       open
       onClose={onClose}
       title={`Swap ${replaced.name}`}
-      subtitle={`Also for the ${replaced.primaryMuscle}, with your weight. It changes for everyone.`}
+      subtitle={`Alternatives for the ${replaced.primaryMuscle}, each with your weight. A swap is for everyone.`}
       footer={
         <Button
           label="Browse all exercises"

@@ -47,7 +47,8 @@ export function percentOf({ pct1rm }: Prescription): number {
 
 /** "4 × 8 · 75% · 2 min rest". */
 export function describePrescription(item: Prescription): string {
-  const rest = item.restSec % 60 === 0 ? `${item.restSec / 60} min` : `${item.restSec} s`;
+  const inMinutes = item.restSec >= 120 && item.restSec % 30 === 0;
+  const rest = inMinutes ? `${item.restSec / 60} min` : `${item.restSec} s`;
   return `${item.sets} × ${item.reps} · ${percentOf(item)}% · ${rest} rest`;
 }
 

@@ -4,6 +4,7 @@ import { Refusal } from "@samebar/core/contract/refusal";
 import { MAX_OWN_EXERCISES, type NewExercise } from "@samebar/core/exercises/own-exercise";
 import { countOf } from "@samebar/core/text/count";
 import { fold } from "@samebar/core/text/fold";
+import { DAY } from "@samebar/core/time/durations";
 import { and, eq, isNull, not, notExists, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { onlyRow, type Db } from "../db/database";
@@ -12,6 +13,8 @@ import { ONE_NAME_PER_OWNER, ownExercises } from "../db/tables/exercises";
 import { setLogs } from "../db/tables/session";
 import { workoutItems } from "../db/tables/workouts";
 import { asExercise } from "./lookup";
+
+const NEW_EXERCISES = { name: "own-exercises", times: 200, perMs: DAY, of: "new exercises" };
 
 const inPickerOf = (userId: string) =>
   and(eq(ownExercises.ownerId, userId), not(ownExercises.archived));
@@ -43,6 +46,7 @@ export async function createOwnExercise(
   userId: string,
   exercise: NewExercise,
 ): Promise<Exercise> {
+  await ctx.limiter.spend(NEW_EXERCISES, userId);
   if ((await ctx.db.$count(ownExercises, inPickerOf(userId))) >= MAX_OWN_EXERCISES) {
     const most = countOf(MAX_OWN_EXERCISES, "exercise");
     throw new Refusal("conflict", `You can have ${most} of your own at most. Remove one first.`);

@@ -1,4 +1,5 @@
 import { Refusal } from "@samebar/core/contract/refusal";
+import { MINUTE } from "@samebar/core/time/durations";
 import { inOrderOf } from "@samebar/core/workouts/order";
 import { musclesIn } from "@samebar/core/workouts/splits";
 import {
@@ -6,7 +7,7 @@ import {
   MAX_WORKOUT_ITEMS,
   type PlannedItem,
 } from "@samebar/core/workouts/workout";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, ne, not } from "drizzle-orm";
 import type { Context } from "../context";
 import { crewMemberIds, withCrewLocked } from "../crews/membership";
 import type { Db } from "../db/database";
@@ -15,6 +16,8 @@ import { requireUsableExercise } from "../exercises/lookup";
 import { requireWorkout } from "./access";
 import { routinesOf } from "./read";
 import { itemsOf } from "./store";
+
+const EDITS = { name: "workout-edits", times: 300, perMs: MINUTE, of: "edits" };
 
 interface Edit {
   userId: string;
@@ -29,6 +32,7 @@ async function editing(
   change: (tx: Db, crewId: string) => Promise<unknown>,
 ): Promise<void> {
   const { crewId } = await requireWorkout(ctx.db, workoutId, userId);
+  await ctx.limiter.spend(EDITS, userId);
   await withCrewLocked(ctx.db, crewId, async (tx) => {
     // It may have been deleted while this edit waited for its turn.
     await requireWorkout(tx, workoutId, userId);
@@ -60,13 +64,13 @@ export function deleteWorkout(ctx: Context, edit: Edit): Promise<void> {
   return editing(ctx, edit, (tx) => tx.delete(workouts).where(eq(workouts.id, edit.workoutId)));
 }
 
-/** A custom workout takes its title from its muscles, so they follow its exercises. */
+/** A hand-built workout takes its title from its muscles, so they follow its exercises. */
 async function updateMuscles(tx: Db, workoutId: string): Promise<void> {
   const exercises = (await itemsOf(tx, [workoutId])).map((item) => item.exercise);
   await tx
     .update(workouts)
     .set({ muscleGroups: musclesIn(exercises) })
-    .where(and(eq(workouts.id, workoutId), eq(workouts.split, "custom")));
+    .where(and(eq(workouts.id, workoutId), eq(workouts.split, "custom"), not(workouts.generated)));
 }
 
 export function putItem(ctx: Context, edit: ItemEdit, planned: PlannedItem): Promise<void> {

@@ -1,7 +1,7 @@
 import type { WorkoutOutline } from "@samebar/core/workouts/contract";
 import { workoutTitle } from "@samebar/core/workouts/splits";
 import type { Workout } from "@samebar/core/workouts/workout";
-import { and, desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, sql } from "drizzle-orm";
 import { crewMemberIds, requireMember } from "../crews/membership";
 import type { Db } from "../db/database";
 import { workouts } from "../db/tables/workouts";
@@ -21,16 +21,21 @@ export async function readWorkout(db: Db, userId: string, workoutId: string): Pr
 export const routinesOf = (crewId: string) =>
   and(eq(workouts.crewId, crewId), eq(workouts.kind, "routine"));
 
-/** One row, or none. */
-export function latestDraft(db: Db, crewId: string, userId: string): Promise<WorkoutRow[]> {
-  return db
+/** The last workout that the member made, unless they have saved it: one row, or none. */
+export async function latestDraft(db: Db, crewId: string, userId: string): Promise<WorkoutRow[]> {
+  const latest = await db
     .select()
     .from(workouts)
     .where(
-      and(eq(workouts.crewId, crewId), eq(workouts.kind, "draft"), eq(workouts.createdBy, userId)),
+      and(
+        eq(workouts.crewId, crewId),
+        inArray(workouts.kind, ["draft", "routine"]),
+        eq(workouts.createdBy, userId),
+      ),
     )
     .orderBy(desc(workouts.createdAt))
     .limit(1);
+  return latest.filter(({ kind }) => kind === "draft");
 }
 
 export async function listWorkouts(db: Db, userId: string, crewId: string) {

@@ -155,6 +155,7 @@ test("a draft is swept after a week, and a routine stays", async () => {
 
   world.clock.advance(2 * DAY);
   await world.runTimedWork();
+  await expect(ada.api(workoutsApi.get, { params })).rejects.toMatchObject(NOT_FOUND);
   expect(await ada.api(workoutsApi.list, { params: { crewId } })).toMatchObject({
     routines: [{ title: "Monday" }],
     draft: null,

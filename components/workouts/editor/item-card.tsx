@@ -1,24 +1,15 @@
-import type { CrewMember } from "@samebar/core/crews/contract";
-import { weightParts } from "@samebar/core/weights/format";
 import { describePrescription } from "@samebar/core/workouts/prescription";
-import type { Workout } from "@samebar/core/workouts/workout";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import Pencil from "lucide-react-native/icons/pencil";
 import { View } from "react-native";
 import { Card } from "@/components/ui/card";
-import { Figure } from "@/components/ui/figure";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row } from "@/components/ui/row";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { useMe } from "@/data/provider";
+import { MemberWeights, type MemberWeightsProps } from "./member-weights";
 
-interface WeightsProps {
-  item: Workout["items"][number];
-  attendees: CrewMember[];
-}
-
-interface ItemCardProps extends WeightsProps {
+interface ItemCardProps extends MemberWeightsProps {
   place: number;
   onSwap: () => void;
   onEdit: () => void;
@@ -41,48 +32,8 @@ export function ItemCard({ item, attendees, place, onSwap, onEdit }: ItemCardPro
           <IconButton icon={Pencil} label={`Edit ${name}`} tone="muted" onPress={onEdit} />
         </Row>
       </Row>
-      {attendees.length > 0 && <Weights item={item} attendees={attendees} />}
+      <MemberWeights item={item} attendees={attendees} />
     </Card>
-  );
-}
-
-const BLANK = { figure: "–", suffix: "no 1RM" };
-
-function Weights({ item, attendees }: WeightsProps) {
-  const me = useMe();
-  if (attendees.every(({ id }) => item.targetsKg[id] === null)) {
-    return (
-      <Text variant="caption" tone="muted">
-        No 1RMs yet. Everyone picks a weight for their first set.
-      </Text>
-    );
-  }
-  return (
-    <Row className="flex-wrap items-stretch gap-2">
-      {attendees.map(({ id, name }) => {
-        const kg = item.targetsKg[id] ?? null;
-        const { figure, suffix } =
-          kg === null ? BLANK : weightParts(kg, me.unit, item.exercise.loading);
-        return (
-          <View
-            key={id}
-            accessible
-            testID="member-weight"
-            className="shrink grow basis-[7rem] rounded-xl bg-inset px-3 py-2"
-          >
-            <Text variant="caption" tone="muted" numberOfLines={1}>
-              {name}
-            </Text>
-            <Figure
-              value={figure}
-              unit={suffix}
-              size={suffix ? "subheading" : "lead"}
-              tone={id === me.id ? "accent" : "ink"}
-            />
-          </View>
-        );
-      })}
-    </Row>
   );
 }
 

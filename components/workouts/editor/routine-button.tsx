@@ -77,7 +77,7 @@ function NameSheet({ workout, onClose, onDelete }: NameSheetProps) {
       open
       onClose={onClose}
       title={isRoutine ? "Routine" : "Save as a routine"}
-      subtitle="Anyone in the crew can start or edit it. It uses no generation, and its weights are always that day's."
+      subtitle="Anyone in the crew can start or edit it. Its weights keep up with your 1RMs."
       footer={<Button label="Save routine" loading={save.isPending} onPress={submit} />}
     >
       <FormField

@@ -12,12 +12,14 @@ import {
 } from "@samebar/core/workouts/workout";
 import Dumbbell from "lucide-react-native/icons/dumbbell";
 import Plus from "lucide-react-native/icons/plus";
+import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import { ExercisePicker } from "@/components/exercises/exercise-picker";
 import { OutOfSessions } from "@/components/plans/out-of-sessions";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
+import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { useAction } from "@/data/requests";
 import { useChoices } from "@/data/workouts/choices";
@@ -58,6 +60,9 @@ export function WorkoutEditor({ workout, crew }: { workout: Workout; crew: Crew 
       footer={<StartLive workout={workout} crew={crew} />}
     >
       <OutOfSessions />
+      {workout.name !== null && (
+        <Notice icon={Users} message="Changes to this routine are saved for the whole crew." />
+      )}
       <WorkoutTools workout={workout} attendeeIds={attendeeIds} />
       {items.map((item, index) => (
         <ItemCard

@@ -3,7 +3,8 @@ import type { Crew } from "@samebar/core/crews/contract";
 import { MINUTE } from "@samebar/core/time/durations";
 import { choices, type Choices } from "@samebar/core/workouts/choices";
 import { workoutsApi } from "@samebar/core/workouts/contract";
-import { suggestSplit } from "@samebar/core/workouts/suggestion";
+import { SPLIT_LABELS } from "@samebar/core/workouts/splits";
+import { suggestSplit, type Suggestion } from "@samebar/core/workouts/suggestion";
 import { router } from "expo-router";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
@@ -20,6 +21,7 @@ import { toast } from "@/components/ui/toast";
 import { useAction, useRead } from "@/data/requests";
 import { useChoices } from "@/data/workouts/choices";
 import { useNow } from "@/hooks/use-now";
+import { formatAgo } from "@/lib/dates";
 import { errorMessage } from "@/lib/error-message";
 import { AttendeeChips } from "../attendee-chips";
 import { SavedWorkouts } from "./saved-workouts";
@@ -57,8 +59,10 @@ export function Generator({ crew }: { crew: Crew }) {
 
   return (
     <Screen
-      title="Today's workout"
-      subtitle={crew.name}
+      title="New workout"
+      subtitle={
+        suggestion ? reasonFor(suggestion, crew, now) : `What is ${crew.name} training today?`
+      }
       footer={
         <>
           {error && error.code !== "upgrade_needed" && (
@@ -79,8 +83,7 @@ export function Generator({ crew }: { crew: Crew }) {
       <SavedWorkouts crewId={crew.id} equipment={habits?.equipment} />
       <SplitPicker
         value={chosen.split}
-        suggestion={suggestion}
-        now={now}
+        suggested={suggestion?.split}
         onChange={(split) => change({ split })}
       />
       <Card className="gap-5">
@@ -104,4 +107,9 @@ export function Generator({ crew }: { crew: Crew }) {
       </Card>
     </Screen>
   );
+}
+
+function reasonFor({ split, lastTrainedAt }: Suggestion, crew: Crew, now: number): string {
+  const since = lastTrainedAt === null ? "" : `: last trained ${formatAgo(lastTrainedAt, now)}`;
+  return `${crew.name} has rested ${SPLIT_LABELS[split]} longest${since}.`;
 }

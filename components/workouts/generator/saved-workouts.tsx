@@ -51,7 +51,7 @@ export function SavedWorkouts({ crewId, equipment }: { crewId: string; equipment
         icon={Bookmark}
         variant="secondary"
         size="sm"
-        className="grow"
+        className="grow px-2"
         onPress={() => setSheet("routines")}
       />
       <Button
@@ -59,7 +59,7 @@ export function SavedWorkouts({ crewId, equipment }: { crewId: string; equipment
         icon={Plus}
         variant="secondary"
         size="sm"
-        className="grow"
+        className="grow px-2"
         onPress={() => setSheet("picker")}
       />
       <Sheet open={sheet === "routines"} onClose={close} title="Routines">

@@ -3,7 +3,7 @@ import { beats, bestsAfter, measure } from "./bests";
 import { performanceAfter } from "./last-performance";
 import type { Best, Bests, OneRepMax, Performance, WorkingSet } from "./lift";
 import { enteredOneRepMax, raisedBy, type Entry } from "./one-rep-max";
-import { thinned, type TrendPoint } from "./trend";
+import type { TrendPoint } from "./trend";
 
 export interface LedgerSet extends WorkingSet {
   sessionId: string;
@@ -41,7 +41,7 @@ function trendAfter(trend: TrendPoint[], set: WorkingSet, at: number): TrendPoin
   const valueKg = measure("e1rm", set);
   if (valueKg === undefined) return trend;
   const latest = trend.at(-1);
-  if (latest?.at !== at) return thinned([...trend, { at, valueKg }]);
+  if (latest?.at !== at) return [...trend, { at, valueKg }];
   return valueKg > latest.valueKg ? [...trend.slice(0, -1), { at, valueKg }] : trend;
 }
 

@@ -2,6 +2,7 @@ import { beats, bestsAfter, findRecords, marksToBeat, type RecordSet } from "./b
 import { emptyLedger, ledgerAfter, type Ledger, type LedgerSet } from "./ledger";
 import { inOrderDone, type Best, type Lift } from "./lift";
 import { claimedMarks, typedEntryAt, type Entry } from "./one-rep-max";
+import { thinned } from "./trend";
 
 /** Everything that follows from one member's entries and sets of one exercise. */
 export interface Standing extends Omit<Lift, "exercise"> {
@@ -44,7 +45,7 @@ export function workOutStanding<S extends LedgerSet>(
     bestSet: bestSetOf(ordered.reduce(bestsAfter, start.bests).weight, typedEntry),
     toBeatKg: marksToBeat(ledger.bests, claimedMarks(typedEntry?.claim)),
     last: ledger.last,
-    ledger,
+    ledger: finished.length > 0 ? { ...ledger, trend: thinned(ledger.trend) } : ledger,
     resumeAfter: through !== null && through < firstOpenAt ? through : null,
   };
   const enteredAt = (at: number) => claimedMarks(typedEntryAt(entries, at)?.claim);

@@ -32,7 +32,7 @@ const workedCases = readFileSync(new URL("fixtures/weights.jsonl", import.meta.u
 
 test.each(workedCases)("$pct of $oneRm $unit on a $bar bar is $target", (worked) => {
   const lifter = lifterWith(worked.unit, worked.bar, worked.smallestPlate);
-  const kg = targetKg(at(worked.pct), toKg(worked.oneRm, worked.unit), lifter)!;
+  const kg = targetKg(at(worked.pct), toKg(worked.oneRm, worked.unit), lifter);
   expect(fromKg(kg, worked.unit)).toBe(worked.target);
   expect(plateHint(kg, lifter)?.perSide ?? null).toEqual(worked.perSide);
 });
@@ -47,9 +47,9 @@ describe("any target", () => {
       halfPercents: fc.integer({ min: 80, max: 190 }),
     })
     .map(({ unit, barIndex, plate, halves, halfPercents }) => {
-      const bar = BARS[unit][barIndex]!;
+      const bar = BARS[unit][barIndex];
       const lifter = lifterWith(unit, bar, plate);
-      const kg = targetKg(at(halfPercents / 200), toKg(halves / 2, unit), lifter)!;
+      const kg = targetKg(at(halfPercents / 200), toKg(halves / 2, unit), lifter);
       const wanted = (halves * halfPercents) / 400;
       return { lifter, bar, plate, kg, target: fromKg(kg, unit), wanted };
     });
@@ -64,7 +64,7 @@ describe("any target", () => {
 
   test("is made exactly by its hint, with nothing under the smallest plate", () => {
     for (const { lifter, bar, plate, kg, target } of samples.filter((s) => s.target >= s.bar)) {
-      const { perSide, leftOverKg } = plateHint(kg, lifter)!;
+      const { perSide, leftOverKg } = plateHint(kg, lifter);
       expect(perSide.reduce((sum, size) => sum + 2 * size, bar)).toBe(target);
       expect(Math.min(...perSide)).toBeGreaterThanOrEqual(plate);
       expect(leftOverKg).toBe(0);
@@ -90,7 +90,7 @@ test("a weighted pull-up is estimated from the whole load, and its targets are a
   const oneRepMaxKg = estimateKg(loadKg(20, "bodyweight", 80), 5);
   expect(oneRepMaxKg).toBe(116.6667);
   const targets = [0.85, 0.7, 0.6].map((pct) =>
-    formatWeight(targetKg(at(pct, "bodyweight"), oneRepMaxKg, metric)!, "kg", "bodyweight"),
+    formatWeight(targetKg(at(pct, "bodyweight"), oneRepMaxKg, metric), "kg", "bodyweight"),
   );
   expect(targets).toEqual(["+17.5 kg", "Bodyweight", "10 kg assist"]);
 });

@@ -37,7 +37,7 @@ const report = fc.record({
 async function derivedFor({ id, api }: Member, crewId: string) {
   const { kind, exerciseId, valueKg, previousKg, achievedAt } = personalRecords;
   const standings = await readStandings(world.db, [crewId], { from: 0, to: world.clock.now() });
-  const { volumeKg, sessions, records } = standings.find((member) => member.id === id)!;
+  const { volumeKg, sessions, records } = standings.find((member) => member.id === id);
   return {
     leaderboard: { volumeKg, sessions, records },
     lifts: await api(recordsApi.listLifts),
@@ -77,7 +77,7 @@ test("records, 1RMs and leaderboards are the same in any order of arrival, and a
           const { item, setNo, attempt, actualKg, reps, undone } = sketch;
           const doneAt = startedAt + (attempt * 100 + item * 10 + setNo) * SECOND;
           const slot = {
-            itemId: items[item]!.id,
+            itemId: items[item].id,
             exerciseId: EXERCISES[item],
             setNo,
             targetKg: null,

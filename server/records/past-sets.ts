@@ -1,6 +1,5 @@
-import { and, desc, eq, exists, gte, sql } from "drizzle-orm";
+import { and, desc, eq, gte, sql } from "drizzle-orm";
 import type { Context } from "../context";
-import { personalRecords } from "../db/tables/records";
 import { setLogs } from "../db/tables/session";
 import { historyStart } from "../plans/allowances";
 import type { LiftKey } from "./spans";
@@ -11,11 +10,12 @@ const PAGE_SIZE = 20;
 /** `cursor` is the id of the last set of the page before. */
 export async function listPastSets(ctx: Context, lift: LiftKey, cursor?: string) {
   const { id, sessionId, setNo, doneAt, actualKg, reps } = setLogs;
-  const records = ctx.db.select().from(personalRecords).where(eq(personalRecords.setLogId, id));
+  // For an EXISTS here, PostgreSQL would hash every member's records.
+  const isRecord = sql<boolean>`(select count(*) > 0 from personal_records where set_log_id = set_logs.id)`;
   const beforeCursor = sql`(${doneAt}, ${setNo}, ${id}) <
     (select done_at, set_no, id from set_logs where id = ${cursor} and user_id = ${lift.userId})`;
   const rows = await ctx.db
-    .select({ id, sessionId, doneAt, actualKg, reps, isRecord: exists(records).mapWith(Boolean) })
+    .select({ id, sessionId, doneAt, actualKg, reps, isRecord })
     .from(setLogs)
     .where(
       and(

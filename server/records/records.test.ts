@@ -65,7 +65,7 @@ test("past sets are paged, and the free plan's window limits them and the chart 
   const pastSets = (cursor?: string) =>
     ada.api(recordsApi.listPastSets, { params, query: { cursor } });
   const first = await pastSets();
-  const second = await pastSets(first.nextCursor!);
+  const second = await pastSets(first.nextCursor);
   expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(23);
   expect([second.items.length, second.nextCursor]).toEqual([3, null]);
   expect(first.items.filter((set) => set.isRecord).map((set) => set.actualKg)).toEqual([90, 120]);
@@ -85,7 +85,7 @@ test("past sets are paged, and the free plan's window limits them and the chart 
 
 test("two sessions of misses bring the offer of a cut, which is taken once and by its owner", async () => {
   const { crewId, members } = await benchCrew(world, { Ada: 100, Ben: 60 });
-  const [ada, ben] = [members[0]!, members[1]!];
+  const [ada, ben] = [members[0], members[1]];
   const missReps = async () => {
     const session = await startSession(world, crewId, members, [BENCH]);
     await session.log(ada, { reps: 3 });
@@ -131,7 +131,7 @@ describe("weigh-ins", () => {
     expect(logged.map(({ valueKg }) => valueKg)).toEqual([82, 81]);
     expect((await ada.api(accountApi.me)).bodyweightKg).toBe(81);
 
-    const remove = (index: number) => ada.api(recordsApi.removeWeighIn, { params: logged[index]! });
+    const remove = (index: number) => ada.api(recordsApi.removeWeighIn, { params: logged[index] });
     await remove(1);
     await expect(remove(0)).rejects.toThrow("your only weigh-in");
     expect((await ada.api(accountApi.me)).bodyweightKg).toBe(82);

@@ -17,7 +17,7 @@ const SQUAT = "barbell-back-squat";
 async function adaAndCrew(world: World) {
   const { crewId, members } = await benchCrew(world, { Ada: 100, Ben: 60 });
   const train = (...items: string[]) => startSession(world, crewId, members, items);
-  return { ada: members[0]!, crewId, train };
+  return { ada: members[0], crewId, train };
 }
 
 const recordToast = (page: Page) => page.getByRole("alert").filter({ hasText: "New PR" });
@@ -127,7 +127,7 @@ test("1RMs are entered, estimated or skipped, and changed in the strength profil
   await button(phone, /^Pull-up/).click();
   await type("Pull-up added weight", "45");
   await button(phone, "Save 1RM").click();
-  await expect(button(phone, /Pull-up.*221\.4 lb with bodyweight/)).toBeVisible();
+  await expect(button(phone, /Pull-up.*bodyweight included.*221\.4 lb/)).toBeVisible();
 });
 
 test("a weigh-in joins the bodyweight chart, which shows a value on touch", async ({

@@ -9,11 +9,13 @@ import Animated, {
   type SharedValue,
 } from "react-native-reanimated";
 import { create } from "zustand";
-import { useTheme } from "@/hooks/use-theme";
+import { PALETTES } from "@/constants/theme";
 
 const PIECES = 36;
 const FLIGHT_MS = 1800;
 const GOLDEN_ANGLE = 2.39996;
+/** From the dark palette in both themes: the light one is dimmed for the sake of text. */
+const COLOURS = ["accent", "warning", "accent", "success", "info"] as const;
 
 const useConfetti = create(() => ({ isFlying: false }));
 
@@ -43,9 +45,7 @@ function Burst() {
 }
 
 function Piece({ index, flight }: { index: number; flight: SharedValue<number> }) {
-  const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const palette = [colors.accent, colors.warning, colors.accent, colors.success, colors.info];
   // Spread like a sunflower's seeds: even, with no pattern to see.
   const angle = index * GOLDEN_ANGLE;
   const reach = (width / 2) * Math.sqrt((index + 1) / PIECES);
@@ -62,7 +62,7 @@ function Piece({ index, flight }: { index: number; flight: SharedValue<number> }
       ],
     };
   });
-  const backgroundColor = palette[index % palette.length];
+  const backgroundColor = PALETTES.dark[COLOURS[index % COLOURS.length] ?? "accent"];
   return <Animated.View style={[styles.piece, { backgroundColor }, motion]} />;
 }
 

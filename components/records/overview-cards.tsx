@@ -26,7 +26,7 @@ export function OverviewCards() {
           size="title"
           value={known ?? "–"}
           unit={known === 1 ? "lift" : "lifts"}
-          label={known === 0 ? "Add your 1RMs" : "See and change 1RMs"}
+          label={known === 0 ? "Add your 1RMs" : "Your 1RMs"}
         />
       </Tile>
       <Tile title="Bodyweight" icon={Scale} href="/bodyweight">
@@ -54,10 +54,10 @@ interface TileProps {
 
 function Tile({ title, icon, href, children }: TileProps) {
   return (
-    <Card className="shrink grow basis-[9.5rem] gap-2" onPress={() => router.push(href)}>
+    <Card className="shrink grow basis-[8rem] gap-1.5" onPress={() => router.push(href)}>
       <Row className="gap-2">
         <Icon as={icon} size={18} tone="accent" />
-        <Text variant="label" className="shrink">
+        <Text variant="caption" className="shrink font-semibold">
           {title}
         </Text>
       </Row>

@@ -9,6 +9,7 @@ import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { List } from "@/components/ui/list-row";
+import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { toast } from "@/components/ui/toast";
 import { useMe } from "@/data/provider";
@@ -41,32 +42,36 @@ function OfferRow({ sessionId, offer }: { sessionId: string; offer: Offer }) {
   const { action, done, icon } = WORDS[direction];
   const newKg = offeredKg ?? oneRepMaxKg;
   const from = offeredKg === null ? "" : `${estimateParts(oneRepMaxKg, me.unit).figure} → `;
+  const reason =
+    direction === "raise"
+      ? `You made every rep of ${sets} × ${reps}`
+      : "You fell short two sessions running";
   const target = formatWeight(targetKg(offer, newKg, me) ?? 0, me.unit, exercise.loading);
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 py-3">
-      <View className="shrink grow basis-[10rem] gap-0.5">
-        <Text variant="label">{exercise.name}</Text>
-        <Text variant="caption" tone="muted">
-          {direction === "raise"
-            ? `You made every rep of ${sets} × ${reps}`
-            : "You fell short two sessions running"}
-        </Text>
-        <Text variant="caption">{`1RM ${from}${formatEstimate(newKg, me.unit)} · target ${target}`}</Text>
-      </View>
-      {offeredKg === null ? (
-        <Badge label={done} tone="success" icon={Check} />
-      ) : (
-        <Button
-          label={action}
-          aria-label={`${action} ${exercise.name}`}
-          icon={icon}
-          variant="secondary"
-          size="sm"
-          loading={take.isPending}
-          onPress={() => take.mutate({ params: { sessionId, exerciseId: exercise.id } })}
-        />
-      )}
+    <View className="gap-0.5 pb-3 pt-2">
+      <Row className="min-h-11 flex-wrap gap-y-1">
+        <View className="shrink grow basis-[7rem] gap-0.5">
+          <Text variant="label">{exercise.name}</Text>
+          <Text variant="caption">{`1RM ${from}${formatEstimate(newKg, me.unit)}`}</Text>
+        </View>
+        {offeredKg === null ? (
+          <Badge label={done} tone="success" icon={Check} />
+        ) : (
+          <Button
+            label={action}
+            aria-label={`${action} ${exercise.name}`}
+            icon={icon}
+            variant="secondary"
+            size="sm"
+            loading={take.isPending}
+            onPress={() => take.mutate({ params: { sessionId, exerciseId: exercise.id } })}
+          />
+        )}
+      </Row>
+      <Text variant="caption" tone="muted">
+        {`${reason}. Next target: ${target}.`}
+      </Text>
     </View>
   );
 }

@@ -21,7 +21,7 @@ export function BodyweightScreen() {
 
   return (
     <Screen
-      title="Your bodyweight"
+      title="Bodyweight"
       subtitle="Only you see it. It counts as load in lifts such as pull-ups and dips."
       back="/records"
       footer={<Button label="Log a weigh-in" icon={Plus} onPress={() => setIsLogging(true)} />}

@@ -5,9 +5,8 @@ import { formatSet } from "@samebar/core/weights/format";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ListChecks from "lucide-react-native/icons/list-checks";
-import Trophy from "lucide-react-native/icons/trophy";
 import { Pressable, View } from "react-native";
-import { Badge } from "@/components/ui/badge";
+import { RecordBadge } from "@/components/history/badges";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -20,6 +19,12 @@ import { useMe } from "@/data/provider";
 import { usePastSets } from "@/data/records/lifts";
 import { formatDate } from "@/lib/dates";
 
+/** A page may end in mid-session, and that session waits for the next one. */
+function wholeSessions(sets: PastSet[], hasMore: boolean) {
+  const sessions = [...groupedBy(sets, (set) => set.sessionId)];
+  return hasMore && sessions.length > 1 ? sessions.slice(0, -1) : sessions;
+}
+
 export function PastSetsCard({ exercise }: { exercise: Exercise }) {
   const pastSets = usePastSets(exercise.id);
   return (
@@ -28,7 +33,7 @@ export function PastSetsCard({ exercise }: { exercise: Exercise }) {
         sets.length > 0 && (
           <Card title="Past sets" icon={ListChecks} className="gap-1 pb-1">
             <List>
-              {[...groupedBy(sets, (set) => set.sessionId)].map(([sessionId, newestFirst]) => (
+              {wholeSessions(sets, pastSets.hasNextPage).map(([sessionId, newestFirst]) => (
                 <SessionSets key={sessionId} exercise={exercise} newestFirst={newestFirst} />
               ))}
               {pastSets.hasNextPage && (
@@ -61,18 +66,20 @@ function SessionSets({ exercise, newestFirst }: SessionSetsProps) {
       onPress={() => router.push(`/history/${sessionId}`)}
       className="flex-row items-center gap-2 py-3 active:opacity-70"
     >
-      <View className="flex-1 gap-2">
-        <Text variant="label">{formatDate(doneAt)}</Text>
-        <Row className="flex-wrap gap-1.5">
-          {newestFirst.toReversed().map((set) => {
-            const label = formatSet(set, unit, exercise.loading);
-            return set.isRecord ? (
-              <Badge key={set.id} label={`${label} PR`} tone="accent" icon={Trophy} />
-            ) : (
-              <Badge key={set.id} label={label} />
-            );
-          })}
-        </Row>
+      <View className="flex-1 flex-row flex-wrap gap-x-3 gap-y-1">
+        <Text tone="muted" className="basis-[6rem]">
+          {formatDate(doneAt)}
+        </Text>
+        <View className="shrink grow basis-[6rem] gap-1">
+          {newestFirst.toReversed().map((set) => (
+            <Row key={set.id} className="flex-wrap gap-x-2 gap-y-0">
+              <Text variant="label" tabular>
+                {formatSet(set, unit, exercise.loading)}
+              </Text>
+              {set.isRecord && <RecordBadge />}
+            </Row>
+          ))}
+        </View>
       </View>
       <Icon as={ChevronRight} size={18} tone="muted" />
     </Pressable>

@@ -41,7 +41,6 @@ export function ClaimFields({ control, index, exercise }: ClaimFieldsProps) {
           aria-label={`${exercise.name} ${label.toLowerCase()}`}
           suffix={unit}
           inputMode="decimal"
-          selectTextOnFocus
           className="shrink grow-[2] basis-[8rem]"
         />
         <FormField

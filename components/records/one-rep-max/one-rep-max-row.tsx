@@ -6,8 +6,6 @@ import { Figure } from "@/components/ui/figure";
 import { ListRow } from "@/components/ui/list-row";
 import { formatDate } from "@/lib/dates";
 
-const MEANINGS = { bar: "", single: "", each: "each", bodyweight: "with bodyweight" };
-
 interface OneRepMaxRowProps extends Pick<Lift, "exercise" | "oneRepMax"> {
   title: string;
   unit: Unit;
@@ -20,14 +18,15 @@ export function OneRepMaxRow({ exercise, oneRepMax, unit, ...row }: OneRepMaxRow
   return (
     <ListRow
       {...row}
-      subtitle={`${source}\n${formatDate(oneRepMax.updatedAt)}`}
+      className="py-1"
+      subtitle={exercise.loading === "bodyweight" ? `${source}, bodyweight included` : source}
       value={
         <Figure
           size="subheading"
-          className="items-end"
+          className="ml-auto items-end"
           value={estimateParts(oneRepMax.valueKg, unit).figure}
-          unit={unit}
-          label={MEANINGS[exercise.loading]}
+          unit={exercise.loading === "each" ? `${unit} each` : unit}
+          label={formatDate(oneRepMax.updatedAt)}
         />
       }
     />

@@ -34,21 +34,19 @@ export function OneRepMaxSheet({ exercise, onClose }: { exercise: Exercise; onCl
       onClose={onClose}
       title={exercise.name}
       subtitle={`${now}Enter the most you can lift once, or any recent set for an estimate.`}
-      footer={
-        <>
-          <Button label="Save 1RM" loading={enter.isPending} onPress={submit} />
-          {current && (
-            <Button
-              label="Remove 1RM"
-              variant="ghost"
-              tone="danger"
-              onPress={() => setIsRemoving(true)}
-            />
-          )}
-        </>
-      }
+      footer={<Button label="Save 1RM" loading={enter.isPending} onPress={submit} />}
     >
       <ClaimFields control={form.control} index={0} exercise={exercise} />
+      {current && (
+        <Button
+          label="Remove 1RM"
+          variant="ghost"
+          size="sm"
+          tone="danger"
+          className="-mb-2"
+          onPress={() => setIsRemoving(true)}
+        />
+      )}
       <ConfirmSheet
         open={isRemoving}
         onClose={() => setIsRemoving(false)}

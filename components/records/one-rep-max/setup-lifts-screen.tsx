@@ -1,15 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { MAIN_LIFTS } from "@samebar/core/catalogue/catalogue";
 import { recordsApi } from "@samebar/core/records/contract";
+import { formatEstimate } from "@samebar/core/weights/format";
 import { router } from "expo-router";
 import FileDown from "lucide-react-native/icons/file-down";
 import { useForm } from "react-hook-form";
+import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
 import { toast } from "@/components/ui/toast";
 import { useMe } from "@/data/provider";
+import { useLift } from "@/data/records/lifts";
 import { useAction } from "@/data/requests";
 import { ClaimFields } from "./claim-fields";
 import { BLANK_CLAIM, claimsForm } from "./claims-form";
@@ -43,10 +46,21 @@ export function SetupLiftsScreen() {
         />
       </Card>
       {MAIN_LIFTS.map((exercise, index) => (
-        <Card key={exercise.id} title={exercise.name}>
+        <Card
+          key={exercise.id}
+          title={exercise.name}
+          action={<AlreadyKnown exerciseId={exercise.id} />}
+        >
           <ClaimFields control={form.control} index={index} exercise={exercise} />
         </Card>
       ))}
     </Screen>
   );
+}
+
+/** A 1RM that an import has brought. It stays if the lift is left blank. */
+function AlreadyKnown({ exerciseId }: { exerciseId: string }) {
+  const { unit } = useMe();
+  const known = useLift(exerciseId)?.oneRepMax;
+  return known && <Badge label={`1RM ${formatEstimate(known.valueKg, unit)}`} tone="success" />;
 }

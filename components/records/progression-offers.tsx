@@ -49,7 +49,7 @@ function OfferRow({ sessionId, offer }: { sessionId: string; offer: Offer }) {
   const target = formatWeight(targetKg(offer, newKg, me) ?? 0, me.unit, exercise.loading);
 
   return (
-    <View className="gap-0.5 pb-3 pt-2">
+    <View className="gap-1.5 pb-3 pt-2">
       <Row className="min-h-11 flex-wrap gap-y-1">
         <View className="shrink grow basis-[7rem] gap-0.5">
           <Text variant="label">{exercise.name}</Text>

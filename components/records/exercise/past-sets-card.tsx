@@ -66,8 +66,8 @@ function SessionSets({ exercise, newestFirst }: SessionSetsProps) {
       onPress={() => router.push(`/history/${sessionId}`)}
       className="flex-row items-center gap-2 py-3 active:opacity-70"
     >
-      <View className="flex-1 flex-row flex-wrap gap-x-3 gap-y-1">
-        <Text tone="muted" className="basis-[6rem]">
+      <View className="flex-1 flex-row flex-wrap gap-x-2.5 gap-y-1">
+        <Text variant="caption" tone="muted" className="basis-[4.75rem] pt-0.5">
           {formatDate(doneAt)}
         </Text>
         <View className="shrink grow basis-[6rem] gap-1">

@@ -129,7 +129,13 @@ test("summary: it is right when the host ends offline, and gains the comparison 
   const [ada, ben] = [await world.member("Ada"), await world.member("Ben")];
   const crewId = await world.crew(ada, ben);
   await addPastSessions(world.db, [
-    { crewId, startedAt: world.clock.now() - 3 * DAY, items: [lift(ada, BENCH, 80)] },
+    {
+      crewId,
+      split: "custom",
+      name: "Chest",
+      startedAt: world.clock.now() - 3 * DAY,
+      items: [lift(ada, BENCH, 80)],
+    },
   ]);
   await enterOneRepMaxes(ben, { [BENCH]: 60 });
   const session = await startSession(world, crewId, [ada, ben], [BENCH]);
@@ -148,7 +154,7 @@ test("summary: it is right when the host ends offline, and gains the comparison 
   await expect(group(page, "Muscles worked")).toContainText("Chest 1 set");
 
   await page.goOnline();
-  await expect(group(page, "Totals")).toContainText("+10%Last Push: 400 kg");
+  await expect(group(page, "Totals")).toContainText("+10%Last Chest: 400 kg");
   await expect(group(page, "Top sets")).toContainText("88 kg × 5 · was 80 kg × 5");
   await button(page, "Done").click();
   await page.getByRole("tab", { name: "History" }).click();

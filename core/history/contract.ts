@@ -8,7 +8,7 @@ import { split } from "../workouts/workout";
 import { lastTime } from "./last-time";
 import { sessionLog } from "./session-log";
 
-export const SESSIONS_PER_PAGE = 25;
+export const SESSIONS_PER_PAGE = 20;
 export const LIFTS_PER_ENTRY = 3;
 
 const historyFilter = z

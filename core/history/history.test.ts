@@ -20,7 +20,7 @@ function logOf(...sketches: Partial<LoggedSet>[]): SessionLog {
   return {
     ...{ id: "session", title: "Push", crewId: null, crewName: null, status: "ended" },
     ...{ startedAt: 0, endedAt: 50 * MINUTE, members: [], formerMembers: 0, exercises: [], sets },
-    ...{ recordSets: [], myRecords: {}, myHeartRates: {} },
+    ...{ recordSets: [], settled: true, myRecords: {}, myHeartRates: {} },
   };
 }
 

@@ -25,6 +25,8 @@ export const sessionLog = z.object({
   sets: z.array(loggedSet),
   /** The `setKey` of everyone's record sets. */
   recordSets: z.array(z.string()),
+  /** The session is over, and records have taken in every set. */
+  settled: z.boolean(),
   /** The viewer's own, by `setKey`. */
   myRecords: z.record(
     z.string(),
@@ -44,6 +46,7 @@ export function logOfLiveSession(state: SessionState, stored?: SessionLog): Sess
   );
   return {
     formerMembers: 0,
+    settled: false,
     myRecords: {},
     myHeartRates: {},
     ...stored,

@@ -27,7 +27,7 @@ export function useSessionLog(sessionId: string) {
   const data = useMemo(() => {
     if (!followed) return stored && withQueuedSets(stored, queued);
     const log = logOfLiveSession(followed, stored);
-    if (!log || !lifts || queued.length === 0) return log;
+    if (!log || !lifts || stored?.settled) return log;
     const mySets = log.sets.filter((set) => set.userId === me.id);
     return withOwnRecords(log, sessionRecords(mySets, lifts, me.bodyweightKg));
   }, [followed, stored, queued, lifts, me]);

@@ -77,7 +77,7 @@ describe("the list", () => {
     const ada = await world.member("Ada");
     const latest = daysAgo(1);
     const past = Array.from({ length: 2 * SESSIONS_PER_PAGE }, (_, index) => ({
-      startedAt: latest - Math.floor(index / 4) * HOUR,
+      startedAt: latest - Math.floor(index / 3) * HOUR,
       items: [lift(ada, BENCH, 60)],
     }));
     const ids = await addPastSessions(world.db, past);

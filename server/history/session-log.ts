@@ -1,5 +1,6 @@
 import type { SessionLog } from "@samebar/core/history/session-log";
 import { setKey } from "@samebar/core/session/set";
+import { isOpen } from "@samebar/core/session/state";
 import { workoutTitle } from "@samebar/core/workouts/splits";
 import { and, eq, getTableColumns, not, sql } from "drizzle-orm";
 import type { Context } from "../context";
@@ -22,7 +23,7 @@ const selectMembers = prepared("history-members", (db) =>
 );
 
 const selectSets = prepared("history-sets", (db) => {
-  const { bodyweightKg, doneAtsSent, settled, settledExerciseId, settledDoneAt, ...columns } =
+  const { bodyweightKg, doneAtsSent, settledExerciseId, settledDoneAt, ...columns } =
     getTableColumns(setLogs);
   return db
     .select(columns)
@@ -66,6 +67,7 @@ export async function readSessionLog(
     formerMembers: members.filter(({ person }) => !person).length,
     exercises: exerciseIds.map(await lookUpExercises(ctx.db, exerciseIds)),
     sets,
+    settled: !isOpen(session) && sets.every((set) => set.settled),
     recordSets: [],
     myRecords: {},
     myHeartRates: {},

@@ -29,6 +29,7 @@ interface MonthOverviewProps {
 export function MonthOverview({ month, now, actionLabel, onPress }: MonthOverviewProps) {
   const { unit } = useMe();
   const sessions = month.data?.sessions;
+  const records = sessions && sumOf(sessions, "records");
   const trainingDays = month.weeks.flat().filter((day) => day?.sessions).length;
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-3">
@@ -44,7 +45,7 @@ export function MonthOverview({ month, now, actionLabel, onPress }: MonthOvervie
           value={sessions ? volumeParts(sumOf(sessions, "volumeKg"), unit).figure : UNKNOWN}
           label={`${unit} lifted`}
         />
-        <Figure size="lead" value={sessions ? sumOf(sessions, "records") : UNKNOWN} label="PRs" />
+        <Figure size="lead" value={records ?? UNKNOWN} label={records === 1 ? "PR" : "PRs"} />
       </View>
       <Pressable
         role="button"

@@ -32,7 +32,7 @@ export function FilterBar({ now, filters, onChange }: FilterBarProps) {
   const { exercise, period } = filters;
 
   return (
-    <View role="group" aria-label="Filters" className="flex-row flex-wrap gap-1.5">
+    <View role="group" aria-label="Filters" className="flex-row flex-wrap gap-1">
       {(crews.length > 0 || filters.crew) && (
         <OptionFilter
           name="Crew"
@@ -52,14 +52,14 @@ export function FilterBar({ now, filters, onChange }: FilterBarProps) {
       <Chip
         label={exercise?.name ?? "Exercise"}
         selected={Boolean(exercise)}
-        className="grow"
+        className="grow px-2.5"
         icon={exercise && X}
         onPress={() => (exercise ? change({ exercise: undefined }) : setChoosing("exercise"))}
       />
       <Chip
         label={period ? formatPeriod(period, now) : "Dates"}
         selected={Boolean(period)}
-        className="grow"
+        className="grow px-2.5"
         onPress={() => setChoosing("period")}
       />
       {isFiltered(filters) && (

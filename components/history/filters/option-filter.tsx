@@ -27,7 +27,7 @@ export function OptionFilter<Value extends string>({
       <Chip
         label={chosen?.label ?? name}
         selected={Boolean(chosen)}
-        className="grow"
+        className="grow px-2.5"
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} onClose={() => setOpen(false)} title={name}>

@@ -76,6 +76,7 @@ export function TopSets({ blocks, earlier, onSeeAll }: TopSetsProps) {
       <List>
         {topSets.map((top) => {
           const { exercise, now, before } = top;
+          const gain = top.gainedKg + top.gainedReps;
           return (
             <ListRow
               key={exercise.id}
@@ -83,14 +84,10 @@ export function TopSets({ blocks, earlier, onSeeAll }: TopSetsProps) {
               subtitle={joinFacts(
                 formatSet(now, unit, exercise.loading),
                 before
-                  ? `was ${formatSet(before, unit, exercise.loading)}`
+                  ? gain !== 0 && `was ${formatSet(before, unit, exercise.loading)}`
                   : earlier && "first time",
               )}
-              value={
-                before && (
-                  <Change by={top.gainedKg + top.gainedReps} label={describeGain(top, unit)} />
-                )
-              }
+              value={before && <Change by={gain} label={describeGain(top, unit)} />}
             />
           );
         })}

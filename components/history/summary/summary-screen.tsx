@@ -2,7 +2,9 @@ import { historyApi } from "@samebar/core/history/contract";
 import { partOf } from "@samebar/core/history/part";
 import type { SessionLog } from "@samebar/core/history/session-log";
 import { router } from "expo-router";
+import { useDeferredValue } from "react";
 import { ProgressionOffers } from "@/components/records/progression-offers";
+import { useSettling } from "@/components/session/use-settling";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { useSessionLog } from "@/data/history/use-session-log";
@@ -36,12 +38,18 @@ export function SummaryScreen({ sessionId, fromHistory }: SummaryScreenProps) {
       title={!fromHistory && log?.status === "ended" ? "Session complete" : "Session summary"}
       subtitle={joinFacts(log?.title, useWhenAndWho(log))}
       back={fromHistory && detail}
-      footer={
-        !fromHistory && <Button label="Done" size="lg" onPress={() => router.dismissTo("/")} />
-      }
+      footer={!fromHistory && <DoneButton />}
     >
       <LoadedLog query={query}>{(log) => <Summary log={log} onSeeAll={openDetail} />}</LoadedLog>
     </Screen>
+  );
+}
+
+/** It takes the place of the last set's Done, and a double tap there must not skip the Summary. */
+function DoneButton() {
+  const justShown = useSettling(useDeferredValue("shown", "hidden"));
+  return (
+    <Button label="Done" size="lg" disabled={justShown} onPress={() => router.dismissTo("/")} />
   );
 }
 

@@ -3,7 +3,7 @@ import { MINUTE } from "../time/durations";
 import { requirePresent } from "./guards";
 import { isPresent, type SessionMember, type SessionState } from "./state";
 
-export const UNREACHABLE_AFTER_MS = 10 * MINUTE;
+const UNREACHABLE_AFTER_MS = 10 * MINUTE;
 
 type Candidate = Pick<SessionMember, "userId" | "presence" | "broughtAlong">;
 

@@ -22,7 +22,7 @@ export const rpe = z
   .multipleOf(0.5, RPE_MESSAGE);
 
 /** Names one set within a session. Warm-ups are numbered apart from working sets. */
-export const setRef = z.object({ userId: id, itemId: id, setNo: z.int(), warmUp: z.boolean() });
+const setRef = z.object({ userId: id, itemId: id, setNo: z.int(), warmUp: z.boolean() });
 export type SetRef = z.infer<typeof setRef>;
 
 /** A set as the whole crew sees it. */

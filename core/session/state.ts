@@ -61,7 +61,7 @@ const UNASSIGNED: Assignment = {
 
 /** `invited` was ticked as attending and has not joined. A locked phone stays `present`. */
 export const presence = z.enum(["invited", "present", "left"]);
-export type Presence = z.infer<typeof presence>;
+type Presence = z.infer<typeof presence>;
 
 const sessionMember = z.object({
   userId: id,
@@ -98,7 +98,7 @@ const sessionOutline = z.object({
   /** In the order in which they joined, then those who have not. */
   members: z.array(sessionMember),
 });
-export type SessionOutline = z.infer<typeof sessionOutline>;
+type SessionOutline = z.infer<typeof sessionOutline>;
 
 export const sessionState = sessionOutline.extend({ version: z.int(), sets: z.array(loggedSet) });
 export type SessionState = z.infer<typeof sessionState>;

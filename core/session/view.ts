@@ -12,7 +12,7 @@ import {
 } from "./state";
 import { turnsToCome } from "./turns";
 
-export interface Viewer {
+interface Viewer {
   userId: string;
   bodyweightKg: number | null;
   connected: boolean;

@@ -12,8 +12,6 @@ import { createMirror, type Mirror } from "./mirror";
 
 const STORED_PREFIX = "session:";
 
-export type Mirrors = ReturnType<typeof createMirrors>;
-
 /** The sessions that this phone keeps live: those on screen, and the one that the member is in. */
 export function createMirrors(
   { userId, socket, onClose }: Account,

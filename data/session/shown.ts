@@ -16,7 +16,7 @@ export interface ShownSession extends ViewedSession {
   synced: boolean;
 }
 
-export interface QueuedSet {
+interface QueuedSet {
   key: string;
   sessionId: string;
   set: LoggedSet;

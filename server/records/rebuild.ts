@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
 import { lifts, oneRepMaxEntries } from "../db/tables/records";
 import { setLogs } from "../db/tables/session";
@@ -34,6 +34,14 @@ export async function rebuildLift(tx: Db, lift: LiftKey): Promise<MemberInSessio
  */
 export async function rebuildMember(tx: Db, userId: string): Promise<void> {
   await lockMember(tx, userId);
+  // A bulk insert that fills in these two columns itself saves this write.
+  await tx
+    .update(setLogs)
+    .set({ settledExerciseId: setLogs.exerciseId, settledDoneAt: setLogs.doneAt })
+    .where(
+      and(eq(setLogs.userId, userId), eq(setLogs.settled, true), isNull(setLogs.settledDoneAt)),
+    );
+
   const exercisesIn = (table: typeof setLogs | typeof lifts | typeof oneRepMaxEntries) =>
     tx.select({ exerciseId: table.exerciseId }).from(table).where(eq(table.userId, userId));
   const exercises = await exercisesIn(setLogs)

@@ -11,7 +11,7 @@ import { eq, inArray } from "drizzle-orm";
 import { expect, test } from "vitest";
 import { personalRecords } from "../db/tables/records";
 import { sessions, setLogs } from "../db/tables/session";
-import { rebuildMember } from "./rebuild";
+import { rebuildLift, rebuildMember } from "./rebuild";
 import { settleAll } from "./settle";
 import { lockMember } from "./standings";
 
@@ -108,6 +108,25 @@ test("a set logged anew under another exercise leaves nothing behind", async () 
   expect(await lift()).toMatchObject({ oneRepMax: { valueKg: 100 }, last: null });
   expect((await lift(exerciseId))?.oneRepMax?.valueKg).toBe(35);
   expect(await records()).toBe(0);
+});
+
+test("a record set that is logged anew counts once, even if its lift is read before its turn", async () => {
+  const { ada, lift, records } = await adaTrains(null);
+  const [, sessionId] = await addPastLifting(world, ada.id, BENCH, [
+    { daysAgo: 9, sets: [[100, 1]] },
+    { daysAgo: 2, sets: [[110, 1]] },
+  ]);
+  const exerciseId = "barbell-row";
+  await addPastLifting(world, ada.id, exerciseId, [{ daysAgo: 5, sets: [[80, 1]] }]);
+  await world.db.transaction(async (tx) => {
+    const anew = { exerciseId, doneAt: world.clock.now(), settled: false };
+    await tx.update(setLogs).set(anew).where(eq(setLogs.sessionId, sessionId));
+    await rebuildLift(tx, { userId: ada.id, exerciseId });
+  });
+  await world.runTimedWork();
+  expect((await lift())?.bestSet?.actualKg).toBe(100);
+  expect((await lift(exerciseId))?.bestSet?.actualKg).toBe(110);
+  expect(await records()).toBe(3);
 });
 
 test("a set is stored while its lifter is being settled, and settled afterwards", async () => {

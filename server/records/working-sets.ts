@@ -22,8 +22,9 @@ export const sessionOfSet = sql<LedgerSet["session"]>`(
   end
   from sessions where sessions.id = set_logs.session_id)`;
 
-/** A set that arrives while others are being settled waits for its own turn. */
-const isTakenIn = sql`(${setLogs.settled} or ${setLogs.settledDoneAt} is not null)`;
+/** A set that arrives, or is logged anew, while others are being settled waits for its own turn. */
+const isTakenIn = sql`(${setLogs.settled} or
+  (${setLogs.settledExerciseId}, ${setLogs.settledDoneAt}) = (${setLogs.exerciseId}, ${setLogs.doneAt}))`;
 
 export async function readWorkingSets(db: Db, spans: readonly Span[]): Promise<CountedSet[]> {
   const { id, userId, exerciseId, sessionId, actualKg, bodyweightKg, reps, doneAt } = setLogs;

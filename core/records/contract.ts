@@ -2,6 +2,7 @@ import * as z from "zod";
 import { exercise, exerciseId } from "../catalogue/exercise";
 import { endpoints } from "../contract/endpoint";
 import { freeText, id, instant } from "../contract/fields";
+import { instantInQuery } from "../time/period";
 import { MAX_REPS_FOR_ESTIMATE } from "../weights/estimate";
 import { bodyweightLimit, oneRepMaxLimit } from "../weights/limits";
 import { roundKg } from "../weights/units";
@@ -51,7 +52,6 @@ export type Offer = z.infer<typeof offer>;
 export const noteForm = z.object({ text: freeText(300) });
 
 const ofExercise = z.object({ exerciseId });
-const instantInUrl = z.coerce.number<number>().pipe(instant);
 
 export const recordsApi = endpoints({
   listLifts: {
@@ -143,7 +143,7 @@ export const recordsApi = endpoints({
     method: "DELETE",
     path: "/weigh-ins/:at",
     summary: "Remove one of my weigh-ins",
-    params: z.object({ at: instantInUrl }),
+    params: z.object({ at: instantInQuery }),
     changes: ["account", "workouts"],
   },
 });

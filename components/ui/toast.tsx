@@ -37,7 +37,7 @@ function show(message: Message): void {
     type: "message",
     props: message,
     visibilityTime: message.kind === "success" && !message.action ? 3000 : 5000,
-    onHide: () => (showing = undefined),
+    onHide() { if (showing === message) showing = undefined; },
   });
 }
 
@@ -89,6 +89,8 @@ const config: ToastConfig = {
 /** Where toasts appear. A sheet has its own, which hands its toast on when the sheet closes. */
 export function Toasts() {
   const insets = useSafeAreaInsets();
-  useEffect(() => () => showing && show(showing), []);
+  useEffect(() => {
+const shownElsewhere = showing;
+return () => { if (showing && showing !== shownElsewhere) show(showing); };}, []);
   return <Toast type="message" config={config} topOffset={insets.top + 8} />;
 }

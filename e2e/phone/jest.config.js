@@ -6,9 +6,8 @@ const SHIPPED_UNCOMPILED =
   "@?expo|@?react-native|standard-navigation|@rn-primitives|@shopify|lucide";
 
 /** The production entry and the phone's services, with only native code mocked. */
-const projectFor = (preset) => ({
-  ...preset,
-  watchPlugins: undefined,
+const projectFor = ([platform, preset]) => ({
+  preset: `jest-expo/${platform}`,
   rootDir: `${import.meta.dirname}/../..`,
   testMatch: ["**/*.test.tsx"],
   setupFilesAfterEnv: ["<rootDir>/e2e/phone/jest.setup.js"],
@@ -19,4 +18,4 @@ const projectFor = (preset) => ({
   ],
 });
 
-export default { projects: [ios, android].map(projectFor), testTimeout: 180_000, maxWorkers: 2 };
+export default { projects: Object.entries({ ios, android }).map(projectFor), testTimeout: 180_000, maxWorkers: 2 };

@@ -1,6 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 import { jest } from "@jest/globals";
 import { NativeModulesProxy } from "expo-modules-core";
+import appConfig from "../../app.config";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -15,5 +16,6 @@ NativeModulesProxy.ReactNativePasskeys = {
 };
 // jest-expo's mocks are those of Expo Go on iOS. A store build is not Expo Go, and Android has channels.
 delete NativeModulesProxy.ExpoGo;
+NativeModulesProxy.ExponentConstants = { executionEnvironment: "bare", manifest: appConfig };
 NativeModulesProxy.ExpoNotificationChannelManager = { setNotificationChannelAsync: jest.fn() };
 NativeModulesProxy.ExpoNotificationChannelGroupManager = {};

@@ -37,7 +37,9 @@ function show(message: Message): void {
     type: "message",
     props: message,
     visibilityTime: message.kind === "success" && !message.action ? 3000 : 5000,
-    onHide() { if (showing === message) showing = undefined; },
+    onHide() {
+      if (showing === message) showing = undefined;
+    },
   });
 }
 
@@ -90,7 +92,10 @@ const config: ToastConfig = {
 export function Toasts() {
   const insets = useSafeAreaInsets();
   useEffect(() => {
-const shownElsewhere = showing;
-return () => { if (showing && showing !== shownElsewhere) show(showing); };}, []);
+    const shownElsewhere = showing;
+    return () => {
+      if (showing && showing !== shownElsewhere) show(showing);
+    };
+  }, []);
   return <Toast type="message" config={config} topOffset={insets.top + 8} />;
 }

@@ -1,4 +1,5 @@
 // Runs in a process of its own, because Jest's React Native environment cannot load the server.
+import { authApi } from "@samebar/core/auth/contract";
 import { BENCH, benchCrew } from "@samebar/dev/testing/lifters";
 import { openLobby } from "@samebar/dev/testing/sessions";
 import { startWorld } from "@samebar/dev/testing/world";
@@ -9,12 +10,15 @@ process.on("disconnect", () => void world.close());
 const { crewId, members } = await benchCrew(world, { Ben: 60, Ada: 100 });
 const session = await openLobby(world, crewId, members, [BENCH]);
 await session.start();
-const email = members.at(-1)?.email ?? "";
+const ada = members.at(-1);
+if (!ada) throw new Error("The crew is empty");
+const { email } = ada;
 
 const answers = {
   code: () => world.inbox.codeFor(email),
   sets: async () => (await session.state()).sets,
   end: () => session.end(),
+  revoke: () => ada.api(authApi.signOutEverywhere),
 };
 
 process.on("message", (question: keyof typeof answers) => {

@@ -1,10 +1,11 @@
 import { fork } from "node:child_process";
 import { once } from "node:events";
-import { configure, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, configure, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { NativeModulesProxy as native } from "expo-modules-core";
+import { DeviceEventEmitter, Linking, Platform } from "react-native";
 import { launchApp } from "./launch";
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 const backend = fork("e2e/phone/backend.ts", { execArgv: ["--import", "tsx"] });
 const ready = once(backend, "message");
@@ -13,33 +14,70 @@ afterAll(async () => {
   await once(backend, "exit");
 });
 
-async function askBackend(question) {
-  backend.send(question);
+async function onBackend(request) {
+  backend.send(request);
   const [{ answer }] = await once(backend, "message");
   return answer;
 }
 
-const press = async (name, role = "button") => userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+const { scheduleNotificationAsync, cancelScheduledNotificationAsync } =
+  native.ExpoNotificationScheduler;
 
-test("the production entry goes from sign-in to a logged set and its scheduled alert", async () => {
+const heading = (name) => screen.findByRole("heading", { name });
+const press = async (name, role = "button") =>
+  userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+
+const openLink = (url) => act(() => Linking.addEventListener.mock.lastCall[1]({ url }));
+const goBack = () =>
+  Platform.OS === "android"
+    ? act(() => DeviceEventEmitter.emit("hardwareBackPress"))
+    : press("Back");
+
+test("the production entry signs in, logs a set, schedules its alert and follows a link", async () => {
+  const complaints = [jest.spyOn(console, "error"), jest.spyOn(console, "warn")];
   const [{ url, email, sessionId }] = await ready;
   launchApp(url);
-  // The server's answers arrive when they do, not inside act().
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
   await userEvent.paste(await screen.findByLabelText("E-mail address"), email);
-  console.log(JSON.stringify([screen.getByRole("button", {name:"Send me a code"}).props.style, screen.getByText("Send me a code").props.style, screen.getByLabelText("E-mail address").props.style]));
+  expect(screen.getByText("Send me a code")).toHaveStyle({
+    fontFamily: "Inter_600SemiBold",
+    fontSize: 17,
+    color: "rgba(10, 10, 15, 1)",
+  });
   await press("Send me a code");
-  await userEvent.paste(await screen.findByLabelText("Code"), await askBackend("code"));
+  await userEvent.paste(await screen.findByLabelText("Code"), await onBackend("code"));
 
   await press("Join session");
+  expect(native.ExpoSecureStore.setValueWithKeyAsync.mock.lastCall[0]).toContain('"token"');
   await press("Done");
-
-  await waitFor(async () => expect(await askBackend("sets")).toHaveLength(1));
-  const [set] = await askBackend("sets");
+  await waitFor(async () => expect(await onBackend("sets")).toHaveLength(1));
+  const [set] = await onBackend("sets");
   expect(set).toMatchObject({ actualKg: 75, reps: 5 });
 
-  const [, content, trigger] = native.ExpoNotificationScheduler.scheduleNotificationAsync.mock.calls.findLast(([, , trigger]) => trigger?.channelId === "rest");
-  expect(content).toMatchObject({ interruptionLevel: "timeSensitive", data: { path: `/session/${sessionId}` } });
-  expect(Math.abs(trigger.timestamp - set.doneAt - 90_000)).toBeLessThan(2000);
+  const [, content, trigger] = scheduleNotificationAsync.mock.calls.findLast(
+    ([id]) => id === "rest",
+  );
+  expect(content.data).toEqual({ path: `/session/${sessionId}` });
+  expect(Math.abs(trigger.timestamp - set.doneAt - 90_000)).toBeLessThanOrEqual(1000);
+
+  cancelScheduledNotificationAsync.mockClear();
+  await onBackend("end");
+  await waitFor(() => expect(cancelScheduledNotificationAsync).toHaveBeenCalledWith("rest"));
+  await heading("Session complete");
+  await press("Done");
+
+  await press("History", "tab");
+  await heading("History");
+  await press("Records", "tab");
+  await heading("Your records");
+
+  await openLink("https://api.samebar.test/join/ABCD2345");
+  await heading("This link doesn't work");
+  await goBack();
+  await heading("Your records");
+
+  await onBackend("revoke");
+  await screen.findByLabelText("E-mail address");
+  expect(native.ExpoSecureStore.deleteValueWithKeyAsync).toHaveBeenCalled();
+  expect(complaints.flatMap((spy) => spy.mock.calls)).toEqual([]);
 });

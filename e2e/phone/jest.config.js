@@ -18,4 +18,10 @@ const projectFor = ([platform, preset]) => ({
   ],
 });
 
-export default { projects: Object.entries({ ios, android }).map(projectFor), testTimeout: 180_000, maxWorkers: 2 };
+export default {
+  projects: Object.entries({ ios, android }).map(projectFor),
+  testTimeout: 180_000,
+  maxWorkers: 2,
+  // The query cache keeps timers for as long as an app would run.
+  forceExit: true,
+};

@@ -44,4 +44,6 @@ export function launchApp(apiUrl) {
   require("@/index");
   const [, getRoot] = register.mock.lastCall;
   render(createElement(getRoot()));
+  // The server answers in its own time, not inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }

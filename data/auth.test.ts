@@ -17,6 +17,7 @@ async function usedPhone() {
   const session = await startSession(world, crewId, members);
   const phone = await startPhone(world, members[0]);
   onTestFinished(phone.close);
+  await expect.poll(() => phone.shown.connected).toBe(true);
   await phone.sessions.join(session.id);
   await Promise.all([read(phone, crewsApi.mine), read(phone, recordsApi.listLifts)]);
   await expect.poll(() => [...phone.stored.keys()].join()).toContain("/lifts");

@@ -5,6 +5,7 @@ import { dumpTables, listTables, restoreTables } from "@samebar/dev/testing/tabl
 import { useWorld } from "@samebar/dev/testing/use-world";
 import { fastify } from "fastify";
 import { beforeAll, expect, test } from "vitest";
+import { rateLimits } from "./db/tables/plumbing";
 import { features } from "./features";
 
 const world = useWorld();
@@ -24,7 +25,7 @@ beforeAll(async () => {
   asSet = await dump();
 });
 
-function servedNames() {
+async function servedNames() {
   const names = features.flatMap(({ routes = [], events = [] }) => [
     ...routes.map(({ endpoint }) => routeName(endpoint)),
     ...events.map(({ event }) => event.name),
@@ -32,17 +33,19 @@ function servedNames() {
   const pages = fastify({ exposeHeadRoutes: false });
   pages.addHook("onRoute", ({ method, url }) => void names.push(`${method} ${url}`));
   for (const feature of features) feature.pages?.(pages, world.ctx);
+  await pages.ready();
   return names;
 }
 
-test("the table holds every route, page and event that the server has", () => {
-  expect(new Set(ACCESS_TABLE.map(({ name }) => name))).toEqual(new Set(servedNames()));
+test("the table holds every route, page and event that the server has", async () => {
+  expect(new Set(ACCESS_TABLE.map(({ name }) => name))).toEqual(new Set(await servedNames()));
 });
 
 test.each(ACCESS_TABLE.map((entry) => [entry.name, entry]))(
   "%s",
   async (_, { access, prepare }) => {
     for (const [role, expected] of Object.entries(access)) {
+      await world.db.delete(rateLimits);
       const attempt = await prepare(scene, callers[role]);
       const before = expected === "allowed" ? undefined : await dump();
       const { outcome, answer } = await attempt().then(

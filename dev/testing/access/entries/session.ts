@@ -7,6 +7,8 @@ import { plannedItem } from "../../workouts";
 import { call, ITS_OWNER, send, SIGNED_IN, THE_CREW } from "../entry";
 import type { Scene } from "../scene";
 
+const NOT_ENTRUSTED = { stranger: "forbidden", removed: "forbidden" } as const;
+
 const exerciseId = "dumbbell-bench-press";
 const inLive = ({ live }: Scene) => ({ sessionId: live.id });
 const atBench = ({ live, ownersSet }: Scene) => ({ sessionId: live.id, itemId: ownersSet.itemId });
@@ -28,6 +30,7 @@ export const entries = [
   }),
   send(sessionEvents.join, THE_CREW, inLive),
   send(sessionEvents.follow, THE_CREW, inLive),
+  send(sessionEvents.unfollow, SIGNED_IN, inLive),
   send(sessionEvents.pulse, THE_CREW, inLive),
   send(sessionEvents.leave, THE_CREW, inLive),
   send(sessionEvents.leave, ITS_OWNER, (scene) => ({ ...inLive(scene), userId: scene.owner.id })),
@@ -47,11 +50,18 @@ export const entries = [
     userId: caller.id,
     setNo: 2,
   })),
-  send(sessionEvents.setDone, ITS_OWNER, ({ ownersSet }) => ({ ...ownersSet, setNo: 2 })),
-  send(sessionEvents.setDone, THE_CREW, async ({ live, owner, ownersSet, latecomer }) => {
-    await live.send(owner, sessionEvents.bringAlong, { userId: latecomer.id });
-    return { ...ownersSet, userId: latecomer.id };
-  }),
+  send(sessionEvents.setDone, { ...ITS_OWNER, ...NOT_ENTRUSTED }, ({ ownersSet }) => ({
+    ...ownersSet,
+    setNo: 2,
+  })),
+  send(
+    sessionEvents.setDone,
+    { ...THE_CREW, ...NOT_ENTRUSTED },
+    async ({ live, owner, ownersSet, latecomer }) => {
+      await live.send(owner, sessionEvents.bringAlong, { userId: latecomer.id });
+      return { ...ownersSet, userId: latecomer.id };
+    },
+  ),
   send(sessionEvents.adjust, ITS_OWNER, (scene) => ({
     ...atBench(scene),
     userId: scene.owner.id,

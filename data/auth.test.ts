@@ -50,6 +50,7 @@ test("a second account on the same phone sees nothing of the first, offline or o
 test("deleting the account clears the phone, and offline it changes nothing", async () => {
   const { phone, logSet } = await usedPhone();
   phone.link.cut();
+  await expect.poll(() => phone.shown.connected).toBe(false);
   logSet();
   await expect(phone.auth.deleteAccount(phone.account)).rejects.toMatchObject({ code: "offline" });
   expect(phone.shown.queued).toHaveLength(1);

@@ -9,6 +9,7 @@ import { users } from "../db/tables/account";
 import { sessionMembers, sessions } from "../db/tables/session";
 import { workouts } from "../db/tables/workouts";
 import { eraseOrphanedExercises } from "../exercises/own-exercises";
+import { lockMember } from "../records/standings";
 import { eraseFromSessions } from "../session/crew-changes";
 import { deleteStaleWorkouts } from "../workouts/drafts";
 
@@ -40,6 +41,8 @@ async function eraseAccount(ctx: Context, userId: string): Promise<void> {
   await leaveAllCrews(ctx, userId);
   await eraseFromSessions(ctx, userId);
   await ctx.db.transaction(async (tx) => {
+    // As settling sets does, or the two could deadlock.
+    await lockMember(tx, userId);
     await deleteLoneSessions(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
     await deleteStaleWorkouts(tx, ctx.clock.now());

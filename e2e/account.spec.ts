@@ -64,7 +64,7 @@ test("mistakes on the way in are named beside the field, and nothing typed is lo
   const code = world.inbox.codeFor("ada@example.com");
   await field(phone, "Code").fill(code === "000000" ? "111111" : "000000");
   await expect(phone.getByRole("alert")).toHaveText("That code isn't right. 4 tries left.");
-  await field(phone, "Code").fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await field(phone, "Code").pressSequentially(`${code.slice(0, 3)} ${code.slice(3)}`);
 
   await field(phone, "Name").fill("Ada");
   await phone.getByRole("radio", { name: "lb", exact: true }).click();

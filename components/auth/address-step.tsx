@@ -79,7 +79,7 @@ export function AddressStep({ email, onSent }: AddressStepProps) {
             <Text tone="accent">Your weight.</Text>
           </Text>
           <Text tone="muted" className="text-center">
-            One workout for the whole crew, loaded for each of you and tracked live.
+            One workout for your crew, loaded for each of you and tracked live.
           </Text>
         </View>
       </View>
@@ -96,7 +96,7 @@ function PrivacyButton() {
         variant="ghost"
         tone="muted"
         size="sm"
-        className="-mr-3.5"
+        className="-mx-3.5"
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} onClose={() => setOpen(false)} title="Your privacy">

@@ -9,6 +9,13 @@ import { cn } from "@/lib/cn";
 const LABEL = "Code";
 const PLACES = Array.from({ length: EMAIL_CODE.digits }, (_, place) => place);
 
+/** What no longer fits behind the earlier digits, such as a pasted code, replaces them. */
+function digitsAfter(earlier: string, typed: string): string {
+  const digits = typed.replace(/\D/g, "");
+  const kept = digits.length > EMAIL_CODE.digits ? digits.replace(earlier, "") : digits;
+  return kept.slice(0, EMAIL_CODE.digits);
+}
+
 interface CodeBoxesProps {
   value: string;
   error?: string;
@@ -45,7 +52,7 @@ export function CodeBoxes({ value, error, onChange }: CodeBoxesProps) {
           aria-invalid={Boolean(error)}
           accessibilityHint={error}
           value={value}
-          onChangeText={(typed) => onChange(typed.replace(/\D/g, "").slice(0, EMAIL_CODE.digits))}
+          onChangeText={(typed) => onChange(digitsAfter(value, typed))}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           autoFocus

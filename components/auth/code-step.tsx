@@ -3,6 +3,7 @@ import { authApi, EMAIL_CODE } from "@samebar/core/auth/contract";
 import { SECOND } from "@samebar/core/time/durations";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
+import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { showRefusal } from "@/components/ui/form-field";
 import { Screen } from "@/components/ui/screen";
@@ -50,13 +51,10 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       back={onBack}
       footer={<Button label="Sign in" size="lg" loading={signIn.isPending} onPress={submit} />}
     >
-      <Text tone="muted">
-        We sent {EMAIL_CODE.digits} digits to{" "}
-        <Text variant="label" tone="ink">
-          {email}
-        </Text>
-        . If you are new here, they also create your account.
-      </Text>
+      <View className="gap-0.5">
+        <Text tone="muted">To sign in or create your account, enter the code that we sent to</Text>
+        <Text variant="label">{email}</Text>
+      </View>
       <CodeBoxes value={field.value} error={fieldState.error?.message} onChange={type} />
       <ResendButton email={email} onSent={() => form.reset()} />
     </Screen>

@@ -21,7 +21,7 @@ export function DevicesScreen() {
   return (
     <Screen
       title="Signed-in devices"
-      subtitle="Sign out any that you don't know or no longer have."
+      subtitle="Sign out any that you don't recognise."
       back="/settings"
       footer={
         <Button

@@ -21,11 +21,7 @@ const NOT_SAVED = "The file couldn't be saved. Free some space on this phone and
 
 export function ExportScreen() {
   return (
-    <Screen
-      title="Export your data"
-      subtitle="All of it, from your first set on, whatever your plan."
-      back="/settings"
-    >
+    <Screen title="Export your data" subtitle="Your whole history, on any plan." back="/settings">
       <QueuedSetsNotice message="An export holds a set once it has been sent." />
       <Card title="Sets for a spreadsheet" icon={Table}>
         <Text tone="muted">

@@ -33,7 +33,7 @@ export function CreditsScreen() {
   return (
     <Screen
       title="Credits"
-      subtitle="Samebar builds on work that others have made public. Each gym names its source on its own page."
+      subtitle="Samebar builds on public work. Each gym names its source on its own page."
       back="/settings"
     >
       <Card className="py-1">

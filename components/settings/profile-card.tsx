@@ -19,16 +19,16 @@ export function ProfileCard() {
 
   return (
     <Card>
-      <Row>
-        <Avatar name={me.name} size={52} highlighted />
-        <View className="flex-1 gap-0.5">
-          <Text variant="subheading" maxFontSizeMultiplier={1.3}>
-            {me.name}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {me.email}
-          </Text>
-        </View>
+      <Row className="gap-1">
+        <Row className="flex-1 flex-wrap">
+          <Avatar name={me.name} size={48} highlighted />
+          <View className="shrink grow basis-[7rem] gap-0.5">
+            <Text variant="lead">{me.name}</Text>
+            <Text variant="caption" tone="muted" numberOfLines={1} ellipsizeMode="middle">
+              {me.email}
+            </Text>
+          </View>
+        </Row>
         <IconButton
           icon={Pencil}
           label="Edit profile"
@@ -36,10 +36,10 @@ export function ProfileCard() {
           onPress={() => setEditing(true)}
         />
       </Row>
-      <Row className="flex-wrap justify-between rounded-xl bg-inset px-4 py-3">
+      <Row className="flex-wrap justify-between gap-2 rounded-xl bg-inset p-3">
         <Figure size="lead" value={bodyweight.figure} unit={bodyweight.suffix} label="Bodyweight" />
         <Figure size="lead" value={GOALS[me.goal].label} label="Goal" />
-        <Figure size="lead" value={me.daysPerWeek} label="Days a week" />
+        <Figure size="lead" value={me.daysPerWeek} label="Days/week" />
       </Row>
       {editing && <ProfileSheet onClose={() => setEditing(false)} />}
     </Card>

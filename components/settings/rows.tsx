@@ -31,7 +31,7 @@ export function LinkRow({ href, ...content }: RowContentProps & { href: Href }) 
   return <ListRow {...content} onPress={() => router.push(href)} />;
 }
 
-interface PreferenceRowProps extends Pick<RowContentProps, "title" | "subtitle"> {
+interface PreferenceRowProps extends Pick<RowContentProps, "title" | "subtitle" | "icon"> {
   preference: Preference;
 }
 

@@ -16,7 +16,7 @@ header { margin-bottom: 20px; font-size: 1.375rem; font-weight: 800 }
 header span, a { color: var(--accent-ink) }
 main { padding: 20px; border: 1px solid var(--line); border-radius: 16px; background: var(--card) }
 main, form { display: grid; gap: 16px }
-h1 { font-size: 1.75rem; line-height: 1.2; font-weight: 800; letter-spacing: -0.5px }
+h1 { font-size: min(1.75rem, 12vw); line-height: 1.2; font-weight: 800; letter-spacing: -0.5px }
 ul, ol { display: grid; gap: 8px; padding-left: 20px }
 label { display: grid; gap: 8px; font-size: 0.9375rem; font-weight: 600 }
 input, button, .button { width: 100%; min-height: 52px; padding: 14px; border: 1px solid transparent; border-radius: 12px; font: inherit; font-size: 1.0625rem }

@@ -46,7 +46,7 @@ function PlanRows({ standing }: { standing: PlanStanding }) {
         <ListRow
           icon={Sparkles}
           title="Upgrade to Pro"
-          subtitle="No limits on workouts, sessions or history"
+          subtitle="Lift without limits"
           onPress={openUpgrade}
         />
       )}

@@ -1,11 +1,18 @@
 import type { Friend } from "@samebar/core/referrals/contract";
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import Users from "lucide-react-native/icons/users";
 import { Avatar } from "@/components/ui/avatar";
-import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
 import { List, ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
-import { formatDate } from "@/lib/dates";
+import { formatShortDate } from "@/lib/dates";
+
+function progressOf({ joinedAt, upgradedAt, daysEarned }: Friend): string {
+  if (upgradedAt === null) return `Joined ${formatShortDate(joinedAt)} · not upgraded yet`;
+  const upgraded = `Upgraded ${formatShortDate(upgradedAt)}`;
+  return daysEarned > 0 ? `${upgraded} · +${daysEarned} days` : upgraded;
+}
 
 export function FriendsCard({ friends }: { friends: Friend[] }) {
   return (
@@ -14,17 +21,13 @@ export function FriendsCard({ friends }: { friends: Friend[] }) {
         <Text tone="muted">No one yet. Friends who sign up with your code appear here.</Text>
       ) : (
         <List className="-my-2">
-          {friends.map(({ id, name, joinedAt, upgradedAt, daysEarned }) => (
+          {friends.map((friend) => (
             <ListRow
-              key={id}
-              leading={<Avatar name={name} />}
-              title={name}
-              subtitle={
-                upgradedAt === null
-                  ? `Joined ${formatDate(joinedAt)} · not upgraded yet`
-                  : `Upgraded ${formatDate(upgradedAt)}`
-              }
-              value={daysEarned > 0 && <Badge label={`+${daysEarned} days`} tone="success" />}
+              key={friend.id}
+              leading={<Avatar name={friend.name} />}
+              title={friend.name}
+              subtitle={progressOf(friend)}
+              trailing={friend.upgradedAt !== null && <Icon as={CircleCheck} tone="success" />}
             />
           ))}
         </List>

@@ -38,8 +38,8 @@ function CodeField({ linkedCode }: { linkedCode: string | null }) {
   return (
     <View className="gap-2">
       <TextField
-        label="Referral code (optional)"
-        hint={isPending ? "Checking…" : "If a friend invited you, enter their code."}
+        label="A friend's referral code (optional)"
+        hint={isPending ? "Checking…" : "They earn Pro days if you upgrade."}
         error={error?.message ?? (leftUnfinished ? malformed?.issues[0]?.message : undefined)}
         icon={Gift}
         value={typed}

@@ -8,11 +8,11 @@ import { formatShareCode } from "@samebar/core/text/share-code";
 import Copy from "lucide-react-native/icons/copy";
 import Gift from "lucide-react-native/icons/gift";
 import Share from "lucide-react-native/icons/share";
+import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Loaded } from "@/components/ui/loaded";
-import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { toast } from "@/components/ui/toast";
@@ -27,7 +27,7 @@ export function ReferralsScreen() {
   return (
     <Screen
       title="Refer a friend"
-      subtitle={`Each friend who upgrades earns you ${DAYS_PER_REFERRAL} days of Pro.`}
+      subtitle={`Earn ${DAYS_PER_REFERRAL} days of Pro when a friend upgrades.`}
       back="/settings"
       onRefresh={referrals.refetch}
       footer={referrals.data && <ShareLink {...referrals.data} />}
@@ -50,13 +50,16 @@ function CodeCard({ code }: { code: string }) {
   const { sharing } = useServices();
   const copy = () => sharing.copy(code).then(() => toast.success("Code copied"), toast.error);
   return (
-    <Card title="Your referral code" icon={Gift}>
-      <Row className="rounded-xl bg-inset py-2 pl-4 pr-2">
-        <Text variant="title" selectable className="flex-1 tracking-[1px]">
+    <Card
+      title="Your code"
+      icon={Gift}
+      action={<IconButton icon={Copy} label="Copy code" onPress={copy} />}
+    >
+      <View className="rounded-xl bg-inset px-2 py-3.5">
+        <Text variant="title" selectable className="text-center tracking-[1px]">
           {code}
         </Text>
-        <IconButton icon={Copy} label="Copy code" onPress={copy} />
-      </Row>
+      </View>
     </Card>
   );
 }

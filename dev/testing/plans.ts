@@ -1,18 +1,14 @@
 import type { Me } from "@samebar/core/account/profile";
 import type { PaidPlan } from "@samebar/core/plans/entitlement";
-import { TRIAL_DAYS } from "@samebar/core/plans/timeline";
-import { DAY } from "@samebar/core/time/durations";
 import { workoutsApi } from "@samebar/core/workouts/contract";
-import { users } from "@samebar/server/db/tables/account";
-import { eq } from "drizzle-orm";
 import { storeApi } from "../stand-ins/store/contract";
+import { makeFree } from "../stand-ins/store/make-free";
 import type { Member, World } from "./world";
 
 /** A member whose trial has just ended, without moving the clock for anyone else. */
 export async function freeMember(world: World, name: string, details?: Partial<Me>) {
   const member = await world.member(name, details);
-  const createdAt = world.clock.now() - TRIAL_DAYS * DAY;
-  await world.db.update(users).set({ createdAt }).where(eq(users.id, member.id));
+  await makeFree(world.db, member.email, world.clock.now());
   return member;
 }
 

@@ -67,6 +67,10 @@ export const glutes = [
     "Lie on the floor with a padded bar on your hips.",
     "Push through your heels and hold the top.",
   ]),
+  hinge("dumbbell-sumo-deadlift", "Dumbbell sumo deadlift", "dumbbell", [
+    "Stand wide and hold one end of the dumbbell.",
+    "Touch it to the floor with your knees pushed out.",
+  ]),
   step("reverse-lunge", "Reverse lunge", "body", [
     "Step back onto the ball of your foot.",
     "Keep your front shin upright.",

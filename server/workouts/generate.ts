@@ -9,17 +9,15 @@ import { crewMemberIds, requireMember } from "../crews/membership";
 import type { Db } from "../db/database";
 import { withGeneration } from "../plans/allowances";
 import { storeDraft } from "./drafts";
-import { lastWorkouts } from "./habits";
+import { recentWorkouts } from "./habits";
 import { askModel } from "./model";
 import { latestDraft } from "./read";
 import { itemsOf } from "./store";
 import { liftersOf } from "./targets";
 
-const RECENT_SESSIONS = 4;
-
 /** The member's last draft counts too, so that Regenerate gives something new. */
 async function recentExerciseIds(db: Db, crewId: string, userId: string): Promise<string[]> {
-  const trained = await lastWorkouts(db, crewId, RECENT_SESSIONS);
+  const trained = await recentWorkouts(db, { crewId });
   const drafted = await latestDraft(db, crewId, userId);
   const workoutIds = [...trained, ...drafted].map(({ id }) => id);
   return (await itemsOf(db, workoutIds)).map((item) => item.exerciseId);

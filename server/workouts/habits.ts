@@ -1,43 +1,55 @@
 import { equipment } from "@samebar/core/catalogue/exercise";
 import type { Habits } from "@samebar/core/workouts/contract";
 import { REST_HORIZON_MS, type LastTrained } from "@samebar/core/workouts/suggestion";
-import { and, desc, eq, getTableColumns, gt, not, sql } from "drizzle-orm";
+import { and, desc, eq, gt, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { requireMember } from "../crews/membership";
 import type { Db } from "../db/database";
-import { sessions, setLogs } from "../db/tables/session";
+import { placeholderFor, prepared } from "../db/prepared";
+import { crewMembers } from "../db/tables/crews";
+import { exerciseTotals, sessionTotals } from "../db/tables/history";
+import { sessions } from "../db/tables/session";
 import { workouts } from "../db/tables/workouts";
 import { lookUpExercises } from "../exercises/lookup";
-import type { WorkoutRow } from "./store";
+
+const RECENT_SESSIONS = 4;
 
 /** The workouts of a crew's latest sessions, newest first. */
-export function lastWorkouts(db: Db, crewId: string, count: number): Promise<WorkoutRow[]> {
-  return db
-    .select(getTableColumns(workouts))
+export const recentWorkouts = prepared("recent_workouts", (db) =>
+  db
+    .select({ id: workouts.id, split: workouts.split, equipment: workouts.equipment })
     .from(sessions)
     .innerJoin(workouts, eq(workouts.id, sessions.workoutId))
-    .where(and(eq(sessions.crewId, crewId), eq(sessions.wentLive, true)))
+    .where(and(eq(sessions.crewId, sql.placeholder("crewId")), sessions.wentLive))
     .orderBy(desc(sessions.startedAt))
-    .limit(count);
-}
+    .limit(RECENT_SESSIONS),
+);
 
-/** From the sets that were lifted, so a skipped exercise or a missed session counts as rest. */
-async function trainedSince(db: Db, crewId: string, since: number): Promise<LastTrained[]> {
-  const at = sql`max(${sessions.startedAt})`.mapWith(setLogs.doneAt);
-  const rows = await db
-    .select({ userId: setLogs.userId, exerciseId: setLogs.exerciseId, at })
-    .from(sessions)
-    .innerJoin(setLogs, eq(setLogs.sessionId, sessions.id))
+/** Oldest first. Only working sets count, so a skipped exercise or a missed session is rest. */
+const lastLifted = prepared("last_lifted", (db) => {
+  const { sessionId, userId, crewId, startedAt } = sessionTotals;
+  const at = sql`max(${startedAt})`.mapWith(startedAt);
+  return db
+    .select({ userId, exerciseId: exerciseTotals.exerciseId, at })
+    .from(crewMembers)
+    .innerJoin(sessionTotals, and(eq(crewId, crewMembers.crewId), eq(userId, crewMembers.userId)))
+    .innerJoin(
+      exerciseTotals,
+      and(eq(exerciseTotals.sessionId, sessionId), eq(exerciseTotals.userId, userId)),
+    )
     .where(
       and(
-        eq(sessions.crewId, crewId),
-        gt(sessions.startedAt, since),
-        not(setLogs.undone),
-        not(setLogs.warmUp),
+        eq(crewMembers.crewId, sql.placeholder("crewId")),
+        gt(startedAt, placeholderFor(startedAt, "since")),
+        gt(exerciseTotals.sets, 0),
       ),
     )
-    .groupBy(setLogs.userId, setLogs.exerciseId)
+    .groupBy(userId, exerciseTotals.exerciseId)
     .orderBy(at);
+});
+
+async function trainedSince(db: Db, crewId: string, since: number): Promise<LastTrained[]> {
+  const rows = await lastLifted(db, { crewId, since });
   const exerciseOf = await lookUpExercises(
     db,
     rows.map((row) => row.exerciseId),
@@ -52,9 +64,12 @@ async function trainedSince(db: Db, crewId: string, since: number): Promise<Last
 
 export async function readHabits(ctx: Context, userId: string, crewId: string): Promise<Habits> {
   await requireMember(ctx.db, crewId, userId);
-  const [last] = await lastWorkouts(ctx.db, crewId, 1);
+  const [trained, [last]] = await Promise.all([
+    trainedSince(ctx.db, crewId, ctx.clock.now() - REST_HORIZON_MS),
+    recentWorkouts(ctx.db, { crewId }),
+  ]);
   return {
-    trained: await trainedSince(ctx.db, crewId, ctx.clock.now() - REST_HORIZON_MS),
+    trained,
     lastSplit: last?.split ?? null,
     equipment: last?.equipment ?? equipment.options,
   };

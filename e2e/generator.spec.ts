@@ -1,8 +1,9 @@
+import { invitesApi } from "@samebar/core/invites/contract";
 import { BENCH, enterOneRepMaxes } from "@samebar/dev/testing/lifters";
 import { makeWorkout, plannedItem } from "@samebar/dev/testing/workouts";
 import { button } from "./support/live";
 import { expect, test } from "./support/test";
-import { dragExercise, expectExercises, weightOf } from "./support/workouts";
+import { dragExercise, expectExercises, pickExercise, weightOf } from "./support/workouts";
 
 test("check 2: bench at 75% is 75 kg for a 1RM of 100 and 45 kg for one of 60", async ({
   world,
@@ -30,7 +31,8 @@ test("check 2: bench at 75% is 75 kg for a 1RM of 100 and 45 kg for one of 60", 
 
 test("the Generator says what went wrong, and keeps every choice", async ({ world, openPhone }) => {
   const ada = await world.member("Ada");
-  const phone = await openPhone(ada, `/generate?crewId=${await world.crew(ada)}`);
+  const crewId = await world.crew(ada);
+  const phone = await openPhone(ada, "/generate");
   const generate = () => button(phone, "Generate").click();
   const alert = (text: string) => phone.getByRole("alert").filter({ hasText: text }).first();
 
@@ -60,6 +62,13 @@ test("the Generator says what went wrong, and keeps every choice", async ({ worl
   });
   await button(phone, "Regenerate").click();
   await expectExercises(phone, ["Chin-up", "Machine row", "Cable curl"]);
+
+  const ben = await world.member("Ben");
+  await enterOneRepMaxes(ben, { "machine-row": 80 });
+  const { code } = await ada.api(invitesApi.shareCode, { params: { crewId } });
+  await ben.api(invitesApi.join, { body: { code } });
+  await expect(weightOf(phone, "Machine row", "Ben")).toContainText("60 kg");
+  await expect(button(phone, "Start live")).toBeVisible();
 });
 
 test("exercises are swapped and reordered before the session", async ({ world, openPhone }) => {
@@ -89,4 +98,12 @@ test("exercises are swapped and reordered before the session", async ({ world, o
   await button(phone, "Move up Crunch").click();
   await button(phone, "Done").click();
   await expectExercises(phone, ["Crunch", "Pull-up", "Pendlay row"]);
+
+  world.model.replyNext({ status: 500 });
+  await button(phone, "Swap Crunch").click();
+  await expect(phone.getByText("Couldn't find alternatives, try again")).toBeVisible();
+  await button(phone, "Browse all exercises").click();
+  await pickExercise(phone, "ab wheel");
+  await expectExercises(phone, ["Ab wheel rollout", "Pull-up", "Pendlay row"]);
+  await expect(phone.getByRole("dialog")).toBeHidden();
 });

@@ -97,3 +97,28 @@ test("routines: a past session is repeated, and shapes the next suggestion", asy
   await phone.getByRole("checkbox", { name: "Ben" }).click();
   await expect(phone.getByRole("radio", { name: "Pull" })).toBeChecked();
 });
+
+test("a member adds, renames and removes an exercise of their own", async ({
+  world,
+  openPhone,
+}) => {
+  const phone = await openPhone(await world.member("Ada"), "/settings/exercises");
+  const saveAs = async (name: string) => {
+    await phone.getByRole("textbox", { name: "Name" }).fill(name);
+    await button(phone, "Save exercise").click();
+  };
+
+  await button(phone, "New exercise").click();
+  await saveAs("Leg press");
+  await expect(phone.getByText("Choose the muscle that it works most.")).toBeVisible();
+  await phone.getByRole("radio", { name: "Quads" }).click();
+  await button(phone, "Save exercise").click();
+  await expect(phone.getByText("Samebar already has an exercise of that name.")).toBeVisible();
+  await saveAs("Pendulum sqat");
+
+  await button(phone, /^Pendulum sqat/).click();
+  await saveAs("Pendulum squat");
+  await button(phone, "Remove Pendulum squat").click();
+  await button(phone, "Remove").click();
+  await expect(phone.getByText("None of your own yet")).toBeVisible();
+});

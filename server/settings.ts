@@ -33,6 +33,7 @@ export const environment = z.object({
   AI_API_KEY: z.string().optional(),
   AI_MODEL: required("the model's name"),
   AI_PRIORITY_MODEL: z.string().optional(),
+  AI_REASONING_EFFORT: z.enum(["none", "minimal", "low", "medium", "high"]).optional(),
   PLAN_LIMITS: z.stringbool("give on or off").default(true),
   APPLE_APP_IDS: list,
   ANDROID_PACKAGE: z.string().optional(),
@@ -65,6 +66,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
       apiKey: env.AI_API_KEY,
       model: env.AI_MODEL,
       priorityModel: env.AI_PRIORITY_MODEL ?? env.AI_MODEL,
+      reasoningEffort: env.AI_REASONING_EFFORT,
     },
     planLimits: env.PLAN_LIMITS,
     apps: {

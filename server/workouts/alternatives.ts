@@ -35,6 +35,10 @@ export async function suggestAlternatives(
   const reply = await askModel(ctx, model, swapBrief(item.exercise, available, crew, offered));
   const alternatives = alternativesInReply(reply, offered);
   if (alternatives.length < Math.min(ALTERNATIVES, offered.length)) {
+    ctx.log.warn(
+      { model, validAlternatives: alternatives.length },
+      "A swap found too few alternatives",
+    );
     throw new Refusal("model_failed", "Couldn't find alternatives, try again");
   }
 

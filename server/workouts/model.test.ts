@@ -11,7 +11,7 @@ import {
 } from "@samebar/dev/testing/workouts";
 import { expect, test } from "vitest";
 
-const world = useWorld();
+const world = useWorld({ AI_REASONING_EFFORT: "none" });
 
 const GOOD = ["barbell-bench-press", "barbell-overhead-press", "barbell-skull-crusher"];
 const FAILURE = { code: "model_failed", message: "Couldn't build a workout, try again" };
@@ -29,6 +29,24 @@ async function generateFrom(text: string) {
   world.model.replyNext({ text });
   return generateWorkout(ada, crewId, { equipment: ["barbell", "dumbbell"] });
 }
+
+test("a request has only the fields that llama.cpp, Ollama and vLLM all read", async () => {
+  await generateFrom(answerOf(GOOD));
+  expect(world.model.requests.at(-1)).toEqual({
+    model: "standard",
+    messages: ["system", "user"].map((role) => ({ role, content: expect.any(String) })),
+    response_format: {
+      type: "json_schema",
+      json_schema: {
+        name: "workout",
+        strict: true,
+        schema: expect.objectContaining({ required: ["items"] }),
+      },
+    },
+    max_completion_tokens: 1500,
+    reasoning_effort: "none",
+  });
+});
 
 test.each<[string, ItemSketch]>([
   ["an unknown id", "moon-press"],

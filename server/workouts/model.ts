@@ -25,7 +25,7 @@ const completion = z.object({
 /** The model's reply to a brief. Any failure is logged and gives an empty one. */
 export async function askModel(ctx: Context, model: string, brief: Brief): Promise<string> {
   // The client insists on a key, and a server that needs none ignores it.
-  const { baseUrl, apiKey = "none" } = ctx.settings.ai;
+  const { baseUrl, apiKey = "none", reasoningEffort } = ctx.settings.ai;
   const client = new OpenAI({ baseURL: baseUrl, apiKey, maxRetries: 0 });
   const { instructions, schema } = promptFor(brief);
   try {
@@ -41,6 +41,7 @@ export async function askModel(ctx: Context, model: string, brief: Brief): Promi
           json_schema: { name: brief.task, strict: true, schema },
         },
         max_completion_tokens: MAX_REPLY_TOKENS,
+        reasoning_effort: reasoningEffort,
       },
       // The client's own timeout ends at the headers, and would miss a stalled body.
       { signal: AbortSignal.timeout(MODEL_TIMEOUT_MS) },

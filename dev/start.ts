@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { networkInterfaces } from "node:os";
 import { resolve } from "node:path";
+import { preloadCities } from "@samebar/server/gyms/cities/load";
 import { startDevServer, startStandIns } from "./backend";
 import { developmentDatabase } from "./database";
 import { EXPO_CLI, QUIET_EXPO } from "./expo";
@@ -62,6 +63,7 @@ async function run(): Promise<void> {
   });
 
   const sampleCrew = await startSampleCrew(server.ctx, server.url);
+  preloadCities(server.ctx);
 
   const addresses = {
     App: appUrl,

@@ -1,9 +1,5 @@
+import type { Position } from "@samebar/core/gyms/position";
 import type { ComponentType } from "react";
-
-export interface Position {
-  lat: number;
-  lon: number;
-}
 
 export type Located =
   { status: "found"; position: Position } | { status: "denied" | "unavailable" };

@@ -6,6 +6,8 @@ import type { EventHandler } from "./realtime/event-handler";
 
 /** All that one feature adds to the server. */
 export interface Feature {
+  /** Writes the rows that ship with the server. Runs at every start, maybe on several at once. */
+  seed?: (ctx: Context) => Promise<void>;
   routes?: Route[];
   events?: EventHandler[];
   jobs?: Job<never>[];

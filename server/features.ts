@@ -5,6 +5,7 @@ import { exercisesFeature } from "./exercises/feature";
 import { deletionFeature } from "./deletion/feature";
 import { exportFeature } from "./export/feature";
 import type { Feature } from "./feature";
+import { gymsFeature } from "./gyms/feature";
 import { historyFeature } from "./history/feature";
 import { invitesFeature } from "./invites/feature";
 import { leaderboardsFeature } from "./leaderboards/feature";
@@ -31,6 +32,7 @@ export const features: Feature[] = [
   peopleFeature,
   exercisesFeature,
   workoutsFeature,
+  gymsFeature,
   historyFeature,
   leaderboardsFeature,
   plansFeature,

@@ -1,3 +1,4 @@
+import { preloadCities } from "./gyms/cities/load";
 import { readSettings, SettingsError } from "./settings";
 import { startServer } from "./start";
 
@@ -6,6 +7,7 @@ try {
     settings: readSettings(process.env),
     clock: { now: Date.now },
   });
+  preloadCities(server.ctx);
   for (const signal of ["SIGTERM", "SIGINT"]) process.once(signal, () => void server.stop());
 } catch (error) {
   console.error(error instanceof SettingsError ? error.message : error);

@@ -48,6 +48,7 @@ export async function startServer({
     background: createBackground(log),
   };
   const features = [...productFeatures, ...extraFeatures];
+  for (const feature of features) await feature.seed?.(ctx);
 
   const app = await createHttpApp(ctx, features);
   serveEvents(

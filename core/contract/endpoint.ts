@@ -12,6 +12,7 @@ export type Topic =
   | "history"
   | "plan"
   | "gyms"
+  | "cities"
   | "imports";
 
 interface EndpointBase {
@@ -29,7 +30,9 @@ interface EndpointBase {
 }
 
 export interface ReadEndpoint extends EndpointBase {
-  method: "GET";
+  /** POST keeps the question out of the URL, which proxies log. */
+  method: "GET" | "POST";
+  body?: z.ZodType;
   topic: Topic;
   /** The phone stores the last answer, to show it at once and offline. */
   offline?: true;

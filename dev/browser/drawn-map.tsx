@@ -1,6 +1,7 @@
+import type { Position } from "@samebar/core/gyms/position";
 import type { MouseEvent } from "react";
 import { PALETTES } from "@/constants/theme";
-import type { MapViewProps, Position } from "@/platform/location";
+import type { MapViewProps } from "@/platform/location";
 
 const METERS_PER_DEGREE = 111_320;
 /** The search radius, in the drawing's units. */

@@ -12,6 +12,7 @@ import { grantProDays } from "@samebar/server/plans/grant";
 import { eq, inArray } from "drizzle-orm";
 import { createMember } from "../testing/members";
 import { addPastSessions } from "../testing/past-sessions";
+import { shareSampleGym } from "./gyms";
 import { SAMPLE_CREW_NAME, SAMPLE_PEOPLE, type SamplePerson } from "./people";
 import { PROGRAMME } from "./programme";
 import { luck, trainingUntil, WEEKS_OF_HISTORY, type SampleLifter } from "./training";
@@ -58,6 +59,7 @@ function createSampleCrew(ctx: Context): Promise<void> {
       await admit(db, crewId, member.id, backThen.clock.now());
       crew.push(member);
     }
+    await shareSampleGym(backThen, crew);
     await addPastSessions(db, trainingUntil(now, crewId, crew));
   });
 }

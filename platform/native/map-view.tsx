@@ -1,8 +1,9 @@
+import type { Position } from "@samebar/core/gyms/position";
 import Constants from "expo-constants";
 import { Platform, StyleSheet } from "react-native";
 import NativeMap, { Marker, type LatLng } from "react-native-maps";
 import { PALETTES } from "@/constants/theme";
-import type { MapViewProps, Position } from "../location";
+import type { MapViewProps } from "../location";
 
 const METERS_PER_DEGREE = 111_320;
 

@@ -3,6 +3,7 @@ import { authApi } from "@samebar/core/auth/contract";
 import { crewsApi } from "@samebar/core/crews/contract";
 import { deletionApi } from "@samebar/core/deletion/contract";
 import { exportApi } from "@samebar/core/export/contract";
+import { gymsApi } from "@samebar/core/gyms/contract";
 import { historyApi } from "@samebar/core/history/contract";
 import { invitesApi } from "@samebar/core/invites/contract";
 import { notificationsApi } from "@samebar/core/notifications/contract";
@@ -47,6 +48,8 @@ test("deleting in mid-session leaves no trace in any table, and crewmates lose n
   await stranger.api(referralsApi.enterCode, { body: await owner.api(referralsApi.mine) });
   await owner.api(referralsApi.enterCode, { body: await member.api(referralsApi.mine) });
   await owner.api(invitesApi.invitePerson, { params: { crewId }, body: { personId: stranger.id } });
+  const garage = { name: "The Garage", position: { lat: 56.003, lon: 10.001 } };
+  await owner.api(gymsApi.choose, { body: await owner.api(gymsApi.add, { body: garage }) });
   await latecomer.api(peopleApi.block, { params: { personId: owner.id } });
   await owner.api(notificationsApi.register, { body: { token: `push-${owner.id}` } });
   await world.publicApi(authApi.requestCode, { body: { email: owner.email } });

@@ -7,6 +7,7 @@ import { users } from "../db/tables/account";
 import { devices } from "../db/tables/auth";
 import { crewMembers, crewRemovals, crews, invites } from "../db/tables/crews";
 import { ownExercises } from "../db/tables/exercises";
+import { gyms, homeGyms } from "../db/tables/gyms";
 import { passkeys } from "../db/tables/passkeys";
 import { blocks } from "../db/tables/people";
 import { paidPeriods, proGifts, usage } from "../db/tables/plans";
@@ -20,6 +21,7 @@ import {
 } from "../db/tables/records";
 import { referralCodes, referrals } from "../db/tables/referrals";
 import { workoutItems, workouts } from "../db/tables/workouts";
+import { readHomeGym } from "../gyms/home-gym";
 import { readStanding } from "../plans/standing";
 import type { RateLimit } from "../rate-limiter";
 import { readReferrals } from "../referrals/referrals";
@@ -91,6 +93,8 @@ export const SECTIONS: Record<string, Section> = {
   invitesSent: rowsOf(invites.fromId, invites.code),
   invitesReceived: rowsOf(invites.toId, invites.code),
   blocks: rowsOf(blocks.userId),
+  homeGym: { tables: [homeGyms], read: ({ db }, userId) => readHomeGym(db, userId) },
+  gymsAdded: rowsOf(gyms.addedBy, gyms.nameKey),
   weighIns: rowsOf(weighIns.userId),
   oneRepMaxEntries: rowsOf(oneRepMaxEntries.userId, oneRepMaxEntries.id),
   lifts: rowsOf(lifts.userId, lifts.ledger, lifts.resumeAfter),

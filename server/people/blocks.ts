@@ -10,7 +10,7 @@ import { blocks } from "../db/tables/people";
 const MAX_BLOCKS = 500;
 
 /** A condition: neither the viewer nor the person in `column` has blocked the other. */
-export function noBlockBetween(viewerId: string, column: SQLWrapper): SQL {
+export function noBlockBetween(viewerId: string | SQLWrapper, column: SQLWrapper): SQL {
   return sql`not exists (
     select from ${blocks} as block
     where (block.user_id = ${viewerId} and block.blocked_id = ${column})

@@ -88,6 +88,44 @@ CREATE TABLE "own_exercises" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "cities" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"region" text,
+	"country" text NOT NULL,
+	"whereabouts" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"population" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "city_spellings" (
+	"spelling" text NOT NULL,
+	"prominence" integer NOT NULL,
+	"city_id" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "gyms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"provider_id" text,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"address" text,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"credit" text NOT NULL,
+	"approximate" boolean DEFAULT false NOT NULL,
+	"added_by" uuid,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "gyms_providerId_unique" UNIQUE("provider_id")
+);
+--> statement-breakpoint
+CREATE TABLE "home_gyms" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"gym_id" uuid NOT NULL,
+	"chosen_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "exercise_totals" (
 	"session_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -341,6 +379,9 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_crew_id_crews_id_fk" FOREIGN KEY (
 ALTER TABLE "invites" ADD CONSTRAINT "invites_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_to_id_users_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "own_exercises" ADD CONSTRAINT "own_exercises_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gyms" ADD CONSTRAINT "gyms_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "home_gyms" ADD CONSTRAINT "home_gyms_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "home_gyms" ADD CONSTRAINT "home_gyms_gym_id_gyms_id_fk" FOREIGN KEY ("gym_id") REFERENCES "public"."gyms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exercise_totals" ADD CONSTRAINT "exercise_totals_session_fk" FOREIGN KEY ("session_id","user_id") REFERENCES "public"."session_totals"("session_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -386,6 +427,10 @@ CREATE INDEX "invites_from_id_index" ON "invites" USING btree ("from_id");--> st
 CREATE INDEX "invites_expires_at_index" ON "invites" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "own_exercises_owner_id_index" ON "own_exercises" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "own_exercises_one_name_per_owner" ON "own_exercises" USING btree ("owner_id",lower("name")) WHERE not "own_exercises"."archived";--> statement-breakpoint
+CREATE INDEX "cities_by_spelling" ON "city_spellings" USING btree (spelling collate "C","prominence");--> statement-breakpoint
+CREATE INDEX "gyms_by_position" ON "gyms" USING gist (point(lon, lat));--> statement-breakpoint
+CREATE INDEX "gyms_added_by_index" ON "gyms" USING btree ("added_by") WHERE "gyms"."added_by" is not null;--> statement-breakpoint
+CREATE INDEX "home_gyms_gym_id_index" ON "home_gyms" USING btree ("gym_id");--> statement-breakpoint
 CREATE INDEX "exercise_totals_by_time" ON "exercise_totals" USING btree ("user_id","exercise_id","started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_totals_by_time" ON "session_totals" USING btree ("user_id","started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_totals_by_crew" ON "session_totals" USING btree ("crew_id","user_id","started_at","session_id");--> statement-breakpoint

@@ -1,0 +1,1 @@
+export { GymScreen as default } from "@/components/gyms/detail/gym-screen";

@@ -1,0 +1,10 @@
+import { Text } from "@/components/ui/text";
+
+export function SourceLine({ credits }: { credits: string[] }) {
+  const distinct = [...new Set(credits)];
+  return (
+    <Text variant="caption" tone="muted" className="text-center">
+      {`${distinct.length > 1 ? "Sources" : "Source"}: ${distinct.join(" · ")}`}
+    </Text>
+  );
+}

@@ -1,8 +1,8 @@
 import type { Me } from "@samebar/core/account/profile";
 import type { PaidPlan } from "@samebar/core/plans/entitlement";
-import { workoutsApi } from "@samebar/core/workouts/contract";
 import { storeApi } from "../stand-ins/store/contract";
 import { makeFree } from "../stand-ins/store/make-free";
+import { generateWorkout } from "./workouts";
 import type { Member, World } from "./world";
 
 /** A member whose trial has just ended, without moving the clock for anyone else. */
@@ -16,10 +16,5 @@ export const buy = (member: Member, plan: PaidPlan = "pro_monthly") =>
   member.api(storeApi.purchase, { body: { plan } });
 
 export async function generateWorkouts(member: Member, crewId: string, count = 1): Promise<void> {
-  for (let made = 0; made < count; made++) {
-    await member.api(workoutsApi.generate, {
-      params: { crewId },
-      body: { split: "push", attendeeIds: [member.id] },
-    });
-  }
+  for (let made = 0; made < count; made++) await generateWorkout(member, crewId);
 }

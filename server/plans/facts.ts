@@ -1,27 +1,32 @@
 import { Refusal } from "@samebar/core/contract/refusal";
 import type { PlanFacts } from "@samebar/core/plans/timeline";
-import { sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
+import { prepared } from "../db/prepared";
+import { users } from "../db/tables/account";
 
-type MemberFacts = PlanFacts & { timeZone: string };
+const epochMs = (column: string) => sql.raw(`(date_part('epoch', ${column}) * 1000)::bigint`);
 
-const epochMs = (column: string) => sql.raw(`extract(epoch from ${column}) * 1000`);
-
-/** One statement, because every read of History waits for it. */
-export async function readPlanFacts(db: Db, userId: string): Promise<MemberFacts> {
-  const { rows } = await db.execute<{ facts: MemberFacts }>(sql`
-    select json_build_object(
-      'signedUpAt', ${epochMs("created_at")},
-      'timeZone', time_zone,
-      'paidPeriods', array(
+// One statement, because every read of History waits for it.
+const selectFacts = prepared("plan-facts", (db) =>
+  db
+    .select({
+      signedUpAt: users.createdAt,
+      timeZone: users.timeZone,
+      paidPeriods: sql<PlanFacts["paidPeriods"]>`to_json(array(
         select json_build_object(
           'plan', plan, 'startsAt', ${epochMs("starts_at")}, 'endsAt', ${epochMs("ends_at")})
-        from paid_periods where user_id = users.id),
-      'gifts', array(
+        from paid_periods where user_id = users.id))`,
+      gifts: sql<PlanFacts["gifts"]>`to_json(array(
         select json_build_object('days', days, 'grantedAt', ${epochMs("granted_at")})
-        from pro_gifts where user_id = users.id)
-    ) as facts
-    from users where id = ${userId}`);
-  if (!rows[0]) throw new Refusal("not_found", "This account no longer exists.");
-  return rows[0].facts;
+        from pro_gifts where user_id = users.id))`,
+    })
+    .from(users)
+    .where(eq(users.id, sql.placeholder("userId"))),
+);
+
+export async function readPlanFacts(db: Db, userId: string) {
+  const [facts] = await selectFacts(db, { userId });
+  if (!facts) throw new Refusal("not_found", "This account no longer exists.");
+  return facts;
 }

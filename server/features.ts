@@ -7,6 +7,7 @@ import { exportFeature } from "./export/feature";
 import type { Feature } from "./feature";
 import { gymsFeature } from "./gyms/feature";
 import { historyFeature } from "./history/feature";
+import { importsFeature } from "./imports/feature";
 import { invitesFeature } from "./invites/feature";
 import { leaderboardsFeature } from "./leaderboards/feature";
 import { notificationsFeature } from "./notifications/feature";
@@ -34,6 +35,7 @@ export const features: Feature[] = [
   workoutsFeature,
   gymsFeature,
   historyFeature,
+  importsFeature,
   leaderboardsFeature,
   plansFeature,
   referralsFeature,

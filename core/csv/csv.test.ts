@@ -10,6 +10,7 @@ function read(text: string) {
 test.each([
   ["commas", 'site_name,town\n"Iron, Inc",Sale', 2],
   ["semicolons and CRLF", "site_name;town\r\nIron, Inc;Sale\r\n", 2],
+  ["a space after each comma", 'site_name, town\n"Iron, Inc", "Sale"', 2],
   ["tabs and CR", "site_name\ttown\rIron, Inc\tSale\r", 2],
   ["a declared separator", "sep=~\nsite_name~town\nIron, Inc~Sale", 3],
   ["a byte-order mark and loose spelling", '\uFEFF" SITE  Name";Town\n Iron, Inc ; Sale', 2],

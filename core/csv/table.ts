@@ -1,5 +1,6 @@
 import { Refusal } from "../contract/refusal";
 import { fold } from "../text/fold";
+import { NOT_UTF8 } from "./not-utf8";
 import { rowsOf, type Row } from "./rows";
 
 export interface Table<Layout> {
@@ -11,9 +12,6 @@ export interface Table<Layout> {
   /** The rows below the header. They can be walked once. */
   rows: Iterable<Row>;
 }
-
-export const NOT_UTF8 =
-  "This file isn't UTF-8 text. If it comes from a spreadsheet, save it again as “CSV UTF-8”.";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 /** The header is looked for in this many characters from the top. */
@@ -54,8 +52,12 @@ export function readTable<Layout>(
   // What decoding leaves of bytes that are no UTF-8 text.
   if (saved.includes("\uFFFD") || saved.includes("\0")) throw new Refusal("invalid", NOT_UTF8);
   const text = saved.replaceAll("\uFEFF", "").replace(/\r\n?/g, "\n");
-  const found = findHeader(text.slice(0, TOP_LENGTH), recognise);
+  const top = text.slice(0, TOP_LENGTH);
+  const found = findHeader(top, recognise);
   if (!found) return undefined;
-  const { header, ...table } = found;
-  return { ...table, rows: rowsBelow(header, rowsOf(text, table.separator)) };
+  const { header, separator, ...table } = found;
+  // A quotation mark opens a cell only straight after the separator.
+  const isSpaced = top.split("\n")[header.line - 1]?.includes(`${separator} `);
+  const body = isSpaced ? text.replaceAll(`${separator} "`, () => `${separator}"`) : text;
+  return { ...table, separator, rows: rowsBelow(header, rowsOf(body, separator)) };
 }

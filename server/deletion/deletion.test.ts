@@ -12,6 +12,7 @@ import { referralsApi } from "@samebar/core/referrals/contract";
 import { sessionEvents } from "@samebar/core/session/events";
 import { MINUTE } from "@samebar/core/time/durations";
 import { castMembers, privateFactsIn, setScene } from "@samebar/dev/testing/access/scene";
+import { importHistory } from "@samebar/dev/testing/imports";
 import { startSession } from "@samebar/dev/testing/sessions";
 import { dumpTables, listTables } from "@samebar/dev/testing/tables";
 import { useWorld } from "@samebar/dev/testing/use-world";
@@ -51,6 +52,7 @@ test("deleting in mid-session leaves no trace in any table, and crewmates lose n
   const garage = { name: "The Garage", position: { lat: 56.003, lon: 10.001 } };
   await owner.api(gymsApi.choose, { body: await owner.api(gymsApi.add, { body: garage }) });
   await latecomer.api(peopleApi.block, { params: { personId: owner.id } });
+  await importHistory(world, owner, { fileName: `${owner.name}.csv` });
   await owner.api(notificationsApi.register, { body: { token: `push-${owner.id}` } });
   await world.publicApi(authApi.requestCode, { body: { email: owner.email } });
   const setsOf = async (lifter) =>

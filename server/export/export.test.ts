@@ -22,6 +22,7 @@ const world = useWorld();
 const LEFT_OUT = {
   session_totals: "sums of the exported sets",
   exercise_totals: "sums of the exported sets",
+  imported_workouts: "marks by which the exported sets are recognised in a later file",
   push_tokens: "a secret of an exported device",
 };
 

@@ -8,6 +8,7 @@ import { devices } from "../db/tables/auth";
 import { crewMembers, crewRemovals, crews, invites } from "../db/tables/crews";
 import { ownExercises } from "../db/tables/exercises";
 import { gyms, homeGyms } from "../db/tables/gyms";
+import { imports } from "../db/tables/imports";
 import { passkeys } from "../db/tables/passkeys";
 import { blocks } from "../db/tables/people";
 import { paidPeriods, proGifts, usage } from "../db/tables/plans";
@@ -101,6 +102,7 @@ export const SECTIONS: Record<string, Section> = {
   personalRecords: rowsOf(personalRecords.userId),
   exerciseNotes: rowsOf(exerciseNotes.userId),
   ownExercises: rowsOf(ownExercises.ownerId),
+  imports: rowsOf(imports.userId, imports.progress, imports.oneRepMaxEntryIds),
   workouts: { tables: [workouts, workoutItems], read: readWorkouts },
   plan: { tables: [], read: readStanding },
   paidPeriods: rowsOf(paidPeriods.userId),

@@ -151,6 +151,30 @@ CREATE TABLE "session_totals" (
 	CONSTRAINT "session_totals_session_id_user_id_pk" PRIMARY KEY("session_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "imported_workouts" (
+	"import_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"set_marks" text[] NOT NULL,
+	"item_ids" uuid[] NOT NULL,
+	CONSTRAINT "imported_workouts_session_id_import_id_pk" PRIMARY KEY("session_id","import_id")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"app" text NOT NULL,
+	"file_name" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"status" text DEFAULT 'running' NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"workouts" integer DEFAULT 0 NOT NULL,
+	"sets" integer DEFAULT 0 NOT NULL,
+	"matches" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_exercise_ids" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"one_rep_max_entry_ids" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "push_tokens" (
 	"device_id" uuid PRIMARY KEY NOT NULL,
 	"token" text NOT NULL,
@@ -386,6 +410,9 @@ ALTER TABLE "exercise_totals" ADD CONSTRAINT "exercise_totals_session_fk" FOREIG
 ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_crew_id_crews_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_workouts" ADD CONSTRAINT "imported_workouts_import_id_imports_id_fk" FOREIGN KEY ("import_id") REFERENCES "public"."imports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_workouts" ADD CONSTRAINT "imported_workouts_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -435,6 +462,9 @@ CREATE INDEX "exercise_totals_by_time" ON "exercise_totals" USING btree ("user_i
 CREATE INDEX "session_totals_by_time" ON "session_totals" USING btree ("user_id","started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_totals_by_crew" ON "session_totals" USING btree ("crew_id","user_id","started_at","session_id");--> statement-breakpoint
 CREATE INDEX "session_totals_by_split" ON "session_totals" USING btree ("user_id","split","started_at","session_id");--> statement-breakpoint
+CREATE INDEX "imported_workouts_import_id_index" ON "imported_workouts" USING btree ("import_id");--> statement-breakpoint
+CREATE INDEX "imports_user_id_created_at_index" ON "imports" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "imports_one_running_each" ON "imports" USING btree ("user_id") WHERE "imports"."status" = 'running';--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "paid_periods_user_id_index" ON "paid_periods" USING btree ("user_id");--> statement-breakpoint

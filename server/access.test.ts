@@ -11,7 +11,7 @@ import { features } from "./features";
 const world = useWorld();
 
 /** Plumbing that even a refused call may write to. */
-const NOT_IN_SCENE = ["public.rate_limits", "public.socket_io_attachments"];
+const NOT_IN_SCENE = ["public.rate_limits"];
 
 let scene, callers, dump, asSet;
 

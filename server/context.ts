@@ -5,6 +5,7 @@ import type { Logger } from "pino";
 import type { Background } from "./background";
 import type { Db } from "./db/database";
 import type { Mailer } from "./mail/mailer";
+import type { Metrics } from "./operations/metrics";
 import type { RateLimiter } from "./rate-limiter";
 import type { Realtime } from "./realtime/realtime";
 import type { Settings } from "./settings";
@@ -14,6 +15,7 @@ export interface Context {
   settings: Settings;
   clock: Clock;
   log: Logger;
+  metrics: Metrics;
   db: Db;
   /** For the few hot statements that are written and prepared by hand. */
   pool: Pool;

@@ -1,3 +1,4 @@
+import { SECOND } from "@samebar/core/time/durations";
 import * as z from "zod";
 
 const address = (protocol: RegExp, example: string) =>
@@ -13,6 +14,11 @@ const list = z
   .string()
   .transform((text) => text.split(/[\s,]+/).filter(Boolean))
   .default([]);
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal("loopback")]);
+const proxies = list.refine(
+  (given) => z.array(proxy).safeParse(given).success,
+  "give addresses, ranges such as 10.0.0.0/8, or loopback",
+);
 
 /** Every setting, as `.env.example` lists them. */
 export const environment = z.object({
@@ -21,11 +27,15 @@ export const environment = z.object({
     "give an address such as postgres://user:password@host/samebar",
   ),
   DATABASE_POOL_SIZE: wholeNumber(5, 500).default(16),
+  DATABASE_TIMEOUT_SECONDS: wholeNumber(1, 3600).default(10),
   HOST: z.string().default("127.0.0.1"),
   PORT: wholeNumber(0, 65_535).default(3000),
   PUBLIC_URL: webAddress("https://api.example.com"),
-  TRUSTED_PROXIES: list,
+  TRUSTED_PROXIES: proxies,
   BROWSER_ORIGINS: list,
+  REQUESTS_PER_MINUTE: wholeNumber(100, 1_000_000).default(1200),
+  METRICS_HOST: z.string().default("127.0.0.1"),
+  METRICS_PORT: wholeNumber(0, 65_535).optional(),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   SMTP_URL: address(/^smtps?$/, "smtps://user:password@mail.example.com"),
   MAIL_FROM: required("a sender such as Samebar <hello@example.com>"),
@@ -53,12 +63,21 @@ export function readSettings(variables: Record<string, string | undefined>) {
     throw new SettingsError(["Fix these settings (see .env.example):", ...problems].join("\n"));
   }
   return {
-    database: { url: env.DATABASE_URL, poolSize: env.DATABASE_POOL_SIZE },
+    database: {
+      url: env.DATABASE_URL,
+      poolSize: env.DATABASE_POOL_SIZE,
+      timeoutMs: env.DATABASE_TIMEOUT_SECONDS * SECOND,
+    },
     host: env.HOST,
     port: env.PORT,
     publicUrl: env.PUBLIC_URL,
     trustedProxies: env.TRUSTED_PROXIES,
     browserOrigins: env.BROWSER_ORIGINS,
+    requestsPerMinute: env.REQUESTS_PER_MINUTE,
+    metrics:
+      env.METRICS_PORT === undefined
+        ? undefined
+        : { host: env.METRICS_HOST, port: env.METRICS_PORT },
     logLevel: env.LOG_LEVEL,
     mail: { url: env.SMTP_URL, from: env.MAIL_FROM },
     ai: {

@@ -10,8 +10,9 @@ import { createHttpApp } from "./http/app";
 import { startWorker } from "./jobs/worker";
 import { createLog } from "./log";
 import { createMailer } from "./mail/mailer";
+import { createMetrics, serveMetrics } from "./operations/metrics";
 import { createRateLimiter } from "./rate-limiter";
-import { createRealtime } from "./realtime/realtime";
+import { startRealtime } from "./realtime/realtime";
 import { serveEvents } from "./realtime/serve-events";
 
 /** What an entry point hands in. */
@@ -19,6 +20,9 @@ export interface ServerParts extends Pick<Context, "settings" | "clock" | "notif
   extraFeatures?: Feature[];
   logTo?: DestinationStream;
 }
+
+/** When a server stops, all its phones arrive at the next together. */
+const PHONES_AT_ONCE = 4096;
 
 export type RunningServer = Awaited<ReturnType<typeof startServer>>;
 
@@ -30,10 +34,11 @@ export async function startServer({
   logTo,
 }: ServerParts) {
   const log = createLog(settings.logLevel, logTo);
-  const { pool, db } = openDatabase(settings.database.url, settings.database.poolSize, (err) =>
-    log.warn({ err }, "a database connection was lost"),
-  );
-  await migrateDatabase(pool);
+  const { url, poolSize, timeoutMs } = settings.database;
+  const onLinkLost = (err: Error) => log.warn({ err }, "a database connection was lost");
+  const unhurried = openDatabase(url, 2, onLinkLost).pool;
+  await migrateDatabase(unhurried).finally(() => unhurried.end());
+  const { pool, db } = openDatabase(url, poolSize, onLinkLost, timeoutMs);
 
   const ctx: Context = {
     settings,
@@ -42,35 +47,45 @@ export async function startServer({
     log,
     db,
     pool,
-    realtime: createRealtime(pool, log),
+    metrics: createMetrics(),
+    realtime: await startRealtime({ pool, log, settings }),
     mailer: createMailer(settings.mail),
-    limiter: createRateLimiter(pool),
+    limiter: createRateLimiter(pool, settings.requestsPerMinute),
     background: createBackground(log),
   };
   const features = [...productFeatures, ...extraFeatures];
   for (const feature of features) await feature.seed?.(ctx);
 
   const app = await createHttpApp(ctx, features);
-  serveEvents(
+  const events = serveEvents(
     ctx,
     features.flatMap((feature) => feature.events ?? []),
   );
   ctx.realtime.io.attach(app.server);
+  const metrics = settings.metrics && (await serveMetrics(ctx, settings.metrics));
   const worker = await startWorker(
     ctx,
     features.flatMap((feature) => feature.jobs ?? []),
     features.flatMap((feature) => feature.sweeps ?? []),
   );
-  await app.listen({ host: settings.host, port: settings.port });
+  const address = { host: settings.host, port: settings.port, backlog: PHONES_AT_ONCE };
+  await app.listen(address).catch(async (error: unknown) => {
+    // Or the jobs that it has just taken would stay locked.
+    await worker.stop();
+    throw error;
+  });
 
   return {
     ctx,
     app,
     features,
     port: (app.server.address() as AddressInfo).port,
+    metricsUrl: metrics?.url,
+    /** Finishes what is under way. Phones lose their link, and so reconnect to another server. */
     async stop(): Promise<void> {
-      await Promise.all([app.close(), ctx.realtime.close(), worker.stop()]);
+      await Promise.all([app.close(), events.close(), worker.stop(), metrics?.close()]);
       await ctx.background.finished();
+      await ctx.realtime.closeRelay();
       ctx.mailer.close();
       await pool.end();
     },

@@ -27,6 +27,9 @@ export async function startWorld(variables: Variables = {}) {
     const defaults = {
       DATABASE_URL: database.url,
       DATABASE_POOL_SIZE: "7",
+      // Benchmarks load in bulk, and make thousands of requests as one member.
+      DATABASE_TIMEOUT_SECONDS: "3600",
+      REQUESTS_PER_MINUTE: "1000000",
       PORT: "0",
       PUBLIC_URL: "https://samebar.test",
     };

@@ -5,7 +5,6 @@ import { and, desc, eq, inArray, lte, type SQL } from "drizzle-orm";
 import { readMe } from "../account/me";
 import type { Context } from "../context";
 import { devices } from "../db/tables/auth";
-import { deviceRoom } from "../realtime/realtime";
 import { randomToken, sha256 } from "../secrets";
 
 /** Who is calling, as their token proves. */
@@ -90,7 +89,7 @@ export async function signOutDevices(
     .delete(devices)
     .where(and(...conditions))
     .returning({ id: devices.id });
-  for (const { id } of revoked) ctx.realtime.io.in(deviceRoom(id)).disconnectSockets(true);
+  ctx.realtime.disconnectDevices(revoked.map(({ id }) => id));
   return revoked.length;
 }
 

@@ -1,7 +1,7 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import pg from "pg";
 
-const unwrapped = (thrown: unknown) =>
+export const unwrapped = (thrown: unknown) =>
   thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
 
 export function violatesUnique(thrown: unknown, constraint: string): boolean {
@@ -11,10 +11,11 @@ export function violatesUnique(thrown: unknown, constraint: string): boolean {
   );
 }
 
-// SQLSTATE classes: connection, rolled back, out of resources, shut down or cancelled.
-const PASSING_STATES = /^(08|40|53|57)/;
+// SQLSTATE classes: connection, rolled back, out of resources, shut down or cancelled; and
+// a transaction that was left idle.
+const PASSING_STATES = /^(08|40|53|57|25P03)/;
 const LOST_LINK =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client (has encountered a connection error|was closed))/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client (has encountered a connection error|was closed))/;
 
 /** Whether the same request may well succeed in a moment. */
 export function isPassingFault(thrown: unknown): boolean {

@@ -4,6 +4,7 @@ import formbody from "@fastify/formbody";
 import helmet from "@fastify/helmet";
 import swagger from "@fastify/swagger";
 import { checked, Refusal, REFUSAL_STATUS } from "@samebar/core/contract/refusal";
+import { SECOND } from "@samebar/core/time/durations";
 import {
   fastify,
   LogController,
@@ -19,6 +20,7 @@ import { refusalFor } from "../refusals";
 import { serveRoute } from "./serve-route";
 
 const MAX_BODY_BYTES = 64 * 1024;
+const SLOWEST_UPLOAD = 300 * SECOND;
 
 function refuse(reply: FastifyReply, error: Error & { statusCode?: number }): void {
   const refusal = unreadableRequest(error) ?? refusalFor(error, reply.log);
@@ -43,6 +45,7 @@ export async function createHttpApp(ctx: Context, features: Feature[]): Promise<
     genReqId: () => randomUUID(),
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: SLOWEST_UPLOAD,
     frameworkErrors: (error, _request, reply) => refuse(reply, error),
   });
 
@@ -56,10 +59,15 @@ export async function createHttpApp(ctx: Context, features: Feature[]): Promise<
     refuse(reply, new Refusal("not_found", "There is nothing at this address.")),
   );
   app.addHook("onResponse", ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
-    log.info(
-      { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) },
-      "request",
-    );
+    const served = { method, route: routeOptions.url ?? "unknown", status: statusCode };
+    log.info({ ...served, ms: Math.round(elapsedTime) }, "request");
+    ctx.metrics.requests.observe(served, elapsedTime / SECOND);
+    done();
+  });
+  app.addHook("onSend", (request, reply, _payload, done) => {
+    void reply.header("x-request-id", request.id);
+    // A connection that was kept alive would hold up a server that is stopping.
+    if (!app.server.listening) void reply.header("connection", "close");
     done();
   });
 

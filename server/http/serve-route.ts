@@ -34,6 +34,7 @@ export function serveRoute(app: FastifyInstance, ctx: Context, { endpoint, handl
     async onRequest(request) {
       if (endpoint.public) return;
       request.caller = await identify(ctx, request.headers.authorization?.replace(/^Bearer /i, ""));
+      await ctx.limiter.countRequest(request.caller.userId);
     },
     async handler({ params, query, body, ip, caller }, reply) {
       const answer = await handle(ctx, { params, query, body, ip, ...caller } as never);

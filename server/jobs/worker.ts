@@ -42,3 +42,10 @@ export async function startWorker(
     ),
   });
 }
+
+/** No job runs this long, so its server has died. The queue, which keeps its own time, would wait four hours. */
+export async function freeOrphanedJobs({ pool }: Context): Promise<void> {
+  await pool.query(`
+    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
+    from graphile_worker.jobs where locked_at < now() - interval '5 minutes'`);
+}

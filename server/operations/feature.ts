@@ -2,6 +2,7 @@ import { lt, sql } from "drizzle-orm";
 import { rateLimits } from "../db/tables/plumbing";
 import type { Feature } from "../feature";
 import { sweep } from "../jobs/job";
+import { freeOrphanedJobs } from "../jobs/worker";
 
 export const operationsFeature: Feature = {
   pages(app, ctx) {
@@ -13,6 +14,7 @@ export const operationsFeature: Feature = {
     app.get("/openapi.json", () => app.swagger());
   },
   sweeps: [
+    sweep("free-orphaned-jobs", "minute", freeOrphanedJobs),
     // The limiter's library keeps real time, not the handed-in clock's.
     sweep("forget-spent-rate-limits", "hour", (ctx) =>
       ctx.db.delete(rateLimits).where(lt(rateLimits.expire, Date.now())),

@@ -1,61 +1,65 @@
 import type { Topic } from "@samebar/core/contract/endpoint";
 import { topicsChanged, type ServerEvent } from "@samebar/core/contract/event";
-import { createAdapter } from "@socket.io/postgres-adapter";
-import type { Pool } from "pg";
-import type { Logger } from "pino";
 import { Server } from "socket.io";
+import type { Context } from "../context";
+import { startRelay } from "./relay";
 
 export const userRoom = (userId: string) => `user:${userId}`;
 export const deviceRoom = (deviceId: string) => `device:${deviceId}`;
 
-type Delivery = [rooms: string | string[], event: string, payload: unknown];
+type Rooms = string | string[];
 
-const RELAY = "relay";
-const RELAY_EVERY_MS = 10;
-
-export type Realtime = ReturnType<typeof createRealtime>;
+/** What every server does to its own sockets in some rooms. */
+type Order = { to: Rooms } & (
+  { event: string; payload: unknown } | { leave: string[] } | { disconnect: true }
+);
 
 /** Reaches phones, whichever server they are connected to. */
-export function createRealtime(pool: Pool, log: Logger) {
-  const io = new Server({
-    serveClient: false,
-    // Long polling would need sticky sessions between servers.
-    transports: ["websocket"],
-    adapter: createAdapter(pool, {
-      errorHandler: (err) => log.warn({ err }, "could not reach the other servers"),
-    }),
+export interface Realtime {
+  /** This server's own sockets. */
+  io: Server;
+  emit: <Payload>(to: Rooms, event: ServerEvent<Payload>, payload: NoInfer<Payload>) => void;
+  /** Has these members' phones fetch the topics again. Call it after the change is committed. */
+  refresh: (userIds: readonly string[], topics: readonly Topic[]) => void;
+  takeOutOfRooms: (userId: string, rooms: string[]) => void;
+  disconnectDevices: (deviceIds: string[]) => void;
+  /** Tells the other servers what is left to tell. */
+  closeRelay: () => Promise<void>;
+}
+
+export async function startRealtime(
+  parts: Pick<Context, "pool" | "log" | "settings">,
+): Promise<Realtime> {
+  // Long polling would need sticky sessions between servers.
+  const io = new Server({ serveClient: false, transports: ["websocket"] });
+
+  function carryOut(order: Order): void {
+    const sockets = io.to(order.to);
+    if ("event" in order) sockets.emit(order.event, order.payload);
+    else if ("leave" in order) sockets.socketsLeave(order.leave);
+    else sockets.disconnectSockets(true);
+  }
+
+  const relay = await startRelay(parts, {
+    onMessage: carryOut,
+    // A sign-out or removal may be among them. Phones reconnect, prove their access and catch up.
+    onMissed: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
   });
 
-  // The adapter's own broadcast holds local sockets back until its NOTIFY returns, and sends
-  // one for each event. Here they hear at once, and the other servers get a batch.
-  const deliver = ([rooms, event, payload]: Delivery) => io.local.to(rooms).emit(event, payload);
-  const unrelayed: Delivery[] = [];
-  const relay = () => unrelayed.length > 0 && io.serverSideEmit(RELAY, unrelayed.splice(0));
-  io.on(RELAY, (batch: Delivery[]) => batch.forEach(deliver));
-
-  function emit<Payload>(
-    rooms: string | string[],
-    event: ServerEvent<Payload>,
-    payload: NoInfer<Payload>,
-  ): void {
+  function give(order: Order): void {
     // To Socket.IO, no rooms means everyone.
-    if (rooms.length === 0) return;
-    const delivery: Delivery = [rooms, event.name, payload];
-    deliver(delivery);
-    if (unrelayed.push(delivery) === 1) setTimeout(relay, RELAY_EVERY_MS);
+    if (order.to.length === 0) return;
+    carryOut(order);
+    relay.send(order);
   }
 
   return {
     io,
-    emit,
-    /** Has these members' phones fetch the topics again. Call it after the change is committed. */
-    refresh(userIds: readonly string[], topics: readonly Topic[]): void {
-      emit(userIds.map(userRoom), topicsChanged, topics);
-    },
-    /** Drops every phone's link without ending its session, so that it reconnects elsewhere. */
-    async close(): Promise<void> {
-      relay();
-      await io.close();
-    },
+    emit: (to, event, payload) => give({ to, event: event.name, payload }),
+    refresh: (userIds, topics) =>
+      give({ to: userIds.map(userRoom), event: topicsChanged.name, payload: topics }),
+    takeOutOfRooms: (userId, rooms) => give({ to: userRoom(userId), leave: rooms }),
+    disconnectDevices: (deviceIds) => give({ to: deviceIds.map(deviceRoom), disconnect: true }),
+    closeRelay: () => relay.close(),
   };
 }

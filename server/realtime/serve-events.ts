@@ -3,6 +3,7 @@ import { checked, Refusal } from "@samebar/core/contract/refusal";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import type { Socket } from "socket.io";
 import { identify, type Caller } from "../auth/devices";
+import { createBackground } from "../background";
 import type { Context } from "../context";
 import { refusalFor } from "../refusals";
 import type { EventHandler } from "./event-handler";
@@ -22,9 +23,11 @@ function isTooLarge(payload: unknown): boolean {
 }
 
 /** Admits signed-in sockets, and answers each of their events in its acknowledgement. */
-export function serveEvents(ctx: Context, handlers: EventHandler[]): void {
+export function serveEvents(ctx: Context, handlers: EventHandler[]) {
   const handlersByName = new Map(handlers.map((handler) => [handler.event.name, handler]));
+  // In memory, since a device's events all come through one server.
   const rate = new RateLimiterMemory(EVENT_RATE);
+  const answering = createBackground(ctx.log);
 
   async function answer(socket: Socket, name: string, sent: unknown): Promise<Acknowledgement> {
     const caller = socket.data as Caller;
@@ -63,7 +66,20 @@ export function serveEvents(ctx: Context, handlers: EventHandler[]): void {
         typeof args.at(-1) === "function"
           ? (args.pop() as (answer: Acknowledgement) => void)
           : undefined;
-      void answer(socket, name, args[0]).then(acknowledge);
+      answering.run("answering an event", async () => {
+        const event = handlersByName.has(name) ? name : "unknown";
+        const timed = ctx.metrics.events.startTimer();
+        const answered = await answer(socket, name, args[0]);
+        acknowledge?.(answered);
+        timed({ event, outcome: answered.ok ? "ok" : answered.error.code });
+      });
     });
   });
+
+  return {
+    async close(): Promise<void> {
+      await ctx.realtime.io.close();
+      await answering.finished();
+    },
+  };
 }

@@ -41,10 +41,7 @@ export async function removeFromCrewSessions(
   const ofCrew = eq(sessions.crewId, crewId);
   const all = await ctx.db.select({ id: sessions.id }).from(sessions).where(ofCrew);
   const rooms = all.map(({ id }) => sessionRoom(id));
-  const phones = ctx.realtime.io.in(userRoom(userId));
-  // The second reaches other servers, but gets to this one's sockets only after a round trip.
-  phones.local.socketsLeave(rooms);
-  phones.socketsLeave(rooms);
+  ctx.realtime.takeOutOfRooms(userId, rooms);
   ctx.realtime.emit(userRoom(userId), sessionWithdrawn, { crewId });
   await changeOpenSessions(ctx, ofCrew, ({ state }) => depart(state, userId));
 }

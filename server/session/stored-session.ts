@@ -5,6 +5,7 @@ import type { workoutTitle } from "@samebar/core/workouts/splits";
 import type { Prescription } from "@samebar/core/workouts/workout";
 import { eq, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
+import { prepared } from "../db/prepared";
 import { sessions } from "../db/tables/session";
 
 /** Someone in the session or its crew. Only `attendee` is for crewmates' eyes. */
@@ -77,15 +78,17 @@ const EVERYTHING = sql<StoredSession>`${sql.raw(`json_build_object(
   'profiles', ${PROFILES}, 'recordSets', ${RECORD_SETS})`)}`;
 
 /** One prepared statement, so it sees one version and stays cheap when every phone reconnects. */
+const readSession = prepared("read-session", (db) =>
+  db
+    .select({ stored: EVERYTHING })
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder("sessionId"))),
+);
+
 export async function readStoredSession(
   db: Db,
   sessionId: string,
 ): Promise<StoredSession | undefined> {
-  const [row] = await db
-    .select({ stored: EVERYTHING })
-    .from(sessions)
-    .where(eq(sessions.id, sessionId))
-    .prepare("read-session")
-    .execute();
+  const [row] = await readSession(db, { sessionId });
   return row?.stored;
 }

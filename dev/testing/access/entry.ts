@@ -34,6 +34,8 @@ type Prepare<Request> = (scene: Scene, caller: Member) => Request | Promise<Requ
 export interface Entry {
   name: string;
   access: Access;
+  /** What a valid call sends. */
+  request?: Prepare<unknown>;
   prepare: Prepare<() => Promise<unknown>>;
 }
 
@@ -47,6 +49,7 @@ export function call<E extends Endpoint>(
   return {
     name: routeName(endpoint),
     access,
+    request,
     async prepare(scene, caller) {
       const args = [await request?.(scene, caller)] as RequestArgs<E>;
       return () => caller.api(endpoint, ...args);
@@ -62,6 +65,7 @@ export function send<E extends ClientEvent>(
   return {
     name: event.name,
     access,
+    request: payload,
     async prepare(scene, caller) {
       const sent = await payload(scene, caller);
       return async () => {
@@ -83,6 +87,7 @@ export function visit(
   return {
     name,
     access: ANYONE,
+    request,
     async prepare(scene, caller) {
       const { path = route, form } = (await request?.(scene, caller)) ?? {};
       return async () => {

@@ -1,0 +1,24 @@
+import { throwawayDatabase } from "@samebar/dev/database";
+import { startDatabaseLink } from "@samebar/dev/testing/link";
+import { sql } from "drizzle-orm";
+import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
+import { openDatabase } from "./database";
+import { isPassingFault } from "./errors";
+
+let database;
+beforeAll(async () => void (database = await throwawayDatabase()));
+afterAll(() => database.drop());
+
+test.each(["cut", "goSilent"])("a pool of one outlives a link that is %s at BEGIN", async (how) => {
+  const link = await startDatabaseLink(database.url);
+  const { db, pool } = openDatabase(link.url, 1, () => undefined, 1500);
+  onTestFinished(() => pool.end().then(link.close));
+  const transact = () => db.transaction((tx) => tx.execute(sql`select 1`));
+  await transact();
+
+  link[how]();
+  await expect(transact()).rejects.toSatisfy(isPassingFault);
+  link.restore();
+
+  expect((await transact()).rowCount).toBe(1);
+});

@@ -1,19 +1,13 @@
 import { deepStrictEqual } from "node:assert";
 import { setTimeout } from "node:timers/promises";
-import { isDeepStrictEqual } from "node:util";
 import { isRefusal } from "@samebar/core/contract/refusal";
 import { abandon } from "@samebar/core/session/lifecycle";
-import { setKey } from "@samebar/core/session/set";
-import type { SessionState } from "@samebar/core/session/state";
 import { viewSession } from "@samebar/core/session/view";
-import { SECOND } from "@samebar/core/time/durations";
-import { setLogs } from "@samebar/server/db/tables/session";
 import { changeSession } from "@samebar/server/session/change";
-import { loadSession } from "@samebar/server/session/load";
-import { eq } from "drizzle-orm";
 import { createDice } from "../dice";
 import type { Phone } from "../testing/phone";
 import type { World } from "../testing/world";
+import { auditSession, waitOut } from "./agreement";
 import { fillGym } from "./gym";
 import { createLedger } from "./ledger";
 import { mendLink, MOVES, type Turn } from "./moves";
@@ -21,31 +15,6 @@ import { mendLink, MOVES, type Turn } from "./moves";
 const TURNS = 80;
 /** The last turns race whatever ends the session. */
 const ENDING_TURN = 68;
-const PATIENCE_MS = 30 * SECOND;
-
-/** Resolves to the phones that `findLaggards` still names once patience has run out. */
-async function waitOut(findLaggards: () => Phone[] | Promise<Phone[]>): Promise<Phone[]> {
-  const deadline = Date.now() + PATIENCE_MS;
-  for (;;) {
-    const laggards = await findLaggards();
-    if (laggards.length === 0 || Date.now() > deadline) return laggards;
-    await setTimeout(25);
-  }
-}
-
-const comparable = (state?: SessionState) =>
-  state && { ...state, sets: new Map(state.sets.map((set) => [setKey(set), set])) };
-
-async function phonesOutOfStep(world: World, sessionId: string, phones: Phone[]): Promise<Phone[]> {
-  const sending = phones.filter(
-    ({ shown }) => !shown.connected || !shown.sessions[sessionId]?.synced,
-  );
-  if (sending.length > 0) return sending;
-  const truth = comparable((await loadSession(world.db, sessionId)).state);
-  return phones.filter(
-    ({ shown }) => !isDeepStrictEqual(comparable(shown.sessions[sessionId]?.state), truth),
-  );
-}
 
 function endSomehow(
   { world, dice, race }: Pick<Turn, "world" | "dice" | "race">,
@@ -101,9 +70,7 @@ export async function simulate(world: World, servers: { port: number }[], seed: 
     );
     if (failure) throw new Error(`Seed ${seed} made the server fail`, { cause: failure });
 
-    const diverged = await waitOut(() => phonesOutOfStep(world, sessionId, phones));
-    const stored = await world.db.select().from(setLogs).where(eq(setLogs.sessionId, sessionId));
-    return { ...ledger.audit(stored), diverged: diverged.length };
+    return await auditSession(world, sessionId, phones, ledger);
   } finally {
     for (const phone of phones) phone.close();
   }

@@ -237,12 +237,6 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
-CREATE TABLE "socket_io_attachments" (
-	"id" bigserial PRIMARY KEY NOT NULL,
-	"created_at" timestamp with time zone DEFAULT now(),
-	"payload" "bytea"
-);
---> statement-breakpoint
 CREATE TABLE "recaps" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"monday" date NOT NULL,

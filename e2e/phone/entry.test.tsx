@@ -66,6 +66,8 @@ test("the production entry signs in, logs a set, schedules its alert and follows
   await heading("Session complete");
   await press("Done");
 
+  await press("Settings", "tab");
+  await heading("Settings");
   await press("History", "tab");
   await heading("History");
   await press("Records", "tab");

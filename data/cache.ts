@@ -60,7 +60,11 @@ export function createCache(api: Api, storage: AccountStorage) {
       const predicate = ({ queryKey }: { queryKey: readonly unknown[] }) =>
         topics?.includes(queryKey[0] as Topic) ?? true;
       // A first fetch under way may have been answered before the change, and would be kept.
-      await client.cancelQueries({ predicate, type: "active" });
+      // Others are replaced, not cancelled, so that whoever waits for them gets the newer answer.
+      await client.cancelQueries({
+        predicate: (query) => predicate(query) && query.state.data === undefined,
+        type: "active",
+      });
       await client.invalidateQueries({ predicate });
     },
     dropExpired: stored.persisterGc,

@@ -32,20 +32,27 @@ export function useRead<E extends ReadEndpoint, Selected = ResponseOf<E>>(
   return useQuery<ResponseOf<E>, Refusal, Selected>({ queryKey, queryFn, persister, ...options });
 }
 
-type Variables<E> = keyof RequestOf<E> extends never ? void : RequestOf<E>;
-type ActionOptions<E> = Pick<
-  UseMutationOptions<ResponseOf<E>, Refusal, Variables<E>>,
+export type ActionRequest<E> = keyof RequestOf<E> extends never ? void : RequestOf<E>;
+export interface ActionOptions<E> extends Pick<
+  UseMutationOptions<ResponseOf<E>, Refusal, ActionRequest<E>>,
   "onSuccess" | "onError"
->;
+> {
+  /** False where the answer is all that the next screen needs. The topics are then fetched behind it. */
+  waitsForTopics?: boolean;
+}
 
 /** A write. It succeeds once the topics that it changes are fresh, so the next screen is never stale. */
-export function useAction<E extends WriteEndpoint>(endpoint: E, options?: ActionOptions<E>) {
+export function useAction<E extends WriteEndpoint>(
+  endpoint: E,
+  { waitsForTopics = true, ...options }: ActionOptions<E> = {},
+) {
   const { account, publicApi } = useAuth();
-  return useMutation<ResponseOf<E>, Refusal, Variables<E>>({
+  return useMutation<ResponseOf<E>, Refusal, ActionRequest<E>>({
     ...options,
     async mutationFn(request) {
       const answer = await (account?.api ?? publicApi)(endpoint, ...([request] as RequestArgs<E>));
-      await account?.cache.refresh(endpoint.changes ?? []);
+      const refreshed = account?.cache.refresh(endpoint.changes ?? []);
+      if (waitsForTopics) await refreshed;
       return answer;
     },
   });

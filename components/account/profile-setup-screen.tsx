@@ -8,10 +8,9 @@ import { useState } from "react";
 import { ReferralEntry } from "@/components/referrals/referral-entry";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { showRefusal } from "@/components/ui/form-field";
 import { Screen } from "@/components/ui/screen";
+import { useFormAction } from "@/components/ui/use-form-action";
 import { useAuth } from "@/data/provider";
-import { useAction } from "@/data/requests";
 import { BodyweightField, NameField, TrainingFields, useProfileForm } from "./profile-fields";
 import { RackFields, UnitChoice } from "./rack-fields";
 
@@ -24,8 +23,9 @@ export function ProfileSetupScreen() {
     goal: "strength",
     daysPerWeek: 3,
   });
-  const setUp = useAction(accountApi.setUp, { onError: (error) => showRefusal(form, error) });
-  const submit = form.handleSubmit((typed) => setUp.mutate({ body: { ...typed, ...rack } }));
+  const { submit, isPending } = useFormAction(form, accountApi.setUp, {
+    request: (typed) => ({ body: { ...typed, ...rack } }),
+  });
 
   function chooseUnit(unit: Unit) {
     if (unit === rack.unit) return;
@@ -39,7 +39,7 @@ export function ProfileSetupScreen() {
       title="Your profile"
       subtitle="Step 1 of 2. You can change all of this later."
       back={false}
-      footer={<Button label="Continue" size="lg" loading={setUp.isPending} onPress={submit} />}
+      footer={<Button label="Continue" size="lg" loading={isPending} onPress={submit} />}
     >
       <Card title="About you" icon={UserRound} className="gap-4">
         <NameField control={form.control} />

@@ -1,10 +1,9 @@
 import { accountApi } from "@samebar/core/account/contract";
 import { weightAsTyped } from "@samebar/core/weights/format";
 import { Button } from "@/components/ui/button";
-import { showRefusal } from "@/components/ui/form-field";
 import { Sheet } from "@/components/ui/sheet";
+import { useFormAction } from "@/components/ui/use-form-action";
 import { useMe } from "@/data/provider";
-import { useAction } from "@/data/requests";
 import { BodyweightField, NameField, TrainingFields, useProfileForm } from "./profile-fields";
 
 export function ProfileSheet({ onClose }: { onClose: () => void }) {
@@ -17,20 +16,17 @@ export function ProfileSheet({ onClose }: { onClose: () => void }) {
   });
   // A bodyweight that is sent counts as a weigh-in.
   const wasWeighed = form.formState.dirtyFields.bodyweightKg;
-  const save = useAction(accountApi.update, {
+  const { submit, isPending } = useFormAction(form, accountApi.update, {
+    request: (typed) => ({ body: wasWeighed ? typed : { ...typed, bodyweightKg: undefined } }),
     onSuccess: onClose,
-    onError: (error) => showRefusal(form, error),
   });
-  const submit = form.handleSubmit((typed) =>
-    save.mutate({ body: wasWeighed ? typed : { ...typed, bodyweightKg: undefined } }),
-  );
 
   return (
     <Sheet
       open
       onClose={onClose}
       title="Your profile"
-      footer={<Button label="Save" loading={save.isPending} onPress={submit} />}
+      footer={<Button label="Save" loading={isPending} onPress={submit} />}
     >
       <NameField control={form.control} />
       <BodyweightField control={form.control} unit={unit} />

@@ -14,7 +14,7 @@ export function RackSheet({ onClose }: { onClose: () => void }) {
   const [rack, setRack] = useState(saved);
   const save = useAction(accountApi.update, {
     onSuccess: onClose,
-    onError: (error) => toast.error(error),
+    onError: toast.error,
   });
 
   return (

@@ -7,13 +7,13 @@ import { View } from "react-native";
 import { PrivacyFacts } from "@/components/account/privacy-facts";
 import { PasskeySignIn } from "@/components/passkeys/passkey-sign-in";
 import { Button } from "@/components/ui/button";
-import { FormField, showRefusal } from "@/components/ui/form-field";
+import { FormField } from "@/components/ui/form-field";
 import { Logo } from "@/components/ui/logo";
 import { Row } from "@/components/ui/row";
 import { Screen } from "@/components/ui/screen";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { useAction } from "@/data/requests";
+import { useFormAction } from "@/components/ui/use-form-action";
 import { CrewBars } from "./crew-bars";
 
 interface AddressStepProps {
@@ -26,12 +26,9 @@ export function AddressStep({ email, onSent }: AddressStepProps) {
     resolver: zodResolver(authApi.requestCode.body),
     defaultValues: { email },
   });
-  const requestCode = useAction(authApi.requestCode, {
+  const { submit, isPending } = useFormAction(form, authApi.requestCode, {
+    request: (body) => ({ body }),
     onSuccess: (_, { body }) => onSent(body.email),
-    onError: (error) => showRefusal(form, error),
-  });
-  const submit = form.handleSubmit((body) => {
-    if (!requestCode.isPending) requestCode.mutate({ body });
   });
 
   return (
@@ -49,15 +46,10 @@ export function AddressStep({ email, onSent }: AddressStepProps) {
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="go"
-            onSubmitEditing={() => void submit()}
+            onSubmitEditing={submit}
             className="my-1"
           />
-          <Button
-            label="Send me a code"
-            size="lg"
-            loading={requestCode.isPending}
-            onPress={submit}
-          />
+          <Button label="Send me a code" size="lg" loading={isPending} onPress={submit} />
           <PasskeySignIn />
         </>
       }

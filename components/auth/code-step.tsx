@@ -5,10 +5,10 @@ import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
 import { Button } from "@/components/ui/button";
-import { showRefusal } from "@/components/ui/form-field";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { toast } from "@/components/ui/toast";
+import { useFormAction } from "@/components/ui/use-form-action";
 import { useAuth } from "@/data/provider";
 import { useAction } from "@/data/requests";
 import { useNow } from "@/hooks/use-now";
@@ -30,26 +30,23 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     reValidateMode: "onSubmit",
   });
   const { field, fieldState } = useController({ control: form.control, name: "code" });
-  const signIn = useAction(authApi.signIn, {
+  const { submit, isPending } = useFormAction(form, authApi.signIn, {
+    request: ({ code }) => ({ body: { email, code, deviceName: device.name } }),
     onSuccess: auth.signIn,
-    onError: (error) => showRefusal(form, error),
-  });
-  const submit = form.handleSubmit(({ code }) => {
-    if (!signIn.isPending) signIn.mutate({ body: { email, code, deviceName: device.name } });
   });
 
   function type(digits: string) {
     if (digits === field.value) return;
     form.clearErrors();
     field.onChange(digits);
-    if (digits.length === EMAIL_CODE.digits) void submit();
+    if (digits.length === EMAIL_CODE.digits) submit();
   }
 
   return (
     <Screen
       title="Check your inbox"
       back={onBack}
-      footer={<Button label="Sign in" size="lg" loading={signIn.isPending} onPress={submit} />}
+      footer={<Button label="Sign in" size="lg" loading={isPending} onPress={submit} />}
     >
       <View className="gap-0.5">
         <Text tone="muted">To sign in or create your account, enter the code that we sent to</Text>
@@ -70,7 +67,7 @@ function ResendButton({ email, onSent }: { email: string; onSent: () => void }) 
       onSent();
       toast.success("A new code is on its way");
     },
-    onError: (error) => toast.error(error),
+    onError: toast.error,
   });
   const wait = sentAt + RESEND_AFTER - now;
   return (

@@ -25,16 +25,16 @@ export function CrewBars() {
     <View aria-hidden className="max-h-80 min-h-32 grow">
       <View className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox={`${-HALF_BAR} 0 ${2 * HALF_BAR} 236`}>
-          <LoadedBar y={36} perSide={[10, 5]} />
-          <LoadedBar y={114} perSide={[20, 20, 5]} isMine />
-          <LoadedBar y={200} perSide={[20, 20, 20, 10]} />
+          <LifterBar y={36} perSide={[10, 5]} />
+          <LifterBar y={114} perSide={[20, 20, 5]} isMine />
+          <LifterBar y={200} perSide={[20, 20, 20, 10]} />
         </Svg>
       </View>
     </View>
   );
 }
 
-function LoadedBar({ y, perSide, isMine }: BarProps) {
+function LifterBar({ y, perSide, isMine }: BarProps) {
   const { colors } = useTheme();
   const steel = isMine ? colors.ink : colors.outline;
   const plate = isMine ? { fill: colors.accent } : { fill: colors.inset, stroke: colors.outline };

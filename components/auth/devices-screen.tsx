@@ -53,7 +53,7 @@ function DeviceRow({ id, name, createdAt, lastSeenAt, isThisDevice }: SignedInDe
   const now = useNow();
   const signOut = useAction(authApi.signOutDevice, {
     onSuccess: () => toast.success(`${name} is signed out`),
-    onError: (error) => toast.error(error),
+    onError: toast.error,
   });
   const since = `Since ${formatDate(createdAt)}`;
 

@@ -18,7 +18,7 @@ export function SignOutSheet({ everywhere, ...sheet }: SignOutSheetProps) {
   const signOut = useMutation({
     mutationFn: () => (everywhere ? auth.signOutEverywhere(account) : auth.signOut()),
     onSuccess: files.discardShared,
-    onError: (error) => toast.error(error),
+    onError: toast.error,
   });
   const action = everywhere ? "Sign out everywhere" : "Sign out";
 

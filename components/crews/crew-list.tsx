@@ -10,8 +10,8 @@ import { List } from "@/components/ui/list-row";
 import { Row } from "@/components/ui/row";
 import { CrewRow } from "./crew-row";
 
-const create = { label: "Create a crew", icon: Plus, onPress: () => router.push("/crews/new") };
-const join = { label: "Join by code", icon: Ticket, onPress: () => router.push("/crews/join") };
+const create = { label: "Create a crew", icon: Plus, onPress: () => router.navigate("/crews/new") };
+const join = { label: "Join by code", icon: Ticket, onPress: () => router.navigate("/crews/join") };
 
 export function CrewList({ crews }: { crews: Crew[] }) {
   if (crews.length === 0) {
@@ -33,7 +33,7 @@ export function CrewList({ crews }: { crews: Crew[] }) {
     <Card title="Your crews" icon={Users} className="gap-2">
       <List>
         {crews.map((crew) => (
-          <CrewRow key={crew.id} crew={crew} onPress={() => router.push(`/crews/${crew.id}`)} />
+          <CrewRow key={crew.id} crew={crew} onPress={() => router.navigate(`/crews/${crew.id}`)} />
         ))}
       </List>
       <Row className="flex-wrap gap-2">

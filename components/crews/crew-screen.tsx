@@ -57,7 +57,7 @@ function CrewDetail({ crew }: { crew: Crew }) {
           size="lg"
           icon={Sparkles}
           variant={crew.members.length > 1 ? "primary" : "secondary"}
-          onPress={() => router.push(`/generate?crewId=${crew.id}`)}
+          onPress={() => router.navigate(`/generate?crewId=${crew.id}`)}
         />
       }
     >

@@ -31,7 +31,7 @@ function whatLeavingDoes(crew: Crew, userId: string): string {
 export function CrewSettingsSheet({ crew, open, onClose }: CrewSettingsSheetProps) {
   const { userId } = useAccount();
   const [step, setStep] = useState<"rename" | "leave" | "delete">();
-  const onError = (error: Error) => toast.error(error);
+  const onError = toast.error;
   const onSuccess = () => router.dismissTo("/");
   const allowLogging = useAction(crewsApi.allowLogging, { onError });
   const leave = useAction(crewsApi.leave, { onSuccess, onError });

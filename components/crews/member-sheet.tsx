@@ -21,7 +21,7 @@ interface MemberSheetProps {
 export function MemberSheet({ crew, member, onClose }: MemberSheetProps) {
   const isOwner = useAccount().userId === crew.ownerId;
   const [confirming, setConfirming] = useState<"hand-over" | "remove" | "block">();
-  const outcome = { onSuccess: onClose, onError: (error: Error) => toast.error(error) };
+  const outcome = { onSuccess: onClose, onError: toast.error };
   const handOver = useAction(crewsApi.handOver, outcome);
   const remove = useAction(crewsApi.removeMember, outcome);
 

@@ -1,11 +1,13 @@
 import { MAX_CREW_SIZE } from "@samebar/core/crews/contract";
-import { router } from "expo-router";
+import { Redirect } from "expo-router";
+import { useState } from "react";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { useNewCrew } from "./use-new-crew";
 
 export function NewCrewScreen() {
-  const { nameField, submit, isPending } = useNewCrew((id) => router.replace(`/crews/${id}`));
+  const [crewId, setCrewId] = useState<string>();
+  const { nameField, submit, isPending } = useNewCrew(setCrewId);
   return (
     <Screen
       title="New crew"
@@ -13,6 +15,7 @@ export function NewCrewScreen() {
       footer={<Button label="Create crew" size="lg" loading={isPending} onPress={submit} />}
     >
       {nameField}
+      {crewId ? <Redirect href={`/crews/${crewId}`} /> : null}
     </Screen>
   );
 }

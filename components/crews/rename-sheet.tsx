@@ -2,24 +2,23 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { crewNaming, crewsApi, type Crew } from "@samebar/core/crews/contract";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/ui/button";
-import { FormField, showRefusal } from "@/components/ui/form-field";
+import { FormField } from "@/components/ui/form-field";
 import { Sheet } from "@/components/ui/sheet";
-import { useAction } from "@/data/requests";
+import { useFormAction } from "@/components/ui/use-form-action";
 
 export function RenameSheet({ crew, onClose }: { crew: Crew; onClose: () => void }) {
   const form = useForm({ resolver: zodResolver(crewNaming), defaultValues: { name: crew.name } });
-  const rename = useAction(crewsApi.rename, {
+  const { submit, isPending } = useFormAction(form, crewsApi.rename, {
+    request: (body) => ({ params: { crewId: crew.id }, body }),
     onSuccess: onClose,
-    onError: (error) => showRefusal(form, error),
   });
-  const submit = form.handleSubmit((body) => rename.mutate({ params: { crewId: crew.id }, body }));
 
   return (
     <Sheet
       open
       onClose={onClose}
       title="Rename crew"
-      footer={<Button label="Save" loading={rename.isPending} onPress={submit} />}
+      footer={<Button label="Save" loading={isPending} onPress={submit} />}
     >
       <FormField
         control={form.control}
@@ -27,7 +26,7 @@ export function RenameSheet({ crew, onClose }: { crew: Crew; onClose: () => void
         label="Crew name"
         autoFocus
         autoCapitalize="words"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
     </Sheet>
   );

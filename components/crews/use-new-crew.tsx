@@ -1,17 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { crewNaming, crewsApi } from "@samebar/core/crews/contract";
 import { useForm } from "react-hook-form";
-import { FormField, showRefusal } from "@/components/ui/form-field";
-import { useAction } from "@/data/requests";
+import { FormField } from "@/components/ui/form-field";
+import { useFormAction } from "@/components/ui/use-form-action";
 
 /** The form that creates a crew. It stays pending for as long as `onCreated` does. */
 export function useNewCrew(onCreated: (crewId: string) => unknown) {
   const form = useForm({ resolver: zodResolver(crewNaming), defaultValues: { name: "" } });
-  const { mutate, isPending } = useAction(crewsApi.create, {
+  const { submit, isPending } = useFormAction(form, crewsApi.create, {
+    request: (body) => ({ body }),
     onSuccess: ({ id }) => onCreated(id),
-    onError: (error) => showRefusal(form, error),
   });
-  const submit = form.handleSubmit((body) => isPending || mutate({ body }));
 
   const nameField = (
     <FormField
@@ -21,7 +20,7 @@ export function useNewCrew(onCreated: (crewId: string) => unknown) {
       placeholder="Tuesday Barbell Club"
       autoFocus
       autoCapitalize="words"
-      onSubmitEditing={() => void submit()}
+      onSubmitEditing={submit}
     />
   );
   return { nameField, submit, isPending };

@@ -26,7 +26,7 @@ export function DeletionScreen() {
       files.discardShared();
       toast.success("Your account is deleted");
     },
-    onError: (error) => toast.error(error),
+    onError: toast.error,
   });
 
   return (
@@ -47,7 +47,7 @@ export function DeletionScreen() {
         <Button
           label="Export my data first"
           variant="secondary"
-          onPress={() => router.push("/settings/export")}
+          onPress={() => router.navigate("/settings/export")}
         />
       </Card>
       <Card title="What stays" icon={Users}>

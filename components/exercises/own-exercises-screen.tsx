@@ -22,7 +22,7 @@ export function OwnExercisesScreen() {
   const [removing, setRemoving] = useState<Exercise | null>(null);
   const archive = useAction(exercisesApi.archive, {
     onSuccess: () => setRemoving(null),
-    onError: (error) => toast.error(error),
+    onError: toast.error,
   });
 
   return (

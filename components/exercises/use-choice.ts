@@ -8,7 +8,7 @@ export type ApplyExercise = (exercise: Exercise) => Promise<unknown>;
 export function useChoice(apply: ApplyExercise, close: () => void) {
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (exercise: Exercise) => apply(exercise),
-    onError: (error) => toast.error(error),
+    onError: toast.error,
   });
   return {
     choose: (exercise: Exercise) => mutate(exercise, { onSuccess: () => close() }),

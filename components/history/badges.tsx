@@ -7,7 +7,7 @@ export function RecordBadge({ label = "PR" }: { label?: string }) {
 }
 
 /** Nothing for a session that ended as it should. */
-export function StatusBadge({ status }: { status: SessionStatus }) {
+export function SessionStatusBadge({ status }: { status: SessionStatus }) {
   if (status === "ended") return null;
   return status === "abandoned" ? (
     <Badge label="Unfinished" tone="warning" />

@@ -49,6 +49,8 @@ export function HistoryScreen() {
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={shapeOf}
+        // Taps in the filters' sheets pass through the list, which would spend one on the keyboard.
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={history.loadMore}
         onEndReachedThreshold={3}

@@ -1,5 +1,5 @@
-import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
+import { openUpgrade } from "@/components/plans/show-failure";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 
@@ -8,7 +8,7 @@ export function LockedHistory(words: { title: string; message: string }) {
     <EmptyState
       icon={Lock}
       {...words}
-      action={<Button label="Unlock full history" onPress={() => router.push("/upgrade")} />}
+      action={<Button label="Unlock full history" onPress={openUpgrade} />}
     />
   );
 }

@@ -10,8 +10,8 @@ import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
 import { useNow } from "@/hooks/use-now";
 import { formatDay, formatDuration, formatTime } from "@/lib/dates";
-import { StatusBadge } from "./badges";
-import { joinFacts } from "./facts";
+import { joinFacts } from "@/lib/facts";
+import { SessionStatusBadge } from "./badges";
 
 /** "Mon 4 Jan · 18:05 · Iron Circle" */
 export function useWhenAndWho(log: SessionLog | undefined): string | undefined {
@@ -37,7 +37,7 @@ export function TotalsCard({ log, part, label, children }: TotalsCardProps) {
           <Text variant="overline" tone="muted" className="shrink">
             {label}
           </Text>
-          <StatusBadge status={log.status} />
+          <SessionStatusBadge status={log.status} />
         </View>
         <Figure size="display" value={volumeParts(part.volumeKg, unit).figure} unit={unit} />
         {children}

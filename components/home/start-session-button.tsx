@@ -14,7 +14,7 @@ export function StartSessionButton({ crews }: { crews: Crew[] }) {
 
   function generateFor({ id }: Crew) {
     setChoosing(false);
-    router.push(`/generate?crewId=${id}`);
+    router.navigate(`/generate?crewId=${id}`);
   }
 
   return (

@@ -1,25 +1,25 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { codeEntry, invitesApi } from "@samebar/core/invites/contract";
-import { router } from "expo-router";
+import { Redirect } from "expo-router";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/ui/button";
-import { FormField, showRefusal } from "@/components/ui/form-field";
+import { FormField } from "@/components/ui/form-field";
 import { Screen } from "@/components/ui/screen";
-import { useAction } from "@/data/requests";
+import { useFormAction } from "@/components/ui/use-form-action";
 
 export function EnterCodeScreen() {
   const form = useForm({ resolver: zodResolver(codeEntry), defaultValues: { code: "" } });
-  const join = useAction(invitesApi.join, {
-    onSuccess: ({ crewId }) => router.replace(`/crews/${crewId}`),
-    onError: (error) => showRefusal(form, error),
-  });
-  const submit = form.handleSubmit((body) => join.mutate({ body }));
+  const {
+    submit,
+    isPending,
+    data: joined,
+  } = useFormAction(form, invitesApi.join, { request: (body) => ({ body }) });
 
   return (
     <Screen
       title="Join a crew"
       subtitle="Enter the code that the crew's owner gave you."
-      footer={<Button label="Join crew" size="lg" loading={join.isPending} onPress={submit} />}
+      footer={<Button label="Join crew" size="lg" loading={isPending} onPress={submit} />}
     >
       <FormField
         control={form.control}
@@ -29,8 +29,9 @@ export function EnterCodeScreen() {
         autoFocus
         autoCapitalize="characters"
         autoCorrect={false}
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
+      {joined && <Redirect href={`/crews/${joined.crewId}`} />}
     </Screen>
   );
 }

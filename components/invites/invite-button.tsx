@@ -11,7 +11,7 @@ import { useAction, useRead } from "@/data/requests";
 export function InviteButton({ crew, person }: { crew: Crew; person: Person }) {
   const params = { crewId: crew.id };
   const { data: sent } = useRead(invitesApi.sent, { params });
-  const invite = useAction(invitesApi.invitePerson, { onError: (error) => toast.error(error) });
+  const invite = useAction(invitesApi.invitePerson, { onError: toast.error });
 
   if (crew.members.some(({ id }) => id === person.id)) return <Badge label="In the crew" />;
   if (sent?.some(({ to, status }) => to?.id === person.id && status === "pending"))

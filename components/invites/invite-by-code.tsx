@@ -9,15 +9,18 @@ import { Button } from "@/components/ui/button";
 import { ErrorState } from "@/components/ui/error-state";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { toast } from "@/components/ui/toast";
 import { useAction } from "@/data/requests";
-import { useServices } from "@/hooks/use-services";
 import { formatShortDate } from "@/lib/dates";
 import { QrCode } from "./qr-code";
+import { useCodeSharing } from "./use-code-sharing";
 
 export function InviteByCode({ crew }: { crew: Crew }) {
-  const { sharing } = useServices();
-  const { mutate, data: shared, error } = useAction(invitesApi.shareCode);
+  const sharing = useCodeSharing();
+  const {
+    mutate,
+    data: shared,
+    error,
+  } = useAction(invitesApi.shareCode, { waitsForTopics: false });
   const fetchCode = useCallback(() => mutate({ params: { crewId: crew.id } }), [mutate, crew.id]);
   useEffect(fetchCode, [fetchCode]);
 
@@ -48,7 +51,7 @@ export function InviteByCode({ crew }: { crew: Crew }) {
           label="Copy code"
           icon={Copy}
           variant="secondary"
-          onPress={() => sharing.copy(code).then(() => toast.success("Code copied"))}
+          onPress={() => sharing.copy(code)}
         />
       </View>
     </>

@@ -13,7 +13,7 @@ import { Row } from "@/components/ui/row";
 import { toast } from "@/components/ui/toast";
 import { useAccount } from "@/data/provider";
 import { useAction, useRead } from "@/data/requests";
-import { StatusBadge } from "./status-badge";
+import { InviteStatusBadge } from "./invite-status-badge";
 
 export function ReceivedInvites() {
   const { data: received } = useRead(invitesApi.received);
@@ -31,7 +31,7 @@ function InviteCard({ invite: { id, from, crewName, status } }: { invite: Receiv
   }
   const accept = useAction(invitesApi.accept, {
     onError,
-    onSuccess: ({ crewId }) => router.push(`/crews/${crewId}`),
+    onSuccess: ({ crewId }) => router.navigate(`/crews/${crewId}`),
   });
   const decline = useAction(invitesApi.decline, { onError });
   const request = { params: { inviteId: id } };
@@ -43,7 +43,7 @@ function InviteCard({ invite: { id, from, crewName, status } }: { invite: Receiv
         title={crewName}
         subtitle={isOpen ? `${from.name} invites you` : `Ask ${from.name} for a new invite`}
         leading={<Avatar name={from.name} />}
-        value={!isOpen && <StatusBadge status={status} />}
+        value={!isOpen && <InviteStatusBadge status={status} />}
         trailing={
           isOpen ? (
             <IconButton

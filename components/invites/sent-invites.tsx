@@ -10,7 +10,8 @@ import { List, ListRow } from "@/components/ui/list-row";
 import { toast } from "@/components/ui/toast";
 import { useAction, useRead } from "@/data/requests";
 import { formatShortDate } from "@/lib/dates";
-import { StatusBadge } from "./status-badge";
+import { joinFacts } from "@/lib/facts";
+import { InviteStatusBadge } from "./invite-status-badge";
 
 export function SentInvites({ crewId }: { crewId: string }) {
   const { data: sent = [] } = useRead(invitesApi.sent, { params: { crewId } });
@@ -28,20 +29,20 @@ export function SentInvites({ crewId }: { crewId: string }) {
 
 function SentInviteRow({ crewId, invite }: { crewId: string; invite: SentInvite }) {
   const { id, to, code, status, timesUsed, expiresAt } = invite;
-  const revoke = useAction(invitesApi.revoke, { onError: (error) => toast.error(error) });
+  const revoke = useAction(invitesApi.revoke, { onError: toast.error });
   const title = to?.name ?? formatShareCode(code);
   const isOpen = status === "pending";
-  const details = [
+  const details = joinFacts(
     !to && `${timesUsed} joined`,
     isOpen && `${to ? "Pending" : "open"} until ${formatShortDate(expiresAt)}`,
-  ];
+  );
 
   return (
     <ListRow
       title={title}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={details}
       leading={to ? <Avatar name={to.name} /> : <IconDisc as={Ticket} />}
-      value={!isOpen && <StatusBadge status={status} />}
+      value={!isOpen && <InviteStatusBadge status={status} />}
       trailing={
         isOpen && (
           <Button

@@ -68,7 +68,7 @@ export function PasskeysScreen() {
 function PasskeyRow({ id, name, createdAt, lastUsedAt }: Passkey) {
   const now = useNow();
   const [asking, setAsking] = useState(false);
-  const remove = useAction(passkeysApi.remove, { onError: (error) => toast.error(error) });
+  const remove = useAction(passkeysApi.remove, { onError: toast.error });
   const lastUse = lastUsedAt === null ? "not used yet" : `used ${formatAgo(lastUsedAt, now)}`;
   return (
     <>

@@ -6,7 +6,7 @@ import { useAccount, useAuth } from "@/data/provider";
 import { useServices } from "@/hooks/use-services";
 
 /** The server's refusals are written for the member. The system prompt's errors are not. */
-const showFailure = (ofPrompt: string) => (error: unknown) =>
+const explainFailure = (ofPrompt: string) => (error: unknown) =>
   toast.error(isRefusal(error) ? error : ofPrompt);
 
 export function usePasskeySignIn() {
@@ -19,7 +19,7 @@ export function usePasskeySignIn() {
       const body = { credential, deviceName: device.name };
       await signIn(await publicApi(passkeysApi.signIn, { body }));
     },
-    onError: showFailure("No passkey for Samebar was found here. Use your e-mail address."),
+    onError: explainFailure("No passkey for Samebar was found here. Use your e-mail address."),
   });
 }
 
@@ -34,7 +34,7 @@ export function useAddPasskey() {
       await cache.refresh(passkeysApi.add.changes);
       toast.success("Passkey added");
     },
-    onError: showFailure(
+    onError: explainFailure(
       "No passkey was added. This device may have one already, or need a screen lock.",
     ),
   });

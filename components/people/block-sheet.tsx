@@ -10,7 +10,7 @@ export function BlockSheet({ person, onClose }: { person: Person; onClose: () =>
       onClose();
       toast.success(`${person.name} is blocked`, { detail: "You can undo this in Settings." });
     },
-    onError: (error) => toast.error(error),
+    onError: toast.error,
   });
   return (
     <ConfirmSheet

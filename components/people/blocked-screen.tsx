@@ -44,7 +44,7 @@ export function BlockedScreen() {
 }
 
 function BlockedRow({ person: { id, name } }: { person: Person }) {
-  const unblock = useAction(peopleApi.unblock, { onError: (error) => toast.error(error) });
+  const unblock = useAction(peopleApi.unblock, { onError: toast.error });
   return (
     <ListRow
       title={name}

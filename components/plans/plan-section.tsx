@@ -58,7 +58,7 @@ function PlanRows({ standing }: { standing: PlanStanding }) {
             ? `${countOf(banked, "free Pro day")} banked`
             : `Your referral code earns ${DAYS_PER_REFERRAL} days of Pro`
         }
-        onPress={() => router.push("/settings/referrals")}
+        onPress={() => router.navigate("/settings/referrals")}
       />
       {billing && <RestoreRow billing={billing} />}
     </List>

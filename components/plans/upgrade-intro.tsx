@@ -6,7 +6,7 @@ import { Text } from "@/components/ui/text";
 import { useNow } from "@/hooks/use-now";
 import { formatShortDate } from "@/lib/dates";
 import { describePlan } from "./describe-plan";
-import { LoadedBar } from "./loaded-bar";
+import { FullBar } from "./full-bar";
 
 /** The limit that the member has run into, or else where they stand. */
 function situation(standing: PlanStanding, now: number): string {
@@ -22,7 +22,7 @@ export function UpgradeIntro({ standing }: { standing: PlanStanding }) {
   const now = useNow();
   return (
     <View className="gap-1.5 pb-1">
-      <LoadedBar />
+      <FullBar />
       <Text level={2} variant="heading" className="mt-2 text-center">
         {isSubscribed(standing.entitlement) ? "The bar is fully loaded" : "Lift without limits"}
       </Text>

@@ -24,7 +24,7 @@ function useStoreAction<Input = void>(
       return entitlement;
     },
     onSuccess,
-    onError: (error) => toast.error(error),
+    onError: toast.error,
   });
 }
 

@@ -29,7 +29,7 @@ export function BestSetRow({ lift: { exercise, bestSet }, now }: { lift: Lift; n
       subtitle={`${MUSCLE_LABELS[exercise.primaryMuscle]} · ${when}`}
       value={<SetFigure set={bestSet} loading={exercise.loading} />}
       chevron={false}
-      onPress={() => router.push(`/exercises/${exercise.id}`)}
+      onPress={() => router.navigate(`/exercises/${exercise.id}`)}
     />
   );
 }

@@ -9,15 +9,14 @@ import Copy from "lucide-react-native/icons/copy";
 import Gift from "lucide-react-native/icons/gift";
 import Share from "lucide-react-native/icons/share";
 import { View } from "react-native";
+import { useCodeSharing } from "@/components/invites/use-code-sharing";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Loaded } from "@/components/ui/loaded";
 import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
-import { toast } from "@/components/ui/toast";
 import { useRead } from "@/data/requests";
-import { useServices } from "@/hooks/use-services";
 import { FriendsCard } from "./friends-card";
 import { ReferralEntry } from "./referral-entry";
 import { RewardsCard } from "./rewards-card";
@@ -47,13 +46,12 @@ export function ReferralsScreen() {
 }
 
 function CodeCard({ code }: { code: string }) {
-  const { sharing } = useServices();
-  const copy = () => sharing.copy(code).then(() => toast.success("Code copied"), toast.error);
+  const sharing = useCodeSharing();
   return (
     <Card
       title="Your code"
       icon={Gift}
-      action={<IconButton icon={Copy} label="Copy code" onPress={copy} />}
+      action={<IconButton icon={Copy} label="Copy code" onPress={() => sharing.copy(code)} />}
     >
       <View className="rounded-xl bg-inset px-2 py-3.5">
         <Text variant="title" selectable className="text-center tracking-[1px]">
@@ -65,14 +63,9 @@ function CodeCard({ code }: { code: string }) {
 }
 
 function ShareLink({ code, link }: MyReferrals) {
-  const { sharing } = useServices();
+  const sharing = useCodeSharing();
   const message = `Lift with me on Samebar, free for ${TRIAL_DAYS} days. My code is ${formatShareCode(code)}: ${link}`;
   return (
-    <Button
-      label="Share your link"
-      icon={Share}
-      size="lg"
-      onPress={() => sharing.share(message).catch(toast.error)}
-    />
+    <Button label="Share your link" icon={Share} size="lg" onPress={() => sharing.share(message)} />
   );
 }

@@ -6,6 +6,7 @@ import { Linking } from "react-native";
 import { Card } from "@/components/ui/card";
 import { List, ListRow } from "@/components/ui/list-row";
 import { Screen } from "@/components/ui/screen";
+import { toast } from "@/components/ui/toast";
 
 const CREDITS = [
   {
@@ -39,7 +40,11 @@ export function CreditsScreen() {
       <Card className="py-1">
         <List>
           {CREDITS.map(({ url, ...credit }) => (
-            <ListRow key={url} {...credit} onPress={() => void Linking.openURL(url)} />
+            <ListRow
+              key={url}
+              {...credit}
+              onPress={() => void Linking.openURL(url).catch(toast.error)}
+            />
           ))}
         </List>
       </Card>

@@ -6,6 +6,7 @@ import Trophy from "lucide-react-native/icons/trophy";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { PermissionNotice } from "@/components/notifications/permission-notice";
 import { ListRow } from "@/components/ui/list-row";
+import { toast } from "@/components/ui/toast";
 import { useServices } from "@/hooks/use-services";
 import { PreferenceRow, RowGroup } from "./rows";
 
@@ -27,7 +28,7 @@ export function NotificationsGroup() {
           icon={AlarmClock}
           title="On-time rest alerts"
           subtitle="Allow “Alarms & reminders”, or Android may ring late"
-          onPress={() => void openExactTimingSettings()}
+          onPress={() => void openExactTimingSettings().catch(toast.error)}
         />
       )}
     </RowGroup>

@@ -28,7 +28,7 @@ export function RowGroup({ notice, children, ...heading }: RowGroupProps) {
 }
 
 export function LinkRow({ href, ...content }: RowContentProps & { href: Href }) {
-  return <ListRow {...content} onPress={() => router.push(href)} />;
+  return <ListRow {...content} onPress={() => router.navigate(href)} />;
 }
 
 interface PreferenceRowProps extends Pick<RowContentProps, "title" | "subtitle" | "icon"> {
@@ -38,7 +38,7 @@ interface PreferenceRowProps extends Pick<RowContentProps, "title" | "subtitle" 
 /** The switch moves at once, and moves back if the change can't be saved. */
 export function PreferenceRow({ preference, ...content }: PreferenceRowProps) {
   const saved = useMe()[preference];
-  const save = useAction(accountApi.update, { onError: (error) => toast.error(error) });
+  const save = useAction(accountApi.update, { onError: toast.error });
   const saving = save.isPending ? save.variables.body[preference] : undefined;
   return (
     <SwitchRow

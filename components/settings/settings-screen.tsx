@@ -68,7 +68,7 @@ export function SettingsScreen() {
         variant="ghost"
         tone="muted"
         size="sm"
-        onPress={() => router.push("/settings/credits")}
+        onPress={() => router.navigate("/settings/credits")}
       />
     </Screen>
   );

@@ -10,7 +10,7 @@ import { useState } from "react";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { useMe } from "@/data/provider";
-import { joinFacts } from "../facts";
+import { joinFacts } from "@/lib/facts";
 import { CorrectionSheet } from "./correction-sheet";
 import { SetRow } from "./set-row";
 
@@ -34,7 +34,7 @@ export function BlockCard({ log, block: { exercise, sets }, isMine }: BlockCardP
           volume > 0 && formatVolume(volume, unit),
         )}
         className="mb-1 border-b border-line"
-        onPress={() => router.push(`/exercises/${exercise.id}`)}
+        onPress={() => router.navigate(`/exercises/${exercise.id}`)}
       />
       {sets.map((set) => (
         <SetRow

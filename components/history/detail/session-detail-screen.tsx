@@ -65,21 +65,24 @@ function Sets({ log }: { log: SessionLog }) {
 function Actions({ log }: { log: SessionLog }) {
   const { id, crewId } = log;
   if (isOpen(log))
-    return <Button label="Open the session" onPress={() => router.push(`/session/${id}`)} />;
+    return <Button label="Open the session" onPress={() => router.navigate(`/session/${id}`)} />;
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
         label="Summary"
         variant="secondary"
         className="grow"
-        onPress={() => router.push(`/summary/${id}?from=history`)}
+        onPress={() => router.navigate(`/summary/${id}?from=history`)}
       />
       <Button
         label="Repeat"
         icon={Repeat}
         className="grow"
         onPress={() =>
-          router.push({ pathname: "/generate", params: { ...(crewId && { crewId }), repeat: id } })
+          router.navigate({
+            pathname: "/generate",
+            params: { ...(crewId && { crewId }), repeat: id },
+          })
         }
       />
     </View>

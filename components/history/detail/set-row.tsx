@@ -10,8 +10,8 @@ import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
 import { cn } from "@/lib/cn";
 import { formatTime } from "@/lib/dates";
+import { joinFacts } from "@/lib/facts";
 import { RecordBadge } from "../badges";
-import { joinFacts } from "../facts";
 
 const LAYOUT = "min-h-11 flex-row items-center gap-3 py-1.5";
 const BEATEN = { weight: "weight", e1rm: "estimated 1RM", volume: "volume" };

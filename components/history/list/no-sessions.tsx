@@ -25,7 +25,7 @@ export function NoSessions({ onClearFilters }: { onClearFilters?: () => void }) 
           <Button
             label="Import from another app"
             variant="link"
-            onPress={() => router.push("/import")}
+            onPress={() => router.navigate("/import")}
           />
         </>
       }

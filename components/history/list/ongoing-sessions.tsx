@@ -4,7 +4,7 @@ import Activity from "lucide-react-native/icons/activity";
 import { Card } from "@/components/ui/card";
 import { List, ListRow } from "@/components/ui/list-row";
 import { useRead } from "@/data/requests";
-import { StatusBadge } from "../badges";
+import { SessionStatusBadge } from "../badges";
 
 /** Sessions that I have joined and that are not over, and so have no totals yet. */
 export function useOngoingSessions(): OpenSession[] {
@@ -27,8 +27,8 @@ export function OngoingSessions() {
             icon={Activity}
             title={title}
             subtitle={crewName}
-            value={<StatusBadge status={status} />}
-            onPress={() => router.push(`/history/${id}`)}
+            value={<SessionStatusBadge status={status} />}
+            onPress={() => router.navigate(`/history/${id}`)}
           />
         ))}
       </List>

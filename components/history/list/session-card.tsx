@@ -10,8 +10,8 @@ import { Card } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
 import { Text } from "@/components/ui/text";
 import { formatDay, formatDuration } from "@/lib/dates";
-import { RecordBadge, StatusBadge } from "../badges";
-import { joinFacts } from "../facts";
+import { joinFacts } from "@/lib/facts";
+import { RecordBadge, SessionStatusBadge } from "../badges";
 
 interface SessionCardProps {
   session: HistoryEntry;
@@ -25,7 +25,7 @@ export const SessionCard = memo(function SessionCard({ session, unit, now }: Ses
     <Card
       testID="history-entry"
       className="mb-3"
-      onPress={() => router.push(`/history/${session.id}`)}
+      onPress={() => router.navigate(`/history/${session.id}`)}
     >
       <View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -60,7 +60,7 @@ export const SessionCard = memo(function SessionCard({ session, unit, now }: Ses
             duration !== null && formatDuration(duration),
           )}
         </Text>
-        <StatusBadge status={session.status} />
+        <SessionStatusBadge status={session.status} />
         {session.records > 0 && <RecordBadge label={countOf(session.records, "PR")} />}
       </View>
     </Card>

@@ -14,7 +14,7 @@ import { List, ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
 import { formatShortDate } from "@/lib/dates";
-import { joinFacts } from "../facts";
+import { joinFacts } from "@/lib/facts";
 
 const signOf = (change: number) => (change < 0 ? "−" : "+");
 

@@ -4,9 +4,9 @@ import type { Block } from "@samebar/core/history/part";
 import { countOf } from "@samebar/core/text/count";
 import BicepsFlexed from "lucide-react-native/icons/biceps-flexed";
 import { View } from "react-native";
+import { BodyMap, opacityFor } from "@/components/exercises/body-map";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { BodyMap, opacityFor } from "./body-map";
 
 export function MusclesCard({ blocks }: { blocks: Block[] }) {
   const worked = musclesWorked(blocks);

@@ -13,7 +13,7 @@ import { Card } from "@/components/ui/card";
 import { List, ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
-import { joinFacts } from "../facts";
+import { joinFacts } from "@/lib/facts";
 
 const SHOWN_AT_FIRST = 4;
 

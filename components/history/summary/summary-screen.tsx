@@ -11,8 +11,8 @@ import { useSessionLog } from "@/data/history/use-session-log";
 import { useMe } from "@/data/provider";
 import { useRead } from "@/data/requests";
 import { useFollowSession } from "@/data/session/hooks";
+import { joinFacts } from "@/lib/facts";
 import { goBack } from "@/lib/go-back";
-import { joinFacts } from "../facts";
 import { LoadedLog } from "../loaded-log";
 import { TotalsCard, useWhenAndWho } from "../totals-card";
 import { UnsentNotice } from "../unsent-notice";
@@ -32,7 +32,7 @@ export function SummaryScreen({ sessionId, fromHistory }: SummaryScreenProps) {
   const query = useSessionLog(sessionId);
   const log = query.data;
   const detail = `/history/${sessionId}` as const;
-  const openDetail = () => (fromHistory ? goBack(detail) : router.push(detail));
+  const openDetail = () => (fromHistory ? goBack(detail) : router.navigate(detail));
   return (
     <Screen
       title={!fromHistory && log?.status === "ended" ? "Session complete" : "Session summary"}

@@ -5,10 +5,10 @@ import { bodyweightLimit } from "@samebar/core/weights/limits";
 import { useForm } from "react-hook-form";
 import * as z from "zod";
 import { Button } from "@/components/ui/button";
-import { FormField, showRefusal } from "@/components/ui/form-field";
+import { FormField } from "@/components/ui/form-field";
 import { Sheet } from "@/components/ui/sheet";
+import { useFormAction } from "@/components/ui/use-form-action";
 import { useMe } from "@/data/provider";
-import { useAction } from "@/data/requests";
 
 export function WeighInSheet({ onClose }: { onClose: () => void }) {
   const { unit, bodyweightKg } = useMe();
@@ -16,18 +16,17 @@ export function WeighInSheet({ onClose }: { onClose: () => void }) {
     resolver: zodResolver(z.object({ bodyweightKg: bodyweightLimit.typed(unit) })),
     defaultValues: { bodyweightKg: weightAsTyped(bodyweightKg, unit) },
   });
-  const add = useAction(recordsApi.addWeighIn, {
+  const { submit, isPending } = useFormAction(form, recordsApi.addWeighIn, {
+    request: (body) => ({ body }),
     onSuccess: onClose,
-    onError: (error) => showRefusal(form, error),
   });
-  const submit = form.handleSubmit((body) => add.mutate({ body }));
 
   return (
     <Sheet
       open
       onClose={onClose}
       title="Log a weigh-in"
-      footer={<Button label="Save" loading={add.isPending} onPress={submit} />}
+      footer={<Button label="Save" loading={isPending} onPress={submit} />}
     >
       <FormField
         control={form.control}
@@ -37,7 +36,7 @@ export function WeighInSheet({ onClose }: { onClose: () => void }) {
         inputMode="decimal"
         autoFocus
         selectTextOnFocus
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
     </Sheet>
   );

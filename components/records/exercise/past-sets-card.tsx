@@ -63,7 +63,7 @@ function SessionSets({ exercise, newestFirst }: SessionSetsProps) {
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(`/history/${sessionId}`)}
+      onPress={() => router.navigate(`/history/${sessionId}`)}
       className="flex-row items-center gap-2 py-3 active:opacity-70"
     >
       <View className="flex-1 flex-row flex-wrap gap-x-2.5 gap-y-1">

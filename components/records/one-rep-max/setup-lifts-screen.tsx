@@ -42,7 +42,7 @@ export function SetupLiftsScreen() {
           icon={FileDown}
           title="Import your history"
           subtitle="From Strong, Hevy or FitNotes"
-          onPress={() => router.push("/import")}
+          onPress={() => router.navigate("/import")}
         />
       </Card>
       {MAIN_LIFTS.map((exercise, index) => (

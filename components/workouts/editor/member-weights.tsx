@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/button";
 import { Figure } from "@/components/ui/figure";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
-import { useAccount, useMe } from "@/data/provider";
+import { useMe } from "@/data/provider";
 
 export interface MemberWeightsProps {
   item: Workout["items"][number];
@@ -55,12 +55,8 @@ export function MemberWeights({ item: { exercise, targetsKg }, attendees }: Memb
 }
 
 function MissingOneRepMax({ exercise }: { exercise: Exercise }) {
-  const { cache } = useAccount();
   const [entering, setEntering] = useState(false);
-  function close() {
-    setEntering(false);
-    void cache.refresh(["workouts"]);
-  }
+
   return (
     <Row className="-my-2 flex-wrap gap-0">
       <Text variant="caption" tone="muted" className="shrink grow basis-[8rem]">
@@ -74,7 +70,7 @@ function MissingOneRepMax({ exercise }: { exercise: Exercise }) {
         className="-mr-3"
         onPress={() => setEntering(true)}
       />
-      {entering && <OneRepMaxSheet exercise={exercise} onClose={close} />}
+      {entering && <OneRepMaxSheet exercise={exercise} onClose={() => setEntering(false)} />}
     </Row>
   );
 }

@@ -9,10 +9,11 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { FormField, showRefusal } from "@/components/ui/form-field";
+import { FormField } from "@/components/ui/form-field";
 import { IconButton } from "@/components/ui/icon-button";
 import { Sheet } from "@/components/ui/sheet";
 import { toast } from "@/components/ui/toast";
+import { useFormAction } from "@/components/ui/use-form-action";
 import { useAction } from "@/data/requests";
 import { goBack } from "@/lib/go-back";
 
@@ -21,8 +22,8 @@ export function RoutineButton({ workout }: { workout: Workout }) {
   const [sheet, setSheet] = useState<"name" | "delete" | null>(null);
   const close = () => setSheet(null);
   const remove = useAction(workoutsApi.remove, {
-    onSuccess: () => goBack(`/generate?crewId=${workout.crewId}`),
-    onError: (error) => toast.error(error),
+    waitsForTopics: false,
+    onError: toast.error,
   });
   const look =
     workout.name === null
@@ -43,7 +44,12 @@ export function RoutineButton({ workout }: { workout: Workout }) {
         message="It goes for the whole crew. Sessions that used it stay in History."
         confirmLabel="Delete"
         loading={remove.isPending}
-        onConfirm={() => remove.mutate({ params: { workoutId: workout.id } })}
+        onConfirm={() =>
+          remove.mutate(
+            { params: { workoutId: workout.id } },
+            { onSuccess: () => goBack(`/generate?crewId=${workout.crewId}`) },
+          )
+        }
       />
     </>
   );
@@ -61,16 +67,13 @@ function NameSheet({ workout, onClose, onDelete }: NameSheetProps) {
     resolver: zodResolver(workoutsApi.save.body),
     defaultValues: { name: workoutTitle(workout) },
   });
-  const save = useAction(workoutsApi.save, {
+  const { submit, isPending } = useFormAction(form, workoutsApi.save, {
+    request: (body) => ({ params: { workoutId: workout.id }, body }),
     onSuccess() {
       onClose();
       if (!isRoutine) toast.success("Saved to your crew's routines");
     },
-    onError: (error) => showRefusal(form, error),
   });
-  const submit = form.handleSubmit((body) =>
-    save.mutate({ params: { workoutId: workout.id }, body }),
-  );
 
   return (
     <Sheet
@@ -78,7 +81,7 @@ function NameSheet({ workout, onClose, onDelete }: NameSheetProps) {
       onClose={onClose}
       title={isRoutine ? "Routine" : "Save as a routine"}
       subtitle="Anyone in the crew can start or edit it. Its weights keep up with your 1RMs."
-      footer={<Button label="Save routine" loading={save.isPending} onPress={submit} />}
+      footer={<Button label="Save routine" loading={isPending} onPress={submit} />}
     >
       <FormField
         control={form.control}
@@ -86,7 +89,7 @@ function NameSheet({ workout, onClose, onDelete }: NameSheetProps) {
         label="Name"
         selectTextOnFocus
         enterKeyHint="done"
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={submit}
       />
       {isRoutine && (
         <Button

@@ -13,7 +13,7 @@ import { useChoices } from "@/data/workouts/choices";
 /** Back from a session leads Home, not to the Generator. */
 function enterSession(sessionId: string) {
   router.dismissTo("/");
-  router.push(`/session/${sessionId}`);
+  router.navigate(`/session/${sessionId}`);
 }
 
 /** Opens a lobby on the workout, or offers what has to happen first. */
@@ -21,6 +21,7 @@ export function StartLive({ workout, crew }: { workout: Workout; crew: Crew }) {
   const { chosen, reset } = useChoices(crew);
   const alreadyOpen = useRead(sessionsApi.listOpen).data?.find(({ crewId }) => crewId === crew.id);
   const openLobby = useAction(sessionsApi.openLobby, {
+    waitsForTopics: false,
     onSuccess({ sessionId }) {
       enterSession(sessionId);
       reset();
@@ -34,7 +35,7 @@ export function StartLive({ workout, crew }: { workout: Workout; crew: Crew }) {
         reason="A live session needs a second member."
         label="Invite someone"
         icon={UserPlus}
-        onPress={() => router.push(`/crews/${crew.id}`)}
+        onPress={() => router.navigate(`/crews/${crew.id}`)}
       />
     );
   }

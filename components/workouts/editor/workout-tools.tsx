@@ -1,7 +1,7 @@
 import { workoutsApi } from "@samebar/core/workouts/contract";
 import { describePrescription } from "@samebar/core/workouts/prescription";
 import type { Workout } from "@samebar/core/workouts/workout";
-import { router } from "expo-router";
+import { useNavigation } from "expo-router";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
@@ -25,7 +25,9 @@ export function WorkoutTools({
   attendeeIds: string[];
 }) {
   const { id: workoutId, crewId, split, muscleGroups, equipment, items } = workout;
-  const generate = useAction(workoutsApi.generate);
+  // Not the router, which would change whichever screen is in front when the answer comes.
+  const screen = useNavigation<{ setParams: (params: { workoutId: string }) => void }>();
+  const generate = useAction(workoutsApi.generate, { waitsForTopics: false });
   const reorder = useAction(workoutsApi.reorder);
   const [reordering, setReordering] = useState(false);
   const stopReordering = () => setReordering(false);
@@ -33,7 +35,7 @@ export function WorkoutTools({
   const regenerate = () =>
     generate.mutate(
       { params: { crewId }, body: { split, muscleGroups, equipment, attendeeIds } },
-      { onSuccess: ({ id }) => router.setParams({ workoutId: id }), onError: showFailure },
+      { onSuccess: ({ id }) => screen.setParams({ workoutId: id }), onError: showFailure },
     );
 
   const mayRegenerate = workout.generated && workout.name === null;

@@ -43,7 +43,7 @@ export function Generator({ crew }: { crew: Crew }) {
   const errorAt = (field: keyof Choices) =>
     tried ? problems.find(({ path }) => path[0] === field)?.message : undefined;
 
-  const { mutate, isPending, error } = useAction(workoutsApi.generate);
+  const { mutate, isPending, error } = useAction(workoutsApi.generate, { waitsForTopics: false });
   function generate() {
     setTried(true);
     // The field at fault may be scrolled out of sight.
@@ -51,7 +51,7 @@ export function Generator({ crew }: { crew: Crew }) {
     mutate(
       { params, body: chosen },
       {
-        onSuccess: ({ id }) => router.push(`/workouts/${id}`),
+        onSuccess: ({ id }) => router.navigate(`/workouts/${id}`),
         onError: (refusal) => isRefusal(refusal, "upgrade_needed") && openUpgrade(),
       },
     );

@@ -9,7 +9,7 @@ import { ItemSkeletons } from "../editor/item-card";
 
 /** Drafts a copy of a past session, and gives way to it. */
 export function RepeatSession({ crewId, sessionId }: { crewId: string; sessionId: string }) {
-  const { mutate, data: draft, error } = useAction(workoutsApi.repeat);
+  const { mutate, data: draft, error } = useAction(workoutsApi.repeat, { waitsForTopics: false });
   const repeat = useCallback(
     () => mutate({ params: { crewId }, body: { sessionId } }),
     [mutate, crewId, sessionId],

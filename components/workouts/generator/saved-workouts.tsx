@@ -22,13 +22,13 @@ const NAMES_SHOWN = 3;
 export function SavedWorkouts({ crewId, equipment }: { crewId: string; equipment?: Equipment[] }) {
   const params = { crewId };
   const saved = useRead(workoutsApi.list, { params });
-  const build = useAction(workoutsApi.build);
+  const build = useAction(workoutsApi.build, { waitsForTopics: false });
   const [sheet, setSheet] = useState<"routines" | "picker" | null>(null);
   const close = () => setSheet(null);
 
   function open({ id }: { id: string }) {
     close();
-    router.push(`/workouts/${id}`);
+    router.navigate(`/workouts/${id}`);
   }
 
   const startWith = (exercise: Exercise) =>

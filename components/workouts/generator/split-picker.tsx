@@ -2,7 +2,7 @@ import { SPLIT_LABELS, SPLIT_MUSCLES, type FixedSplit } from "@samebar/core/work
 import { split, type Split } from "@samebar/core/workouts/workout";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
-import { BodyMap } from "@/components/history/summary/body-map";
+import { BodyMap } from "@/components/exercises/body-map";
 import { Badge } from "@/components/ui/badge";
 import { Text } from "@/components/ui/text";
 import { cn } from "@/lib/cn";

@@ -10,6 +10,6 @@ const LOOKS: Record<InviteStatus, ComponentProps<typeof Badge>> = {
   expired: { label: "Expired" },
 };
 
-export function StatusBadge({ status }: { status: InviteStatus }) {
+export function InviteStatusBadge({ status }: { status: InviteStatus }) {
   return <Badge {...LOOKS[status]} />;
 }

@@ -5,7 +5,7 @@ import { useTheme } from "@/hooks/use-theme";
 const PLATE_HEIGHTS = [76, 76, 60, 44, 28];
 
 /** Pro's picture: a bar with every plate on it. */
-export function LoadedBar() {
+export function FullBar() {
   const { colors } = useTheme();
   return (
     <View aria-hidden>

@@ -17,6 +17,7 @@ import {
   startPair,
 } from "./support/live";
 import { expect, test } from "./support/test";
+import { dragExercise, pickExercise } from "./support/workouts";
 
 test("check 4: a crewmate sees my set within 2 seconds, and the marker moves", async ({
   world,
@@ -43,10 +44,13 @@ test("check 4: a crewmate sees my set within 2 seconds, and the marker moves", a
 
   await button(ana, "Undo last set").click();
   await expectSetsDone(ben, "Ana", 0);
+  await button(ana, "Restore").click();
+  await expectSetsDone(ben, "Ana", 1);
   await logSet(ana, { weight: 65 });
   await expect(crewRow(ben, "Ana")).toContainText("PR");
 
-  for (const phone of [ben, ana, ben]) await logSet(phone);
+  await logSet(ben);
+  await logSet(ben);
   for (const phone of [ana, ben]) await expect(phone).toHaveURL(`/summary/${session.id}`);
 });
 
@@ -100,14 +104,11 @@ test("check 7: a swap offers three back exercises and changes the row for everyo
   for (const phone of [ana, ben]) await expectExercise(phone, name);
 
   await button(ana, "Exercises").click();
-  await button(ana, "Move up Barbell bench press").click();
+  await dragExercise(ana, 1, 0);
   await expectExercise(ben, "Barbell bench press");
 
   await button(ana, "Add exercise").click();
-  await ana.getByRole("searchbox").fill("leg press");
-  await button(ana, /^Leg press/)
-    .first()
-    .click();
+  await pickExercise(ana, "leg press");
   await expect(ben.getByText("1 of 3", { exact: true })).toBeVisible();
 
   await button(ana, "Remove").click();

@@ -1,17 +1,20 @@
 import { sessionEvents } from "@samebar/core/session/events";
 import type { SessionItem } from "@samebar/core/session/state";
+import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import Info from "lucide-react-native/icons/info";
 import { useState } from "react";
 import { View } from "react-native";
 import { ExerciseNote } from "@/components/records/exercise-note";
 import { LastPerformance } from "@/components/records/last-performance";
 import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { SwapSheet } from "@/components/workouts/swap-sheet";
 import { useSessions } from "@/data/session/hooks";
 import { useLive, useSessionId } from "./use-live";
 
-const LONGEST_LARGE_NAME = 22;
+const LONGEST_LARGE_NAME = 20;
 
 export function ExerciseHeading({ item }: { item: SessionItem }) {
   const sessionId = useSessionId();
@@ -22,14 +25,23 @@ export function ExerciseHeading({ item }: { item: SessionItem }) {
 
   return (
     <View className="-mb-1.5">
-      <Text
-        level={1}
-        variant={exercise.name.length > LONGEST_LARGE_NAME ? "heading" : "title"}
-        maxFontSizeMultiplier={1.3}
-        className="pt-2 font-extrabold"
-      >
-        {exercise.name}
-      </Text>
+      <View className="flex-row items-center">
+        <Text
+          level={1}
+          variant={exercise.name.length > LONGEST_LARGE_NAME ? "heading" : "title"}
+          maxFontSizeMultiplier={1.3}
+          className="flex-1 font-extrabold"
+        >
+          {exercise.name}
+        </Text>
+        <IconButton
+          icon={Info}
+          label="Cues and past sets"
+          tone="muted"
+          className="-mr-3"
+          onPress={() => router.push(`/exercises/${exercise.id}`)}
+        />
+      </View>
       <View className="flex-row flex-wrap items-center gap-x-1">
         <View className="shrink grow basis-[9rem]">
           <LastPerformance exercise={exercise} reps={item.reps} />

@@ -35,7 +35,7 @@ export function LobbyScreen() {
       subtitle={[state.crewName, state.status === "live" ? "Under way" : "Lobby"]
         .filter(Boolean)
         .join(" · ")}
-      action={amPresent && <WayOut />}
+      
       footer={
         <>
           <QuietLines />
@@ -61,7 +61,7 @@ export function LobbyScreen() {
       <Card title="Workout" icon={ListOrdered} className="gap-2">
         <ExerciseList />
       </Card>
-    </Screen>
+    {amPresent && <WayOut />}</Screen>
   );
 }
 
@@ -106,9 +106,7 @@ function WayOut() {
   return (
     <>
       <Button
-        label={isHost ? "Call off" : "Leave"}
-        variant="secondary"
-        size="sm"
+        label={isHost ? "Call off the session" : "Leave the lobby"} variant="ghost" tone="danger"
         onPress={isHost ? () => setAsking(true) : go}
       />
       <ConfirmSheet

@@ -63,13 +63,11 @@ function OpenSessionCard({ session }: { session: Glance }) {
       <View className="gap-1">
         <Row className="gap-2">
           <View className="h-2 w-2 rounded-full bg-accent" />
-          <Text variant="overline" tone="accent">
-            {status === "live" ? "Live now" : "Lobby open"}
-          </Text>
+          <Text variant="overline" tone="accent" className="flex-1">{status === "live" ? "Live now" : "Lobby open"}{crewName ? <Text tone="muted">{` · ${crewName}`}</Text> : null}</Text>
         </Row>
         <Text level={2} variant="heading">
           {title}
-          {crewName ? <Text tone="muted">{` · ${crewName}`}</Text> : null}
+          
         </Text>
       </View>
       {present.length > 0 && (
@@ -80,7 +78,7 @@ function OpenSessionCard({ session }: { session: Glance }) {
             ))}
           </Row>
           <Text tone="muted" className="flex-1">
-            {listNames(present)}
+            {`${listNames(present)} ${present.length === 1 ? "is" : "are"} in`}
           </Text>
         </Row>
       )}

@@ -1,8 +1,10 @@
 import type { PlannedSet } from "@samebar/core/session/next-set";
+import { toast } from "@/components/ui/toast";
 import { platesFor } from "@/data/one-bar/changes";
 import { useSessions } from "@/data/session/hooks";
 import { useServices } from "@/hooks/use-services";
 import type { SetResult } from "./entry/use-set-draft";
+import { setName } from "./labels";
 import { useSessionId } from "./use-live";
 
 export function useLogSet() {
@@ -13,5 +15,6 @@ export function useLogSet() {
   return (set: PlannedSet, result: SetResult & { rpe?: number | null }): void => {
     const perSide = platesFor(sessions.store.getState(), sessionId, set, result.actualKg);
     if (sessions.logSet(sessionId, set, { ...result, perSide })) device.haptic("light");
+    else toast.info(`${setName(set)} was already logged`, { detail: "Tap it to correct it." });
   };
 }

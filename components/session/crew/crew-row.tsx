@@ -113,8 +113,8 @@ export const CrewRow = memo(function CrewRow(props: CrewRowProps) {
             </Text>
             {hasRecord && (
               <View className="flex-row items-center gap-0.5">
-                <Icon as={Trophy} size={12} tone="warning" strokeWidth={2.5} />
-                <Text variant="caption" tone="warning" className="font-bold">
+                <Icon as={Trophy} size={12} tone="accent" strokeWidth={2.5} />
+                <Text variant="caption" tone="accent" className="font-bold">
                   PR
                 </Text>
               </View>

@@ -4,10 +4,9 @@ import { findMember, type SessionItem } from "@samebar/core/session/state";
 import { countOf } from "@samebar/core/text/count";
 import { formatSet } from "@samebar/core/weights/format";
 import Pencil from "lucide-react-native/icons/pencil";
-import Trophy from "lucide-react-native/icons/trophy";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
-import { Badge } from "@/components/ui/badge";
+import { RecordBadge } from "@/components/history/badges";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
@@ -73,7 +72,7 @@ export const SetLine = memo(function SetLine({ item, set, isRecord, onOpen }: Se
           </Text>
         ) : null}
       </View>
-      {isRecord && <Badge label="PR" tone="warning" icon={Trophy} />}
+      {isRecord && <RecordBadge />}
       {onOpen && <Icon as={Pencil} size={16} tone="muted" />}
     </Pressable>
   );

@@ -4,9 +4,9 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
+import { toast } from "@/components/ui/toast";
 import { useAccount } from "@/data/provider";
 import { useSessions } from "@/data/session/hooks";
-import { useServices } from "@/hooks/use-services";
 import { setName } from "../labels";
 import { useLive, useSessionId } from "../use-live";
 import { RestBar } from "./rest-bar";
@@ -41,7 +41,6 @@ function UndoButton({ disabled }: { disabled: boolean }) {
   const sessionId = useSessionId();
   const sessions = useSessions();
   const { userId } = useAccount();
-  const { device } = useServices();
   const last = useLive(({ state }) =>
     latestSet(state.sets.filter((set) => set.loggedBy === userId)),
   );
@@ -49,7 +48,8 @@ function UndoButton({ disabled }: { disabled: boolean }) {
   function undo() {
     if (!last) return;
     sessions.undoSet(sessionId, last);
-    device.announce(`${setName(last)} undone`);
+    const restore = () => sessions.correctSet(sessionId, last, {});
+    toast.info(`${setName(last)} undone`, { action: { label: "Restore", onPress: restore } });
   }
 
   return (

@@ -71,6 +71,7 @@ export function NumberPill({
           cursorColor={colors.accent}
           keyboardAppearance={scheme}
           enterKeyHint="done"
+          autoComplete="off"
           selectTextOnFocus
           // It is already twice the size of body text, and larger would no longer fit.
           allowFontScaling={false}

@@ -16,7 +16,8 @@ export function useTypoCheck(
 ) {
   const me = useMe();
   const myOneRepMaxKg = useLift(exercise.id)?.oneRepMax?.valueKg;
-  const [doubted, setDoubted] = useState<SetResult | null>(null);
+  // The answer goes to the set that was asked about, even if the screen has moved on meanwhile.
+  const [doubted, setDoubted] = useState<{ weight: string; save: () => void } | null>(null);
 
   function looksWrong(kg: number): boolean {
     if (row.sets.some((set) => set.actualKg === kg)) return false;
@@ -28,17 +29,22 @@ export function useTypoCheck(
     return hasTarget && needsConfirmation(kg, row.targetKg ? row.targetKg / item.pct1rm : null);
   }
 
+  function save(result: SetResult): void {
+    if (!looksWrong(result.actualKg)) return onSave(result);
+    const weight = formatWeight(result.actualKg, row.rack.unit, exercise.loading);
+    setDoubted({ weight, save: () => onSave(result) });
+  }
+
   return {
-    save: (result: SetResult) =>
-      looksWrong(result.actualKg) ? setDoubted(result) : onSave(result),
+    save,
     question: doubted && (
       <TypoQuestion
-        weight={formatWeight(doubted.actualKg, row.rack.unit, exercise.loading)}
+        weight={doubted.weight}
         whose={row.userId === me.id ? "your" : `${row.name}'s`}
         onClose={() => setDoubted(null)}
         onConfirm={() => {
           setDoubted(null);
-          onSave(doubted);
+          doubted.save();
         }}
       />
     ),

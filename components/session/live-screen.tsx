@@ -1,5 +1,6 @@
+import type { SessionItem } from "@samebar/core/session/state";
 import CornerUpLeft from "lucide-react-native/icons/corner-up-left";
-import { useEffect } from "react";
+import { memo, useDeferredValue, useEffect } from "react";
 import { ScrollView } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
@@ -18,15 +19,40 @@ import { useShownItem } from "./use-shown-item";
 export function LiveScreen() {
   const { device } = useServices();
   useEffect(() => device.keepAwake(), [device]);
-  const { item, isAway, show } = useShownItem();
-  if (!item) return null;
-
   return (
     <Screen scroll={false} className="gap-0 px-0 pt-1">
-      <LiveHeader itemId={item.id} onShow={show} />
+      <ShownExercise />
+    </Screen>
+  );
+}
+
+function ShownExercise() {
+  const { item, isAway, show } = useShownItem();
+  // On a change of exercise the dock answers the tap at once, and the larger part above follows.
+  const itemAbove = useDeferredValue(item);
+  if (!item || !itemAbove) return null;
+  return (
+    <>
+      <AboveDock item={itemAbove} isAway={isAway} onShow={show} />
+      <QuietLines />
+      <Dock item={item} onShow={show} />
+    </>
+  );
+}
+
+interface AboveDockProps {
+  item: SessionItem;
+  isAway: boolean;
+  onShow: (itemId: string | null) => void;
+}
+
+const AboveDock = memo(function AboveDock({ item, isAway, onShow }: AboveDockProps) {
+  return (
+    <>
+      <LiveHeader itemId={item.id} onShow={onShow} />
       <ScrollView
         tabIndex={0}
-        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         className="min-h-[18%] flex-1"
         contentContainerClassName="gap-2 px-4 pb-2"
       >
@@ -37,17 +63,14 @@ export function LiveScreen() {
             icon={CornerUpLeft}
             variant="secondary"
             size="sm"
-            onPress={() => show(null)}
+            onPress={() => onShow(null)}
           />
         )}
         <RefusedSets />
         <TakeOverNotice />
-
         <CrewRows itemId={item.id} />
         <MySetsCard item={item} />
       </ScrollView>
-      <QuietLines />
-      <Dock item={item} onShow={show} />
-    </Screen>
+    </>
   );
-}
+});

@@ -35,7 +35,7 @@ export function LobbyScreen() {
       subtitle={[state.crewName, state.status === "live" ? "Under way" : "Lobby"]
         .filter(Boolean)
         .join(" · ")}
-      
+
       footer={
         <>
           <QuietLines />
@@ -61,7 +61,8 @@ export function LobbyScreen() {
       <Card title="Workout" icon={ListOrdered} className="gap-2">
         <ExerciseList />
       </Card>
-    {amPresent && <WayOut />}</Screen>
+      {amPresent && <WayOut />}
+    </Screen>
   );
 }
 
@@ -106,7 +107,9 @@ function WayOut() {
   return (
     <>
       <Button
-        label={isHost ? "Call off the session" : "Leave the lobby"} variant="ghost" tone="danger"
+        label={isHost ? "Call off the session" : "Leave the lobby"}
+        variant="ghost"
+        tone="danger"
         onPress={isHost ? () => setAsking(true) : go}
       />
       <ConfirmSheet

@@ -63,11 +63,13 @@ function OpenSessionCard({ session }: { session: Glance }) {
       <View className="gap-1">
         <Row className="gap-2">
           <View className="h-2 w-2 rounded-full bg-accent" />
-          <Text variant="overline" tone="accent" className="flex-1">{status === "live" ? "Live now" : "Lobby open"}{crewName ? <Text tone="muted">{` · ${crewName}`}</Text> : null}</Text>
+          <Text variant="overline" tone="accent" className="flex-1">
+            {status === "live" ? "Live now" : "Lobby open"}
+            {crewName ? <Text tone="muted">{` · ${crewName}`}</Text> : null}
+          </Text>
         </Row>
         <Text level={2} variant="heading">
           {title}
-          
         </Text>
       </View>
       {present.length > 0 && (

@@ -1,5 +1,7 @@
 import type { PlateChange } from "@samebar/core/one-bar/change";
-import type { Unit } from "@samebar/core/weights/units";
+import { plateHint } from "@samebar/core/weights/plates";
+import type { Rack, Unit } from "@samebar/core/weights/units";
+import { memo } from "react";
 import { View } from "react-native";
 import Svg, { G, Path, Rect } from "react-native-svg";
 import { useTheme } from "@/hooks/use-theme";
@@ -90,8 +92,10 @@ function BarEnd({ bar: { plates, shaft, width }, offFrom = Infinity }: BarEndPro
 }
 
 /** One end of a bar, loaded. The line beside it says the same in words. */
-export function LoadedBar({ stack, unit }: { stack: number[]; unit: Unit }) {
-  const bar = layOut(stack, unit, 26, 84);
+export const LoadedBar = memo(function LoadedBar({ kg, rack }: { kg: number; rack: Rack }) {
+  const hint = plateHint(kg, rack);
+  if (!hint) return null;
+  const bar = layOut(hint.perSide, rack.unit, 26, 84);
   return (
     <View aria-hidden>
       <Svg width={110} height={HEIGHT} viewBox={`0 0 ${bar.width} ${HEIGHT}`}>
@@ -99,7 +103,7 @@ export function LoadedBar({ stack, unit }: { stack: number[]; unit: Unit }) {
       </Svg>
     </View>
   );
-}
+});
 
 /** The bar before and after a change of plates. */
 export function BarChange({ change, unit }: { change: PlateChange; unit: Unit }) {

@@ -4,7 +4,7 @@ import { findExercise } from "@samebar/core/session/focus";
 import type { PlannedSet } from "@samebar/core/session/next-set";
 import type { LifterRow } from "@samebar/core/session/view";
 import { formatWeight } from "@samebar/core/weights/format";
-import { plateHint, plateHintText } from "@samebar/core/weights/plates";
+import { plateHintText } from "@samebar/core/weights/plates";
 import { useEffect } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
@@ -52,7 +52,6 @@ export function SetGuide({ row, set, draft }: SetGuideProps) {
   const change = useNextChange(set, weightKg);
   const isMyTurn = useIsMyTurn(set);
   const warmUps = row.warmUps.length + row.toCome.filter(({ warmUp }) => warmUp).length;
-  const stack = weightKg === null ? [] : plateHint(weightKg, row.rack)?.perSide;
 
   return (
     <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
@@ -67,7 +66,9 @@ export function SetGuide({ row, set, draft }: SetGuideProps) {
       </View>
       {loading === "bodyweight" && <AssistChoice draft={draft} />}
       {change && <BarChange change={change} unit={unit} />}
-      {!change && loading === "bar" && stack && <LoadedBar stack={stack} unit={unit} />}
+      {!change && loading === "bar" && (
+        <LoadedBar kg={weightKg ?? row.rack.barKg} rack={row.rack} />
+      )}
       {change && (
         <Text variant="caption" tone="muted" numberOfLines={2} className="w-full">
           {outcomeOf(change)}

@@ -1,6 +1,6 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
@@ -25,7 +25,7 @@ interface NumberPillProps {
 }
 
 /** A large number to type in, between − and +. */
-export function NumberPill({
+export const NumberPill = memo(function NumberPill({
   label,
   unit,
   text,
@@ -80,7 +80,7 @@ export function NumberPill({
             setFocused(false);
             onBlur?.();
           }}
-          className="h-11 w-full p-0 font-extrabold text-ink web:outline-none"
+          className="h-11 w-full p-0 font-extrabold text-ink web:outline-none web:placeholder:text-muted"
           style={[styles.number, { fontSize }]}
           {...input}
         />
@@ -97,7 +97,7 @@ export function NumberPill({
       {step(1)}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   number: { fontVariant: ["tabular-nums"], textAlign: "center" },

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
+import { useStableHandler } from "@/hooks/use-stable-handler";
 import { NumberPill } from "./number-pill";
 import type { SetDraft } from "./use-set-draft";
 
@@ -25,9 +26,9 @@ export function SetFields({ draft }: { draft: SetDraft }) {
           inputMode="decimal"
           text={draft.weightText}
           error={draft.weightError}
-          onChangeText={draft.typeWeight}
-          onStep={draft.stepWeight}
-          onBlur={draft.settleWeight}
+          onChangeText={useStableHandler(draft.typeWeight)}
+          onStep={useStableHandler(draft.stepWeight)}
+          onBlur={useStableHandler(draft.settleWeight)}
           className="flex-[3]"
         />
         <NumberPill
@@ -36,8 +37,8 @@ export function SetFields({ draft }: { draft: SetDraft }) {
           inputMode="numeric"
           text={draft.repsText}
           error={draft.repsError}
-          onChangeText={draft.typeReps}
-          onStep={draft.stepReps}
+          onChangeText={useStableHandler(draft.typeReps)}
+          onStep={useStableHandler(draft.stepReps)}
           className="min-w-[122px] flex-[2]"
         />
       </View>

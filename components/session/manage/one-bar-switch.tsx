@@ -13,7 +13,7 @@ export function OneBarSwitch() {
   const row = {
     icon: Dumbbell,
     title: "One bar",
-    subtitle: "Plans the order and plates for a shared bar, so that the fewest plates move.",
+    subtitle: "Share a bar with the fewest plate changes",
   };
   if (!isHost) return <ListRow {...row} value={isOn ? "On" : "Off"} />;
   return (

@@ -6,18 +6,16 @@ import { benchCrew } from "@samebar/dev/testing/lifters";
 import { startSession } from "@samebar/dev/testing/sessions";
 import { openAccount } from "@samebar/server/account/open-account";
 import { admitDevice } from "@samebar/server/auth/devices";
+import { field, openTab, tap } from "./support/controls";
 import { signIn, signUp } from "./support/sign-up";
 import { expect, test } from "./support/test";
 
-const press = (scope, name) => scope.getByRole("button", { name }).click();
-const confirm = (phone, name) => press(phone.getByRole("dialog"), name);
-const field = (phone, name) => phone.getByRole("textbox", { name });
-const openTab = (phone, name) => phone.getByRole("tab", { name }).click();
+const confirm = (phone, name) => tap(phone.getByRole("dialog"), name);
 const expectSignInScreen = (phone) => expect(field(phone, "E-mail address")).toBeVisible();
 
 async function signOut(phone) {
   await openTab(phone, "Settings");
-  await press(phone, "Sign out");
+  await tap(phone, "Sign out");
   await confirm(phone, "Sign out");
   await expectSignInScreen(phone);
 }
@@ -37,7 +35,7 @@ test("check 1: a new account with a bench of 100 kg lands on an empty Home, on t
   const phone = await openPhone(null);
   await signUp(phone, world, { email: "ada@example.com", name: "Ada" });
   await field(phone, "Barbell bench press weight").fill("100");
-  await press(phone, "Continue");
+  await tap(phone, "Continue");
 
   await expect(phone.getByText("Create your first crew").first()).toBeVisible();
   await expect(phone.getByText("Trial: 15 days left")).toBeVisible();
@@ -53,12 +51,12 @@ test("mistakes on the way in are named beside the field, and nothing typed is lo
 }) => {
   const phone = await openPhone(null);
   await field(phone, "E-mail address").fill("ada@example");
-  await press(phone, "Send me a code");
+  await tap(phone, "Send me a code");
   await expect(phone.getByRole("alert")).toHaveText(
     "Enter an e-mail address, like name@example.com.",
   );
   await field(phone, "E-mail address").fill("Ada@Example.com");
-  await press(phone, "Send me a code");
+  await tap(phone, "Send me a code");
 
   await expect(field(phone, "Code")).toBeFocused();
   const code = world.inbox.codeFor("ada@example.com");
@@ -69,11 +67,11 @@ test("mistakes on the way in are named beside the field, and nothing typed is lo
   await field(phone, "Name").fill("Ada");
   await phone.getByRole("radio", { name: "lb", exact: true }).click();
   await field(phone, "Bodyweight").fill("1800");
-  await press(phone, "Continue");
+  await tap(phone, "Continue");
   await expect(phone.getByRole("alert")).toHaveText("Enter 67–661 lb.");
   await expect(phone.getByRole("radio", { name: "45 lb" })).toBeChecked();
   await field(phone, "Bodyweight").fill("180,5");
-  await press(phone, "Continue");
+  await tap(phone, "Continue");
   await expect(phone).toHaveURL(/setup\/lifts/);
   await phone.goto("/settings");
   await expect(phone.getByText("180.5 lb")).toBeVisible();
@@ -97,22 +95,22 @@ test("passkey: it is offered on Home, signs in without an address, and can be re
     },
   });
   await signIn(phone, world, ada.email);
-  await press(phone, "Add a passkey");
+  await tap(phone, "Add a passkey");
   await expect(phone.getByText("Skip the code next time")).toBeHidden();
 
   await signOut(phone);
-  await press(phone, "Sign in with a passkey");
+  await tap(phone, "Sign in with a passkey");
   await openTab(phone, "Settings");
   await expect(phone.getByText(ada.email)).toBeVisible();
 
-  await press(phone, "Passkeys");
+  await tap(phone, "Passkeys");
   await expect(phone.getByText(/ · used /)).toBeVisible();
-  await press(phone, "Remove the passkey");
+  await tap(phone, /^Remove the passkey/);
   await confirm(phone, "Remove passkey");
   await expect(phone.getByText("No passkeys yet")).toBeVisible();
-  await press(phone, "Back");
+  await tap(phone, "Back");
   await signOut(phone);
-  await press(phone, "Sign in with a passkey");
+  await tap(phone, "Sign in with a passkey");
   await expect(phone.getByText("That passkey no longer works.")).toBeVisible();
 });
 
@@ -125,11 +123,11 @@ test("settings are saved, the time zone follows the phone, and the next account 
   await expect(phone.getByText("Iron Circle").first()).toBeVisible();
   await openTab(phone, "Settings");
 
-  await press(phone, "Units, bar and plates");
+  await tap(phone, /^Units, bar and plates/);
   await phone.getByRole("radio", { name: "lb", exact: true }).click();
   await confirm(phone, "Save");
   await expect(phone.getByText("45 lb bar · plates from 2.5 lb")).toBeVisible();
-  await press(phone, "Edit profile");
+  await tap(phone, "Edit profile");
   await field(phone, "Name").fill("Ada Lovelace");
   await confirm(phone, "Save");
   await phone.getByRole("switch", { name: "Weekly recap e-mail" }).click();
@@ -143,9 +141,9 @@ test("settings are saved, the time zone follows the phone, and the next account 
       timeZone: "Europe/Berlin",
     });
 
-  await press(phone, "Signed-in devices");
+  await tap(phone, "Signed-in devices");
   await expect(phone.getByText("This device")).toBeVisible();
-  await press(phone, "Sign out everywhere");
+  await tap(phone, "Sign out everywhere");
   await confirm(phone, "Sign out everywhere");
   await signIn(phone, world, (await world.member("Cleo")).email);
   await openTab(phone, "History");
@@ -161,9 +159,9 @@ test("export: both files hold a session from before the free plan's 30 days", as
   const { ada } = await crewWithHistory(world);
   world.clock.reset();
   const phone = await openPhone(ada, "/settings");
-  await press(phone, "Export your data");
+  await tap(phone, "Export your data");
   async function download(button) {
-    const [file] = await Promise.all([phone.waitForEvent("download"), press(phone, button)]);
+    const [file] = await Promise.all([phone.waitForEvent("download"), tap(phone, button)]);
     expect(file.suggestedFilename()).toMatch(/^samebar-\d{4}-\d\d-\d\d\.(csv|json)$/);
     return readFile(await file.path(), "utf8");
   }
@@ -186,8 +184,8 @@ test("deletion: in the app it clears the phone and leaves a Former member; on th
   const { ada, ben, session } = await crewWithHistory(world);
   const adasPhone = await openPhone(ada);
   await openTab(adasPhone, "Settings");
-  await press(adasPhone, "Delete account");
-  await press(adasPhone, "Delete my account");
+  await tap(adasPhone, "Delete account");
+  await tap(adasPhone, "Delete my account");
   await confirm(adasPhone, "Delete everything");
   await expectSignInScreen(adasPhone);
   await expect
@@ -201,12 +199,12 @@ test("deletion: in the app it clears the phone and leaves a Former member; on th
 
   const web = await openPhone(null, `${world.url}/delete-account`);
   await field(web, "E-mail address").fill(ben.email);
-  await press(web, "Send me a code");
+  await tap(web, "Send me a code");
   await field(web, "Code").fill("12");
-  await press(web, "Delete my account");
+  await tap(web, "Delete my account");
   await expect(web.getByRole("alert")).toHaveText("Enter the 6 digits from the e-mail.");
   await field(web, "Code").fill(world.inbox.codeFor(ben.email));
-  await press(web, "Delete my account");
+  await tap(web, "Delete my account");
   await expect(web.getByRole("heading", { name: "Your account is deleted" })).toBeVisible();
   await expectSignInScreen(bensPhone);
 });

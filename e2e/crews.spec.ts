@@ -1,8 +1,7 @@
 import { invitesApi } from "@samebar/core/invites/contract";
 import { DAY } from "@samebar/core/time/durations";
+import { tap } from "./support/controls";
 import { expect, test } from "./support/test";
-
-const tap = (scope, name) => scope.getByRole("button", { name, exact: true }).click();
 
 async function inviteByName(phone, typed, name) {
   await tap(phone, "Invite");

@@ -1,7 +1,7 @@
 import { invitesApi } from "@samebar/core/invites/contract";
 import { BENCH, enterOneRepMaxes } from "@samebar/dev/testing/lifters";
 import { makeWorkout, plannedItem } from "@samebar/dev/testing/workouts";
-import { button } from "./support/live";
+import { button } from "./support/controls";
 import { expect, test } from "./support/test";
 import { dragExercise, expectExercises, pickExercise, weightOf } from "./support/workouts";
 

@@ -4,10 +4,10 @@ import { BENCH, enterOneRepMaxes } from "@samebar/dev/testing/lifters";
 import { addPastSessions } from "@samebar/dev/testing/past-sessions";
 import { startSession } from "@samebar/dev/testing/sessions";
 import type { Member } from "@samebar/dev/testing/world";
-import { button, endSession, field, logSet, mySet } from "./support/live";
+import { button, field, group } from "./support/controls";
+import { endSession, logSet, mySet } from "./support/live";
 import { expect, test } from "./support/test";
 
-const group = (page: Page, name: string | RegExp) => page.getByRole("group", { name, exact: true });
 const entries = (page: Page) => page.getByTestId("history-entry").filter({ visible: true });
 const lift = (member: Member, exerciseId: string, ...weights: number[]) => ({
   exerciseId,

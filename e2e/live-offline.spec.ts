@@ -1,7 +1,8 @@
 import { authApi } from "@samebar/core/auth/contract";
 import { MINUTE } from "@samebar/core/time/durations";
 import { BENCH } from "@samebar/dev/testing/lifters";
-import { button, expectExercise, expectSetsDone, logSet, mySet, startPair } from "./support/live";
+import { button } from "./support/controls";
+import { expectExercise, expectSetsDone, logSet, mySet, startPair } from "./support/live";
 import { signIn } from "./support/sign-up";
 import { expect, test } from "./support/test";
 

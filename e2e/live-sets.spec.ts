@@ -1,12 +1,11 @@
 import { recordsApi } from "@samebar/core/records/contract";
 import { BENCH } from "@samebar/dev/testing/lifters";
+import { button, field } from "./support/controls";
 import {
-  button,
   crewRow,
   doneButton,
   expectExercise,
   expectSetsDone,
-  field,
   logSet,
   mySet,
   startPair,

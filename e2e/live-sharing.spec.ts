@@ -1,16 +1,8 @@
 import { crewsApi } from "@samebar/core/crews/contract";
 import { BENCH, benchCrew } from "@samebar/dev/testing/lifters";
 import { openLobby } from "@samebar/dev/testing/sessions";
-import {
-  button,
-  crewRow,
-  crewRows,
-  expectSetsDone,
-  field,
-  logSet,
-  mySet,
-  startLifting,
-} from "./support/live";
+import { button, field } from "./support/controls";
+import { crewRow, crewRows, expectSetsDone, logSet, mySet, startLifting } from "./support/live";
 import { expect, test } from "./support/test";
 
 test("one bar: every phone shows the same changes, offline too, and replans from the bar", async ({

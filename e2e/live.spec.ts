@@ -1,15 +1,14 @@
 import { findInCatalogue } from "@samebar/core/catalogue/catalogue";
 import { BENCH, benchCrew } from "@samebar/dev/testing/lifters";
 import { openLobby } from "@samebar/dev/testing/sessions";
+import { button, field } from "./support/controls";
 import {
-  button,
   crewRow,
   crewRows,
   doneButton,
   endSession,
   expectExercise,
   expectSetsDone,
-  field,
   joinSession,
   logSet,
   mySet,

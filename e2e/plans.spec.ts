@@ -1,7 +1,8 @@
 import { DAY } from "@samebar/core/time/durations";
 import { buy, freeMember, generateWorkouts } from "@samebar/dev/testing/plans";
 import { openLobby, startSession } from "@samebar/dev/testing/sessions";
-import { button, joinSession } from "./support/live";
+import { button } from "./support/controls";
+import { joinSession } from "./support/live";
 import { expect, test } from "./support/test";
 
 test("check 9: a free member who has used 3 generations sees the upgrade screen, and a Pro member does not", async ({

@@ -9,7 +9,8 @@ import { addPastLifting } from "@samebar/dev/testing/past-lifting";
 import { startSession } from "@samebar/dev/testing/sessions";
 import { makeWorkout } from "@samebar/dev/testing/workouts";
 import type { World } from "@samebar/dev/testing/world";
-import { button, field, logSet, mySet } from "./support/live";
+import { button, field } from "./support/controls";
+import { logSet, mySet } from "./support/live";
 import { expect, test } from "./support/test";
 
 const SQUAT = "barbell-back-squat";

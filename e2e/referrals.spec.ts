@@ -1,6 +1,6 @@
 import { referralsApi } from "@samebar/core/referrals/contract";
 import { DAY } from "@samebar/core/time/durations";
-import { button } from "./support/live";
+import { button } from "./support/controls";
 import { signIn } from "./support/sign-up";
 import { expect, test } from "./support/test";
 

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 import { SECOND } from "@samebar/core/time/durations";
 import { BENCH } from "@samebar/dev/testing/lifters";
-import { button, doneButton, logSet, startPair } from "./support/live";
+import { button } from "./support/controls";
+import { doneButton, logSet, startPair } from "./support/live";
 import { expect, test } from "./support/test";
 
 const FIVE_SETS = [{ exerciseId: BENCH, sets: 5, restSec: 90 }];

@@ -1,7 +1,7 @@
 import { DAY } from "@samebar/core/time/durations";
 import { BENCH, enterOneRepMaxes } from "@samebar/dev/testing/lifters";
 import { startSession } from "@samebar/dev/testing/sessions";
-import { button } from "./support/live";
+import { button } from "./support/controls";
 import { expect, test } from "./support/test";
 import {
   exercisePicker,

@@ -1,9 +1,7 @@
 import { invitesApi } from "@samebar/core/invites/contract";
-import { button } from "./support/live";
+import { button, field, heading, tap } from "./support/controls";
 import { signIn, signUp } from "./support/sign-up";
 import { expect, test } from "./support/test";
-
-const heading = (page, name) => page.getByRole("heading", { name });
 
 test("an invite link outlasts sign-up and restarts, and Back from it leads Home", async ({
   world,
@@ -87,4 +85,17 @@ test("when the keyboard opens over a form's last field, the field and its button
   await phone.setViewportSize({ width: 320, height: 300 });
   await expect(button(phone, "Continue")).toBeInViewport({ ratio: 1 });
   await expect(field).toBeInViewport({ ratio: 1 });
+});
+
+test("Back asks before it drops typed text", async ({ world, openPhone }) => {
+  const phone = await openPhone(await world.member("Ada"), "/crews/new");
+  await field(phone, "Crew name").fill("Iron Circle");
+
+  await tap(phone, "Back");
+  await tap(phone, "Keep editing");
+  await expect(field(phone, "Crew name")).toHaveValue("Iron Circle");
+
+  await tap(phone, "Back");
+  await tap(phone, "Discard");
+  await expect(heading(phone, "Create your first crew")).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { BENCH, enterOneRepMaxes } from "@samebar/dev/testing/lifters";
 import { startSession } from "@samebar/dev/testing/sessions";
 import type { ItemSketch } from "@samebar/dev/testing/workouts";
 import type { World } from "@samebar/dev/testing/world";
+import { button, field } from "./controls";
 
 /** A live session of Ana, who hosts and benches 100 kg, and Ben, who benches 60. */
 export async function startPair(world: World, items: ItemSketch[]) {
@@ -14,13 +15,8 @@ export async function startPair(world: World, items: ItemSketch[]) {
   return { ana, ben, members, session, path: `/session/${session.id}` };
 }
 
-export const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole("button", { name, exact: true });
-
 export const mySet = (page: Page) => page.getByRole("region", { name: "My set" });
 export const doneButton = (page: Page) => button(mySet(page), "Done");
-export const field = (within: Locator, name: "Weight" | "Reps") =>
-  within.getByRole("textbox", { name });
 
 export const crewRows = (page: Page) =>
   page.getByRole("list", { name: "Lifting order" }).getByRole("listitem");

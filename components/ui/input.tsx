@@ -42,6 +42,8 @@ export function Input({
         aria-invalid={invalid}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         keyboardAppearance={scheme}
+        // iOS's number pads have no key to put them away, and get one from this.
+        enterKeyHint={props.multiline ? undefined : "done"}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         onFocus={(event) => {

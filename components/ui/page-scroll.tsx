@@ -1,21 +1,24 @@
-import { useImperativeHandle, useRef, type Ref } from "react";
+import { createContext, useRef } from "react";
 import {
   ScrollView,
   type FocusEvent,
   type LayoutChangeEvent,
   type ScrollViewProps,
 } from "react-native";
+import { useAnimatedRef, type AnimatedRef } from "react-native-reanimated";
 
 /** Under a field, for its error. */
 const ROOM_BELOW = 40;
 
+/** For what scrolls the page by itself, such as a row dragged to its edge. */
+export const PageScroller = createContext<AnimatedRef<ScrollView> | undefined>(undefined);
+
 /** The scrolling part of a screen or sheet. It keeps the focused field above the keyboard. */
-export function PageScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
-  const scroller = useRef<ScrollView>(null);
+export function PageScroll({ children, ...props }: ScrollViewProps) {
+  const scroller = useAnimatedRef<ScrollView>();
   const focus = useRef<Pick<FocusEvent, "target" | "currentTarget">>(null);
   const offset = useRef(0);
   const height = useRef(0);
-  useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroller.current, []);
 
   function revealFocused({ nativeEvent: { layout } }: LayoutChangeEvent) {
     const heightBefore = height.current;
@@ -43,6 +46,8 @@ export function PageScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
       onBlur={() => (focus.current = null)}
       onLayout={revealFocused}
       {...props}
-    />
+    >
+      <PageScroller value={scroller}>{children}</PageScroller>
+    </ScrollView>
   );
 }

@@ -1,9 +1,6 @@
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useAndroidBack } from "@/hooks/use-android-back";
 import { cn } from "@/lib/cn";
-import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
 /** A longer title, such as a name, is set smaller so that it fits two lines. */
@@ -11,16 +8,16 @@ const LONGEST_LARGE_TITLE = 18;
 
 interface ScreenHeaderProps {
   title: string;
-  onBack?: () => void;
+  backButton?: ReactNode;
   action?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
+export function ScreenHeader({ title, backButton, action }: ScreenHeaderProps) {
   const [firstWord = ""] = title.split(" ");
   const isLong = title.length > LONGEST_LARGE_TITLE;
   return (
     <View className="min-h-[68px] flex-row items-center gap-3 px-5 pb-2 pt-4">
-      {onBack && <BackButton onPress={onBack} />}
+      {backButton}
       <Text
         level={title ? 1 : undefined}
         variant={isLong ? "heading" : "title"}
@@ -39,9 +36,4 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
       {action}
     </View>
   );
-}
-
-function BackButton({ onPress }: { onPress: () => void }) {
-  useAndroidBack(onPress);
-  return <IconButton icon={ArrowLeft} label="Back" variant="secondary" onPress={onPress} />;
 }

@@ -1,14 +1,16 @@
 import type { Href } from "expo-router";
-import { createContext, use, useState, type ReactNode, type Ref } from "react";
-import { KeyboardAvoidingView, RefreshControl, View, type ScrollView } from "react-native";
+import { createContext, use, useState, type ReactNode } from "react";
+import { KeyboardAvoidingView, RefreshControl, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useTheme } from "@/hooks/use-theme";
 import { cn } from "@/lib/cn";
 import { goBack } from "@/lib/go-back";
+import { BackButton } from "./back-button";
 import { DotGrid } from "./dot-grid";
 import { PageScroll } from "./page-scroll";
 import { ScreenHeader } from "./screen-header";
 import { Text } from "./text";
+import { UnsavedFields, useUnsavedFields } from "./unsaved-text";
 
 /** A tab has no back button, and the tab bar keeps it clear of the home bar. */
 export const InsideTabs = createContext(false);
@@ -25,7 +27,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for a screen that brings its own list. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   onRefresh?: () => Promise<unknown>;
   /** For the content, which has the page's margins and gaps. */
   className?: string;
@@ -39,7 +40,6 @@ export function Screen({
   action,
   footer,
   scroll = true,
-  scrollRef,
   onRefresh,
   className,
   children,
@@ -48,15 +48,17 @@ export function Screen({
   const isTab = use(InsideTabs);
   const bottomInset = isTab ? 0 : insets.bottom;
   const refreshControl = useRefreshControl(onRefresh);
+  const { hasUnsavedText, countField } = useUnsavedFields();
+  const onBack = isTab ? undefined : backHandler(back);
   const content = (
-    <>
+    <UnsavedFields value={countField}>
       {subtitle ? (
         <Text tone="muted" className="-mt-2">
           {subtitle}
         </Text>
       ) : null}
       {children}
-    </>
+    </UnsavedFields>
   );
 
   return (
@@ -75,12 +77,11 @@ export function Screen({
             <ScreenHeader
               title={title}
               action={action}
-              onBack={isTab ? undefined : backHandler(back)}
+              backButton={onBack && <BackButton onBack={onBack} hasUnsavedText={hasUnsavedText} />}
             />
           )}
           {scroll ? (
             <PageScroll
-              ref={scrollRef}
               refreshControl={refreshControl}
               contentContainerClassName={cn("grow gap-4 px-5 pb-6 pt-2", className)}
             >

@@ -1,17 +1,14 @@
-import { useIsFocused } from "expo-router";
 import X from "lucide-react-native/icons/x";
-import { useDeferredValue, useState, type ReactNode } from "react";
-import { Modal, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useDeferredValue, useLayoutEffect, useState, type ReactNode } from "react";
+import { Keyboard, View } from "react-native";
 import { cn } from "@/lib/cn";
 import { Button } from "./button";
 import { IconButton } from "./icon-button";
 import { PageScroll } from "./page-scroll";
 import { SheetFrame } from "./sheet-frame";
+import { SheetLayer } from "./sheet-layer";
 import { Text } from "./text";
-import { ThemedView } from "./themed-view";
-import { Toasts } from "./toast";
-import { UnsavedFields } from "./unsaved-text";
+import { UnsavedFields, useUnsavedFields } from "./unsaved-text";
 
 export interface SheetProps {
   open: boolean;
@@ -30,11 +27,15 @@ export interface SheetProps {
 
 /**
  * A dialog at the bottom of the screen, mounted only while open. To show one sheet over another,
- * put it among the first one's children: iOS presents one modal per parent.
+ * put it among the first one's children.
  */
 export function Sheet({ open, ...props }: SheetProps) {
   // Opening a render late lets a sheet that closes in the same tap leave first.
   const mayOpen = useDeferredValue(open, false);
+  // A sheet makes room only for a keyboard that rises after it has opened.
+  useLayoutEffect(() => {
+    if (open) Keyboard.dismiss();
+  }, [open]);
   return open && mayOpen ? <OpenSheet {...props} /> : null;
 }
 
@@ -48,11 +49,9 @@ function OpenSheet({
   className,
   children,
 }: Omit<SheetProps, "open">) {
-  // A modal would otherwise cover a screen that a link or a notification opens.
-  const isScreenInFront = useIsFocused();
-  const [unsavedFields] = useState(() => new Set<string>());
+  const { hasUnsavedText, countField } = useUnsavedFields();
   const [asking, setAsking] = useState(false);
-  const dismiss = () => (unsavedFields.size > 0 ? setAsking(true) : onClose());
+  const dismiss = () => (hasUnsavedText ? setAsking(true) : onClose());
   const pinned = asking ? (
     <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} />
   ) : (
@@ -68,37 +67,25 @@ function OpenSheet({
     </View>
   );
   const content = (
-    <UnsavedFields value={unsavedFields}>
+    <UnsavedFields value={countField}>
       {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
       {children}
     </UnsavedFields>
   );
 
   return (
-    <Modal
-      visible={isScreenInFront}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismiss}
-    >
-      <GestureHandlerRootView>
-        <ThemedView>
-          <SheetFrame header={header} tall={tall} onDismiss={dismiss}>
-            {scroll ? (
-              <PageScroll contentContainerClassName={cn("gap-4 px-5 pb-5 pt-1", className)}>
-                {content}
-              </PageScroll>
-            ) : (
-              <View className={cn("flex-1 gap-4 px-5 pt-1", className)}>{content}</View>
-            )}
-            {pinned ? <View className="gap-2 border-t border-line px-5 py-3">{pinned}</View> : null}
-          </SheetFrame>
-          <Toasts />
-        </ThemedView>
-      </GestureHandlerRootView>
-    </Modal>
+    <SheetLayer label={title} onDismiss={dismiss}>
+      <SheetFrame header={header} tall={tall} onDismiss={dismiss}>
+        {scroll ? (
+          <PageScroll contentContainerClassName={cn("gap-4 px-5 pb-5 pt-1", className)}>
+            {content}
+          </PageScroll>
+        ) : (
+          <View className={cn("flex-1 gap-4 px-5 pt-1", className)}>{content}</View>
+        )}
+        {pinned ? <View className="gap-2 border-t border-line px-5 py-3">{pinned}</View> : null}
+      </SheetFrame>
+    </SheetLayer>
   );
 }
 

@@ -1,14 +1,18 @@
-import { createContext, use, useEffect, useId } from "react";
+import { createContext, use, useEffect, useReducer } from "react";
 
-/** The ids of the fields in a sheet that hold typed text. The sheet asks before dropping them. */
-export const UnsavedFields = createContext<Set<string> | null>(null);
+/** Counts the fields of a screen or sheet that hold typed text, so that it can ask before closing. */
+export const UnsavedFields = createContext<((change: 1 | -1) => void) | null>(null);
+
+export function useUnsavedFields() {
+  const [count, countField] = useReducer((sum: number, change: 1 | -1) => sum + change, 0);
+  return { hasUnsavedText: count > 0, countField };
+}
 
 export function useUnsavedText(isUnsaved: boolean): void {
-  const fields = use(UnsavedFields);
-  const id = useId();
+  const countField = use(UnsavedFields);
   useEffect(() => {
     if (!isUnsaved) return;
-    fields?.add(id);
-    return () => void fields?.delete(id);
-  }, [fields, id, isUnsaved]);
+    countField?.(1);
+    return () => countField?.(-1);
+  }, [countField, isUnsaved]);
 }

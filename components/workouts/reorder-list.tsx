@@ -3,11 +3,12 @@ import type { WorkoutItem } from "@samebar/core/workouts/workout";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
-import { useRef, useState, type ReactNode } from "react";
+import { use, useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Sortable from "react-native-sortables";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { PageScroller } from "@/components/ui/page-scroll";
 import { toast } from "@/components/ui/toast";
 import { useServices } from "@/hooks/use-services";
 
@@ -45,6 +46,7 @@ export function ReorderList<Item extends WorkoutItem>({
 }: ReorderListProps<Item>) {
   const { device } = useServices();
   const { pendingIds, reorder } = usePendingOrder(onReorder);
+  const scroller = use(PageScroller);
   const shown = inOrderOf(pendingIds, items);
 
   function move(from: number, to: number) {
@@ -68,6 +70,7 @@ export function ReorderList<Item extends WorkoutItem>({
   return (
     <Sortable.Grid
       data={shown}
+      scrollableRef={scroller}
       customHandle
       rowGap={8}
       overDrag="vertical"

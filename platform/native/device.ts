@@ -23,8 +23,11 @@ export const device: Device = {
   announce: (message) => AccessibilityInfo.announceForAccessibility(message),
   openSettings: () => void Linking.openSettings(),
   onForeground(listener) {
+    // A glance at iOS's Control Centre makes the app only inactive, and breaks no connection.
+    let wasAway = AppState.currentState !== "active";
     const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") listener();
+      if (state === "active" && wasAway) listener();
+      if (state !== "inactive") wasAway = state !== "active";
     });
     return () => subscription.remove();
   },

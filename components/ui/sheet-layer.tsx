@@ -1,0 +1,47 @@
+import { useIsFocused } from "expo-router";
+import { createContext, use, type ReactNode } from "react";
+import { Modal, Platform } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { FullWindowOverlay } from "react-native-screens";
+import { ThemedView } from "./themed-view";
+import { Toasts } from "./toast";
+
+const InsideSheet = createContext(false);
+
+interface SheetLayerProps {
+  label: string;
+  /** Android's back button, or Escape. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Puts a sheet above everything else, with the gestures, colours and toasts that it needs there. */
+export function SheetLayer({ label, onDismiss, children }: SheetLayerProps) {
+  // A modal would otherwise cover a screen that a link or a notification opens.
+  const isScreenInFront = useIsFocused();
+  const isOverSheet = use(InsideSheet);
+  const content = (
+    <GestureHandlerRootView>
+      <ThemedView>
+        <InsideSheet value>{children}</InsideSheet>
+        <Toasts />
+      </ThemedView>
+    </GestureHandlerRootView>
+  );
+
+  // Of two modals that close together, iOS removes only the upper, and the lower blocks every touch.
+  if (isOverSheet && Platform.OS === "ios") return <FullWindowOverlay>{content}</FullWindowOverlay>;
+
+  return (
+    <Modal
+      visible={isScreenInFront}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      {content}
+    </Modal>
+  );
+}

@@ -1,0 +1,1 @@
+export { joinFacts } from "@/lib/facts";

@@ -10,6 +10,8 @@ test.each([
   "53,5; −2,25",
   "53.5° N, 2.25° W",
   "53.5 n 2.25 w",
+  "５３.５, -２.２５",
+  "53°30′0″N 2°15′0″W",
   `53°30'00.0"N 2°15'00.0"W`,
 ])("%j is a position", (typed) => {
   expect(typedPosition.parse(typed)).toEqual({ lat: 53.5, lon: -2.25 });

@@ -1,6 +1,7 @@
-import type { Position } from "@samebar/core/gyms/position";
+import { parseDegrees, type Position } from "@samebar/core/gyms/position";
 import { fold } from "@samebar/core/text/fold";
 import { getBounds } from "geolib";
+import * as z from "zod";
 
 /** One row of a file in any format, not yet checked. */
 export interface Entry extends Partial<ReturnType<typeof describe>> {
@@ -52,7 +53,8 @@ export function fieldsOfObject(properties: Record<string, unknown>): Fields {
 }
 
 export function describe(field: Fields) {
-  const id = field("id");
+  // A spreadsheet may write the id 12 as 12.0.
+  const id = field("id")?.replace(/^(\d+)[.,]0$/, "$1");
   const street = field("street") && [field("street"), field("houseNumber")].join(" ").trim();
   return {
     id,
@@ -62,6 +64,9 @@ export function describe(field: Fields) {
     credit: field("credit"),
   };
 }
+
+/** Some tools write JSON's numbers in quotation marks. */
+export const degrees = z.union([z.number(), z.string().transform(parseDegrees)]);
 
 /** The centre of an outline's bounding box. */
 export function centreOf(outline: Position[]): Position | undefined {

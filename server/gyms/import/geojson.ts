@@ -1,6 +1,6 @@
 import type { Position } from "@samebar/core/gyms/position";
 import * as z from "zod";
-import { centreOf, describe, fieldsOfObject, type Entry } from "./entry";
+import { centreOf, degrees, describe, fieldsOfObject, type Entry } from "./entry";
 
 const shape = z.object({ coordinates: z.unknown().optional() });
 
@@ -13,9 +13,9 @@ const feature = z.object({
 /** Points are `[lon, lat]`, nested as deep as the kind of shape needs. */
 function pointsIn(coordinates: unknown): Position[] {
   if (!Array.isArray(coordinates)) return [];
-  const [lon, lat] = coordinates as unknown[];
-  if (typeof lon === "number" && typeof lat === "number") return [{ lat, lon }];
-  return coordinates.flatMap(pointsIn);
+  if (coordinates.every(Array.isArray)) return coordinates.flatMap(pointsIn);
+  const [lon = NaN, lat = NaN] = coordinates.map((value) => degrees.safeParse(value).data);
+  return [{ lat, lon }];
 }
 
 export function* geoJsonEntries(features: unknown[]): Generator<Entry> {

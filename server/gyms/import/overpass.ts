@@ -1,20 +1,21 @@
 import type { Position } from "@samebar/core/gyms/position";
+import { fold } from "@samebar/core/text/fold";
 import * as z from "zod";
-import { centreOf, describe, fieldsOfObject, type Entry } from "./entry";
+import { centreOf, degrees, describe, fieldsOfObject, type Entry } from "./entry";
 
-const number = z.number();
-const point = z.object({ lat: number, lon: number });
+const reference = z.union([z.number(), z.string()]);
+const point = z.object({ lat: degrees, lon: degrees });
 
 /** As `out body`, `out center`, `out bb` or `out geom` writes it. */
 const element = point.partial().extend({
-  type: z.string(),
-  id: number,
+  type: z.string().transform(fold).pipe(z.enum(["node", "way", "relation"])),
+  id: reference,
   tags: z.record(z.string(), z.unknown()).optional(),
   center: point.optional(),
-  bounds: z.object({ minlat: number, minlon: number, maxlat: number, maxlon: number }).optional(),
+  bounds: z.object({ minlat: degrees, minlon: degrees, maxlat: degrees, maxlon: degrees }).optional(),
   geometry: z.array(point).optional(),
-  nodes: z.array(number).default([]),
-  members: z.array(z.object({ type: z.string(), ref: number })).default([]),
+  nodes: z.array(reference).default([]),
+  members: z.array(z.object({ type: z.string(), ref: reference })).default([]),
 });
 type Element = z.infer<typeof element>;
 

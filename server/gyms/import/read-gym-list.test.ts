@@ -10,6 +10,7 @@ test.each([
   "\uFEFFGyms of the borough\n\nId\tName\tLatitude\tLongitude\r7\tAnvil\t53.4246° N\t2.322° W",
   '"siteId"|"gymName"|"Y"|"X"\n"7"|" Anvil "|"5.34246E+01"|"−2.322"',
   '{"type":"Feature","id":7,"properties":{"NAME":"Anvil"},"geometry":{"coordinates":[-2.322,53.4246,30]}}',
+  '{"features":[{"id":"7.0","properties":{"name":"Anvil"},"geometry":{"coordinates":["-2.322","53.4246"]}}]}',
 ])("reads %j", (text) => {
   expect(read(text)).toMatchObject({ gyms: [ANVIL], skipped: [] });
 });

@@ -52,7 +52,7 @@ export const STARTER_GYMS: StarterGym[] = [
   ["Kuala Lumpur", "Celebrity Fitness Mid Valley", 3.118, 101.677],
   ["Kyiv", "Kachalka Outdoor Gym", 50.44, 30.582],
   ["Lagos", "Ikoyi Club 1938", 6.453, 3.428],
-  ["Las Vegas", "Dragon's Lair Gym", 36.046, -115.227],
+  ["Las Vegas", "Mayweather Boxing Club", 36.125, -115.192],
   ["Lisbon", "Ginásio Clube Português", 38.721, -9.159],
   ["Lisbon", "Holmes Place Avenida da Liberdade", 38.718, -9.143],
   ["London", "Gymbox Farringdon", 51.519, -0.109],

@@ -1,6 +1,6 @@
 import { lineOfText } from "@samebar/core/contract/fields";
 import { Refusal } from "@samebar/core/contract/refusal";
-import { NOT_UTF8 } from "@samebar/core/csv/table";
+import { NOT_UTF8 } from "@samebar/core/csv/not-utf8";
 import { gymName } from "@samebar/core/gyms/contract";
 import { gymNameKey } from "@samebar/core/gyms/lookalike";
 import { formatPosition, position } from "@samebar/core/gyms/position";

@@ -1,6 +1,10 @@
+import { deletionApi } from "@samebar/core/deletion/contract";
 import { exercisesApi } from "@samebar/core/exercises/contract";
 import type { NewExercise } from "@samebar/core/exercises/own-exercise";
+import { recordsApi } from "@samebar/core/records/contract";
+import { sessionEvents } from "@samebar/core/session/events";
 import { workoutsApi } from "@samebar/core/workouts/contract";
+import { startSession } from "@samebar/dev/testing/sessions";
 import { useWorld } from "@samebar/dev/testing/use-world";
 import { itemAt, makeWorkout, plannedItem } from "@samebar/dev/testing/workouts";
 import type { Member } from "@samebar/dev/testing/world";
@@ -57,7 +61,23 @@ test("once in a routine it serves the crew, even after its owner removes it or i
   expect((await ben.api(workoutsApi.get, { params })).items).toMatchObject([
     { exercise: shared, sets: 4 },
   ]);
-  expect(await findExercise(world.db, unused.id)).toBeUndefined();
+  expect(await findExercise(world.db, unused.id)).toMatchObject({ name: "Removed exercise" });
+});
+
+test("a session outlives the owner of an exercise that it swapped away, and takes a late set of it", async () => {
+  const [ada, ben] = [await world.member("Ada"), await world.member("Ben")];
+  const { id } = await create(ada, "Pendulum squat");
+  const session = await startSession(world, await world.crew(ada, ben), [ada, ben], [id]);
+  const itemId = itemAt(await session.state(), 0).id;
+  await session.send(ada, sessionEvents.swap, { itemId, exerciseId: "barbell-back-squat" });
+  await ada.api(deletionApi.deleteAccount);
+  await world.finishPendingWork();
+
+  await session.log(ben, { exerciseId: id, actualKg: 90 });
+  await world.finishPendingWork();
+  expect(await ben.api(recordsApi.listLifts)).toMatchObject([
+    { exercise: { id, name: "Removed exercise" }, bestSet: { actualKg: 90 } },
+  ]);
 });
 
 test("a name that is taken, blank or too long, or an impossible loading, is refused beside its field", async () => {

@@ -1,20 +1,23 @@
 import { CATALOGUE } from "@samebar/core/catalogue/catalogue";
 import type { Exercise } from "@samebar/core/catalogue/exercise";
 import { Refusal } from "@samebar/core/contract/refusal";
+import { exercisesApi } from "@samebar/core/exercises/contract";
 import { MAX_OWN_EXERCISES, type NewExercise } from "@samebar/core/exercises/own-exercise";
 import { countOf } from "@samebar/core/text/count";
 import { fold } from "@samebar/core/text/fold";
 import { DAY } from "@samebar/core/time/durations";
-import { and, eq, isNull, not, notExists, sql } from "drizzle-orm";
+import { and, eq, isNull, ne, not, notExists, sql } from "drizzle-orm";
+import { withCrewmates } from "../account/crewmates";
 import type { Context } from "../context";
 import { onlyRow, type Db } from "../db/database";
 import { violatesUnique } from "../db/errors";
-import { ONE_NAME_PER_OWNER, ownExercises } from "../db/tables/exercises";
-import { setLogs } from "../db/tables/session";
+import { mayBeOwnExercise, ONE_NAME_PER_OWNER, ownExercises } from "../db/tables/exercises";
+import { lifts } from "../db/tables/records";
 import { workoutItems } from "../db/tables/workouts";
 import { asExercise } from "./lookup";
 
 const NEW_EXERCISES = { name: "own-exercises", times: 200, perMs: DAY, of: "new exercises" };
+const ERASED_NAME = "Removed exercise";
 
 const inPickerOf = (userId: string) =>
   and(eq(ownExercises.ownerId, userId), not(ownExercises.archived));
@@ -72,19 +75,24 @@ export async function changeOwnExercise(
     .where(and(eq(ownExercises.id, exerciseId), inPickerOf(userId)));
   const { rowCount } = await ("name" in change ? withUniqueName(change.name, update) : update);
   if (!rowCount) throw new Refusal("not_found", "That is not one of your exercises.");
-  ctx.realtime.refresh([userId], ["exercises"]);
+  ctx.realtime.refresh(await withCrewmates(ctx.db, userId), exercisesApi.update.changes);
 }
 
-/** Deletes the exercises of deleted accounts, unless a former crewmate's data still needs them. */
+/**
+ * Takes the names off deleted accounts' exercises, unless a crewmate's workout or record shows
+ * them. The rows stay, since a session may remember one and a set of it may still be on a phone.
+ */
 export async function eraseOrphanedExercises(db: Db): Promise<void> {
-  const unusedIn = (table: typeof workoutItems | typeof setLogs) =>
+  const { id, ownerId, name } = ownExercises;
+  const unusedIn = (table: typeof workoutItems | typeof lifts) =>
     notExists(
       db
         .select()
         .from(table)
-        .where(eq(table.exerciseId, sql`${ownExercises.id}::text`)),
+        .where(and(mayBeOwnExercise, eq(table.exerciseId, sql`${id}::text`))),
     );
   await db
-    .delete(ownExercises)
-    .where(and(isNull(ownExercises.ownerId), unusedIn(workoutItems), unusedIn(setLogs)));
+    .update(ownExercises)
+    .set({ name: ERASED_NAME })
+    .where(and(isNull(ownerId), ne(name, ERASED_NAME), unusedIn(workoutItems), unusedIn(lifts)));
 }

@@ -6,6 +6,9 @@ import { mentionsUser } from "../references";
 
 export const ONE_NAME_PER_OWNER = "own_exercises_one_name_per_owner";
 
+/** An `exercise_id` as long as a uuid. It keeps the catalogue's many rows out of an index. */
+export const mayBeOwnExercise = sql`length(exercise_id) = 36`;
+
 export const ownExercises = pgTable(
   "own_exercises",
   {

@@ -4,6 +4,7 @@ import type { Claim } from "@samebar/core/records/one-rep-max";
 import { bigserial, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 import { instant, kilograms } from "../columns";
 import { ownedByUser } from "../references";
+import { mayBeOwnExercise } from "./exercises";
 import { setLogs } from "./session";
 
 /** Each time that a member set, adjusted or removed a 1RM themselves. */
@@ -34,7 +35,10 @@ export const lifts = pgTable(
     ledger: jsonb().$type<Ledger>().notNull(),
     resumeAfter: instant(),
   },
-  (lift) => [primaryKey({ columns: [lift.userId, lift.exerciseId] })],
+  (lift) => [
+    primaryKey({ columns: [lift.userId, lift.exerciseId] }),
+    index("lifts_of_own_exercises").on(lift.exerciseId).where(mayBeOwnExercise),
+  ],
 );
 
 /** Each best that a set beat, derived like `lifts`. */

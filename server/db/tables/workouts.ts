@@ -5,6 +5,7 @@ import { boolean, index, numeric, pgTable, smallint, text, uuid } from "drizzle-
 import { instant, primaryId } from "../columns";
 import { mentionsUser } from "../references";
 import { crews } from "./crews";
+import { mayBeOwnExercise } from "./exercises";
 
 export const workouts = pgTable(
   "workouts",
@@ -47,5 +48,8 @@ export const workoutItems = pgTable(
     pct1rm: numeric("pct_1rm", { precision: 4, scale: 3, mode: "number" }).notNull(),
     restSec: smallint().notNull(),
   },
-  (item) => [index().on(item.workoutId)],
+  (item) => [
+    index().on(item.workoutId),
+    index("workout_items_of_own_exercises").on(item.exerciseId).where(mayBeOwnExercise),
+  ],
 );

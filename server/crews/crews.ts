@@ -1,6 +1,7 @@
 import type { Topic } from "@samebar/core/contract/endpoint";
 import { Refusal } from "@samebar/core/contract/refusal";
 import type { Crew } from "@samebar/core/crews/contract";
+import { groupedBy } from "@samebar/core/lists/grouped-by";
 import { eq } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Context } from "../context";
@@ -37,12 +38,10 @@ export async function listCrews(db: Db, userId: string): Promise<Crew[]> {
     .where(eq(mine.userId, userId))
     .orderBy(mine.joinedAt, crewMembers.joinedAt, crewMembers.userId);
 
-  const crewsById = new Map<string, Crew>();
-  for (const { crew, member } of rows) {
-    const members = crewsById.get(crew.id)?.members ?? [];
-    crewsById.set(crew.id, { ...crew, members: [...members, member] });
-  }
-  return [...crewsById.values()];
+  return [...groupedBy(rows, ({ crew }) => crew.id).values()].map((ofCrew) => ({
+    ...ofCrew[0].crew,
+    members: ofCrew.map(({ member }) => member),
+  }));
 }
 
 export async function createCrew(

@@ -31,12 +31,14 @@ interface CodeAttempt {
   code: string;
 }
 
-/** Reuses the crew's code while it has a day left and would let anyone in. */
+/** Reuses the owner's own code while it has a day left and would let anyone in. */
 export async function shareCode(ctx: Context, userId: string, crewId: string): Promise<SharedCode> {
   await requireOwner(ctx.db, crewId, userId);
   await ctx.limiter.spend(INVITES_SENT, userId);
   const now = ctx.clock.now();
   const invite = await withCrewLocked(ctx.db, crewId, async (tx) => {
+    // Again, since the crew may have changed hands while this waited for the lock.
+    await requireOwner(tx, crewId, userId);
     const laterRemovals = tx
       .select()
       .from(crewRemovals)
@@ -47,6 +49,7 @@ export async function shareCode(ctx: Context, userId: string, crewId: string): P
       .where(
         and(
           eq(invites.crewId, crewId),
+          eq(invites.fromId, userId),
           isNull(invites.toId),
           pendingAt(now + DAY),
           notExists(laterRemovals),

@@ -1,3 +1,4 @@
+import { topicsChanged } from "@samebar/core/contract/event";
 import { crewsApi } from "@samebar/core/crews/contract";
 import { invitesApi } from "@samebar/core/invites/contract";
 import { formatShareCode } from "@samebar/core/text/share-code";
@@ -87,6 +88,28 @@ test("a removed member can't come back on an old code, but others can use it and
   await expect(join(await world.member("Cy"), old.code)).resolves.toEqual(params);
   await expect(join(guest, (await share()).code)).resolves.toEqual(params);
 });
+
+test.each(["leaves", "is removed"])(
+  "a former owner who %s takes their own invites with them, and not the new owner's code",
+  async (how) => {
+    const { owner, guest, params, invite, share } = await ownerAndGuest();
+    const [heir, old] = [await world.member("Cy"), await share()];
+    await invite();
+    await join(heir, old.code);
+    await owner.api(crewsApi.handOver, { params, body: { memberId: heir.id } });
+    const fresh = await heir.api(invitesApi.shareCode, { params });
+    const heard = [];
+    (await guest.connect()).on(topicsChanged, (topics) => heard.push(...topics));
+
+    if (how === "leaves") await owner.api(crewsApi.leave, { params });
+    else await heir.api(crewsApi.removeMember, { params: { ...params, memberId: owner.id } });
+
+    await expect.poll(() => heard).toContain("invites");
+    expect(await guest.api(invitesApi.received)).toEqual([]);
+    await expect(join(guest, old.code)).rejects.toMatchObject({ code: "not_found" });
+    await expect(join(guest, fresh.code)).resolves.toEqual(params);
+  },
+);
 
 test("guessing codes is cut off, even from the right one", async () => {
   const { guest, share } = await ownerAndGuest();

@@ -43,6 +43,8 @@ export async function invitePerson(
     throw new Refusal("conflict", "That person can't be invited.");
 
   const isNew = await withCrewLocked(ctx.db, crewId, async (tx) => {
+    // Again, since the crew may have changed hands while this waited for the lock.
+    await requireOwner(tx, crewId, userId);
     if (await isMember(tx, crewId, personId))
       throw new Refusal("conflict", "They are in this crew already.");
     await requireRoom(tx, crewId);

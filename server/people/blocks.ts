@@ -1,4 +1,5 @@
 import { Refusal } from "@samebar/core/contract/refusal";
+import { peopleApi } from "@samebar/core/people/contract";
 import type { Person } from "@samebar/core/people/person";
 import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Context } from "../context";
@@ -33,6 +34,9 @@ export function listBlocked(db: Db, userId: string): Promise<Person[]> {
     .orderBy(users.nameKey);
 }
 
+const openInvites = (fromId: string, toId: string) =>
+  and(eq(invites.fromId, fromId), eq(invites.toId, toId), eq(invites.status, "pending"));
+
 export async function block(
   { db, clock, realtime }: Context,
   userId: string,
@@ -48,15 +52,16 @@ export async function block(
     .insert(blocks)
     .values({ userId, blockedId: personId, createdAt: clock.now() })
     .onConflictDoNothing();
-  await db
-    .update(invites)
-    .set({ status: "declined" })
-    .where(
-      and(eq(invites.fromId, personId), eq(invites.toId, userId), eq(invites.status, "pending")),
-    );
-  realtime.refresh([userId], ["invites", "gyms"]);
+  await db.update(invites).set({ status: "declined" }).where(openInvites(personId, userId));
+  await db.update(invites).set({ status: "revoked" }).where(openInvites(userId, personId));
+  realtime.refresh([userId], peopleApi.block.changes);
 }
 
-export async function unblock(db: Db, userId: string, personId: string): Promise<void> {
+export async function unblock(
+  { db, realtime }: Context,
+  userId: string,
+  personId: string,
+): Promise<void> {
   await db.delete(blocks).where(and(eq(blocks.userId, userId), eq(blocks.blockedId, personId)));
+  realtime.refresh([userId], peopleApi.unblock.changes);
 }

@@ -9,6 +9,6 @@ export const peopleFeature: Feature = {
     route(peopleApi.search, (ctx, { userId, query }) => searchPeople(ctx, userId, query.name)),
     route(peopleApi.blocked, (ctx, { userId }) => listBlocked(ctx.db, userId)),
     route(peopleApi.block, (ctx, { userId, params }) => block(ctx, userId, params.personId)),
-    route(peopleApi.unblock, (ctx, { userId, params }) => unblock(ctx.db, userId, params.personId)),
+    route(peopleApi.unblock, (ctx, { userId, params }) => unblock(ctx, userId, params.personId)),
   ],
 };

@@ -39,3 +39,13 @@ test("a blocked person can't find me, invite me or join my crew, until I unblock
   await mia.api(peopleApi.unblock, { params: { personId: pest.id } });
   expect(await search(pest, "mia")).toHaveLength(1);
 });
+
+test("blocking a person withdraws the invite that I had sent them", async () => {
+  const [noor, pest] = [await world.member("Noor"), await world.member("Pest")];
+  const params = { crewId: await world.crew(noor) };
+  await noor.api(invitesApi.invitePerson, { params, body: { personId: pest.id } });
+  const [{ id: inviteId }] = await pest.api(invitesApi.received);
+
+  await noor.api(peopleApi.block, { params: { personId: pest.id } });
+  await expect(pest.api(invitesApi.accept, { params: { inviteId } })).rejects.toThrow("withdrawn");
+});

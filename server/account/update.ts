@@ -4,8 +4,7 @@ import { eq } from "drizzle-orm";
 import type { Context } from "../context";
 import { users } from "../db/tables/account";
 import { recordWeighIn } from "../records/weigh-ins";
-import { refreshInSessions } from "../session/crew-changes";
-import { withCrewmates } from "./crewmates";
+import { tellCrewmates } from "./crewmates";
 import { requireTimeZone } from "./time-zone";
 
 /** Crewmates see the name, and the targets that follow from the rest. */
@@ -40,16 +39,6 @@ export async function updateAccount(
   });
 
   ctx.realtime.refresh([userId], timeZone ? ["account", "history", "plan"] : ["account"]);
-  if (NOTICED_BY_CREW.some((field) => field in changes)) await tellCrews(ctx, userId);
-}
-
-async function tellCrews(ctx: Context, userId: string): Promise<void> {
-  await refreshInSessions(ctx, userId);
-  ctx.realtime.refresh(await withCrewmates(ctx.db, userId), [
-    "crews",
-    "workouts",
-    "sessions",
-    "history",
-    "records",
-  ]);
+  if (NOTICED_BY_CREW.some((field) => field in changes))
+    await tellCrewmates(ctx, userId, ["crews", "sessions", "history", "records"]);
 }

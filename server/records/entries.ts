@@ -4,12 +4,12 @@ import { claimedEntry, type Entry } from "@samebar/core/records/one-rep-max";
 import { oneRepMaxLimit } from "@samebar/core/weights/limits";
 import { loadKg } from "@samebar/core/weights/load";
 import { and, eq } from "drizzle-orm";
+import { tellCrewmates } from "../account/crewmates";
 import { readMe } from "../account/me";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { oneRepMaxEntries } from "../db/tables/records";
 import { rebuildTotals } from "../history/totals";
-import { refreshInSessions } from "../session/crew-changes";
 import { requireLift } from "./lifts";
 import { rebuildLift } from "./rebuild";
 import type { LiftKey } from "./spans";
@@ -41,7 +41,7 @@ export async function addEntries(tx: Db, userId: string, entries: NewEntry[]): P
 export async function saveEntries(ctx: Context, userId: string, entries: NewEntry[]) {
   await ctx.db.transaction((tx) => addEntries(tx, userId, entries));
   ctx.realtime.refresh([userId], ["records", "workouts"]);
-  await refreshInSessions(ctx, userId);
+  await tellCrewmates(ctx, userId);
 }
 
 export async function enterOneRepMaxes(ctx: Context, userId: string, claimed: ClaimedLift[]) {

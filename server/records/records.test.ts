@@ -1,4 +1,5 @@
 import { accountApi } from "@samebar/core/account/contract";
+import { topicsChanged } from "@samebar/core/contract/event";
 import { exercisesApi } from "@samebar/core/exercises/contract";
 import { recordsApi } from "@samebar/core/records/contract";
 import { DAY } from "@samebar/core/time/durations";
@@ -54,6 +55,17 @@ describe("the strength profile", () => {
     );
     await expect(enterOneRepMaxes(eve, { [id]: 50 })).rejects.toMatchObject(refused);
   });
+});
+
+test.each([
+  ["1RM", (member) => enterOneRepMaxes(member, { [BENCH]: 100 })],
+  ["weigh-in", (member) => member.api(recordsApi.addWeighIn, { body: { bodyweightKg: 70 } })],
+])("a new %s has a crewmate's Generator fetch its weights again", async (_, change) => {
+  const [ada, ben] = (await benchCrew(world, { Ada: null, Ben: 60 })).members;
+  const heard = [];
+  (await ben.connect()).on(topicsChanged, (topics) => heard.push(...topics));
+  await change(ada);
+  await expect.poll(() => heard).toEqual(["workouts"]);
 });
 
 test("past sets are paged, and the free plan's window limits them and the chart but no best", async () => {

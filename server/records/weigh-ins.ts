@@ -2,11 +2,11 @@ import { Refusal } from "@samebar/core/contract/refusal";
 import type { TrendPoint } from "@samebar/core/records/trend";
 import { HOUR } from "@samebar/core/time/durations";
 import { and, desc, eq, gt, sql } from "drizzle-orm";
+import { tellCrewmates } from "../account/crewmates";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { users } from "../db/tables/account";
 import { weighIns } from "../db/tables/records";
-import { refreshInSessions } from "../session/crew-changes";
 import { lockMember } from "./standings";
 
 /** Another weigh-in this soon is taken as a correction of the last. */
@@ -60,7 +60,7 @@ async function changeWeighIns(ctx: Context, userId: string, change: (tx: Db) => 
     await tx.update(users).set({ bodyweightKg: latest.valueKg }).where(eq(users.id, userId));
   });
   ctx.realtime.refresh([userId], ["account"]);
-  await refreshInSessions(ctx, userId);
+  await tellCrewmates(ctx, userId);
 }
 
 export const addWeighIn = (ctx: Context, userId: string, kg: number) =>

@@ -66,10 +66,6 @@ export async function sendEmailCode(
     triesLeft: EMAIL_CODE.tries,
     expiresAt: ctx.clock.now() + EMAIL_CODE.minutes * MINUTE,
   };
-  await ctx.db
-    .insert(emailCodes)
-    .values({ email, purpose, ...fresh })
-    .onConflictDoUpdate({ target: [emailCodes.email, emailCodes.purpose], set: fresh });
 
   try {
     await ctx.mailer.send(codeMail(email, purpose, code));
@@ -80,6 +76,11 @@ export async function sendEmailCode(
       "We couldn't send the e-mail. Check the address, or try again in a few minutes.",
     );
   }
+  // Only now, so that a failed resend leaves the code in the member's inbox working.
+  await ctx.db
+    .insert(emailCodes)
+    .values({ email, purpose, ...fresh })
+    .onConflictDoUpdate({ target: [emailCodes.email, emailCodes.purpose], set: fresh });
 }
 
 /** Uses the code up, or refuses it. */

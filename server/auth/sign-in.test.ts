@@ -63,10 +63,12 @@ test("the sixth code in a row is refused with the time to wait", async () => {
   );
 });
 
-test("a mail server that is down gets an honest message", async () => {
+test("a mail server that is down gets an honest message, and the last code still works", async () => {
+  const code = await mailedCode("down@example.com");
   world.inbox.setDown(true);
   await expect(requestCode("down@example.com")).rejects.toThrow("We couldn't send the e-mail");
   world.inbox.setDown(false);
+  await expect(signIn("down@example.com", code)).resolves.toHaveProperty("token");
 });
 
 test("signing out revokes the token and closes its socket", async () => {

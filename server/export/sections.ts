@@ -23,7 +23,7 @@ import {
 import { referralCodes, referrals } from "../db/tables/referrals";
 import { workoutItems, workouts } from "../db/tables/workouts";
 import { readHomeGym } from "../gyms/home-gym";
-import { readStanding } from "../plans/standing";
+import { readPlanStanding } from "../plans/standing";
 import type { RateLimit } from "../rate-limiter";
 import { readReferrals } from "../referrals/referrals";
 import { itemsOf } from "../workouts/store";
@@ -104,7 +104,7 @@ export const SECTIONS: Record<string, Section> = {
   ownExercises: rowsOf(ownExercises.ownerId),
   imports: rowsOf(imports.userId, imports.progress, imports.oneRepMaxEntryIds),
   workouts: { tables: [workouts, workoutItems], read: readWorkouts },
-  plan: { tables: [], read: readStanding },
+  plan: { tables: [], read: readPlanStanding },
   paidPeriods: rowsOf(paidPeriods.userId),
   proGifts: rowsOf(proGifts.userId, proGifts.earnedBy),
   usage: rowsOf(usage.userId, usage.heldUntil),

@@ -15,7 +15,7 @@ import {
   requireSessionAllowance,
   withGeneration,
 } from "./allowances";
-import { readStanding } from "./standing";
+import { readPlanStanding } from "./standing";
 
 const world = useWorld();
 beforeEach(() => world.clock.freeze("2027-03-02T12:00:00Z"));
@@ -129,6 +129,6 @@ test("a club's server with PLAN_LIMITS off limits no one", async () => {
   for (let made = 0; made < 4; made++)
     expect(await withGeneration(ctx, id, (model) => Promise.resolve(model))).toBe("priority");
   expect(await historyStart(ctx, id)).toBe(0);
-  expect(await readStanding(ctx, id)).toMatchObject({ plansApply: false, left: null });
+  expect(await readPlanStanding(ctx, id)).toMatchObject({ plansApply: false, left: null });
   await stop();
 });

@@ -1,8 +1,8 @@
 import { plansApi } from "@samebar/core/plans/contract";
 import type { Feature } from "../feature";
 import { route } from "../http/route";
-import { readStanding } from "./standing";
+import { readPlanStanding } from "./standing";
 
 export const plansFeature: Feature = {
-  routes: [route(plansApi.standing, (ctx, { userId }) => readStanding(ctx, userId))],
+  routes: [route(plansApi.standing, (ctx, { userId }) => readPlanStanding(ctx, userId))],
 };

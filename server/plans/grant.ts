@@ -16,5 +16,5 @@ export async function grantProDays(
   const [user] = await db.select({ id: users.id }).from(users).where(eq(users.email, email));
   if (!user) throw new Refusal("not_found", "No member has that e-mail address.");
   await db.insert(proGifts).values({ userId: user.id, days, grantedAt: now });
-  return entitlementAt(await readPlanFacts(db, user.id), now);
+  return entitlementAt(await readPlanFacts(db, user.id, now), now);
 }

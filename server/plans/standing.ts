@@ -24,8 +24,8 @@ function calendarMonth(now: number, timeZone: string): CalendarMonth {
 
 /** The member's entitlement now. `freeMonth` is null unless the free limits apply to them. */
 export async function readPlan(ctx: Context, db: Db, userId: string) {
-  const facts = await readPlanFacts(db, userId);
   const now = ctx.clock.now();
+  const facts = await readPlanFacts(db, userId, now);
   const entitlement = entitlementAt(facts, now);
   const limited = ctx.settings.planLimits && !hasFullAccess(entitlement);
   return { entitlement, freeMonth: limited ? calendarMonth(now, facts.timeZone) : null };
@@ -54,7 +54,7 @@ export async function leftInMonth(ctx: Context, db: Db, userId: string, month: C
   };
 }
 
-export async function readStanding(ctx: Context, userId: string): Promise<PlanStanding> {
+export async function readPlanStanding(ctx: Context, userId: string): Promise<PlanStanding> {
   const { entitlement, freeMonth } = await readPlan(ctx, ctx.db, userId);
   return {
     asOf: ctx.clock.now(),

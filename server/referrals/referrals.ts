@@ -53,8 +53,9 @@ async function referrerOf(db: Db, friendId: string) {
 }
 
 async function isNewcomer(ctx: Context, userId: string): Promise<boolean> {
-  const { signedUpAt, paidPeriods } = await readPlanFacts(ctx.db, userId);
-  return paidPeriods.length === 0 && ctx.clock.now() < trialEnd(signedUpAt);
+  const now = ctx.clock.now();
+  const { signedUpAt, paidPeriods } = await readPlanFacts(ctx.db, userId, now);
+  return paidPeriods.length === 0 && now < trialEnd(signedUpAt);
 }
 
 export async function readReferrals(ctx: Context, userId: string): Promise<MyReferrals> {

@@ -27,7 +27,7 @@ export function createStore(clock: Clock) {
   }
 
   async function entitlementOf(ctx: Context, userId: string) {
-    const facts = await readPlanFacts(ctx.db, userId);
+    const facts = await readPlanFacts(ctx.db, userId, clock.now());
     const paidPeriods = [...facts.paidPeriods, ...receiptsOf(userId)];
     return entitlementAt({ ...facts, paidPeriods }, clock.now());
   }

@@ -14,7 +14,7 @@ export const paidPeriods = pgTable(
     startsAt: instant().notNull(),
     endsAt: instant().notNull(),
   },
-  (period) => [index().on(period.userId)],
+  (period) => [index().on(period.userId, period.endsAt)],
 );
 
 export const proGifts = pgTable(
@@ -42,5 +42,5 @@ export const usage = pgTable(
     /** Set while the model is at work. If the server dies meanwhile, the hold lapses. */
     heldUntil: instant(),
   },
-  (use) => [primaryKey({ columns: [use.userId, use.id] })],
+  (use) => [primaryKey({ columns: [use.userId, use.id] }), index().on(use.userId, use.freeMonth)],
 );

@@ -1,5 +1,6 @@
 import type { Exercise } from "../catalogue/exercise";
 import { Refusal } from "../contract/refusal";
+import { inOrderOf } from "../workouts/order";
 import { MAX_WORKOUT_ITEMS, type WorkoutItem } from "../workouts/workout";
 import { withAssignment, withMember } from "./changes";
 import { requireActingFor, requireHost, requirePresent } from "./guards";
@@ -14,9 +15,7 @@ function requireItem(state: SessionState, itemId: string): SessionItem {
 /** An exercise that was added while the host was dragging keeps its place at the end. */
 export function reorder(state: SessionState, senderId: string, itemIds: string[]): SessionState {
   requireHost(state, senderId);
-  const order = [...itemIds, ...state.items.map(({ id }) => id)];
-  const items = [...state.items].sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
-  return { ...state, items };
+  return { ...state, items: inOrderOf(itemIds, state.items) };
 }
 
 export function swap(

@@ -7,6 +7,7 @@ import { crewMembers, crews } from "../db/tables/crews";
 import { sessions, setLogs } from "../db/tables/session";
 import { workouts } from "../db/tables/workouts";
 import { historyStart } from "../plans/allowances";
+import { titleColumns } from "../workouts/store";
 
 const selectVisibleSession = prepared("history-visible-session", (db) => {
   const userId = sql.placeholder("userId");
@@ -22,7 +23,7 @@ const selectVisibleSession = prepared("history-visible-session", (db) => {
       status: sessions.status,
       startedAt: sessions.startedAt,
       endedAt: sessions.endedAt,
-      workout: { name: workouts.name, split: workouts.split, muscleGroups: workouts.muscleGroups },
+      workout: titleColumns,
     })
     .from(sessions)
     .innerJoin(workouts, eq(workouts.id, sessions.workoutId))

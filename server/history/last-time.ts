@@ -6,6 +6,7 @@ import { placeholderFor, prepared } from "../db/prepared";
 import { exerciseTotals, sessionTotals } from "../db/tables/history";
 import { sessions, setLogs } from "../db/tables/session";
 import { workouts } from "../db/tables/workouts";
+import { titleColumns } from "../workouts/store";
 import { requireVisibleSession } from "./access";
 
 /** How many sessions of the same split are searched for one of the same name. */
@@ -34,7 +35,7 @@ const selectEarlierOfSplit = prepared("history-earlier-of-split", (db) => {
     .select({
       startedAt: earlier.startedAt,
       volumeKg: earlier.volumeKg,
-      workout: { name: workouts.name, split: workouts.split, muscleGroups: workouts.muscleGroups },
+      workout: titleColumns,
     })
     .from(earlier)
     .innerJoin(sessions, eq(sessions.id, earlier.sessionId))

@@ -16,6 +16,7 @@ import { sessions } from "../db/tables/session";
 import { workouts } from "../db/tables/workouts";
 import { lookUpExercises } from "../exercises/lookup";
 import { historyStart } from "../plans/allowances";
+import { titleColumns } from "../workouts/store";
 
 const END_OF_TIME = Date.UTC(9999, 0);
 const LOWEST_ID = "00000000-0000-0000-0000-000000000000";
@@ -60,7 +61,7 @@ function selectPage(db: Db, narrowings: Narrowing[]) {
       status: sessions.status,
       endedAt: sessions.endedAt,
       crewName: crews.name,
-      workout: { name: workouts.name, split: workouts.split, muscleGroups: workouts.muscleGroups },
+      workout: titleColumns,
       lifts: sql<(Effort & { exerciseId: string; sets: number })[]>`(
         select json_agg(
           json_build_object('exerciseId', exercise_id, 'sets', sets, 'actualKg', top_kg, 'reps', top_reps)

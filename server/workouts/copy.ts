@@ -8,17 +8,17 @@ import { insertWorkout, itemsOf } from "./store";
  * and editing a routine never alters history.
  */
 export async function copyWorkout(
-  db: Db,
+  tx: Db,
   request: { workoutId: string; crewId: string; userId: string; now: number },
 ): Promise<string> {
-  const { id, ...source } = await requireWorkout(db, request.workoutId, request.userId);
+  const { id, ...source } = await requireWorkout(tx, request.workoutId, request.userId);
   if (source.crewId !== request.crewId) {
     throw new Refusal("not_found", "That workout belongs to another crew.");
   }
-  const items = await itemsOf(db, [id]);
+  const items = await itemsOf(tx, [id]);
   if (items.length === 0) throw new Refusal("conflict", "Add an exercise first.");
   return insertWorkout(
-    db,
+    tx,
     { ...source, kind: "session", createdBy: request.userId, createdAt: request.now },
     items,
   );

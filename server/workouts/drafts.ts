@@ -6,7 +6,7 @@ import { musclesIn } from "@samebar/core/workouts/splits";
 import { MAX_WORKOUT_ITEMS, type PlannedItem, type Workout } from "@samebar/core/workouts/workout";
 import { and, eq, getTableColumns, gte, isNotNull, isNull, lt, ne, or } from "drizzle-orm";
 import type { Context } from "../context";
-import { requireMember } from "../crews/membership";
+import { requireMember, withCrewLocked } from "../crews/membership";
 import type { Db } from "../db/database";
 import { sessionMembers, sessions } from "../db/tables/session";
 import { workouts } from "../db/tables/workouts";
@@ -29,7 +29,11 @@ export async function storeDraft(
   { items, ...draft }: Draft,
 ): Promise<Workout> {
   const row = { ...draft, kind: "draft" as const, createdBy: userId, createdAt: ctx.clock.now() };
-  const workoutId = await insertWorkout(ctx.db, row, items);
+  const workoutId = await withCrewLocked(ctx.db, draft.crewId, async (tx) => {
+    // The crew may have gone, or lost the member, while the model was at work.
+    await requireMember(tx, draft.crewId, userId);
+    return insertWorkout(tx, row, items);
+  });
   return readWorkout(ctx.db, userId, workoutId);
 }
 

@@ -1,3 +1,4 @@
+import { crewsApi } from "@samebar/core/crews/contract";
 import { plansApi } from "@samebar/core/plans/contract";
 import { DAY, MINUTE } from "@samebar/core/time/durations";
 import { workoutsApi } from "@samebar/core/workouts/contract";
@@ -10,6 +11,7 @@ import {
   type ItemSketch,
 } from "@samebar/dev/testing/workouts";
 import { expect, test } from "vitest";
+import { storeDraft } from "./drafts";
 
 const world = useWorld({ AI_REASONING_EFFORT: "none" });
 
@@ -96,6 +98,14 @@ test.each<[string, ScriptedReply]>([
   expect(world.model.requests).toHaveLength(asked + 1);
   expect((await ada.api(plansApi.standing)).left?.generations).toBe(3);
   expect((await ada.api(workoutsApi.list, { params: { crewId } })).draft).toBeNull();
+});
+
+test("an answer that comes after its crew was deleted is refused plainly", async () => {
+  const { ada, crewId } = await freeMember();
+  const { split, muscleGroups, equipment } = await generateWorkout(ada, crewId);
+  await ada.api(crewsApi.delete, { params: { crewId } });
+  const late = { crewId, split, muscleGroups, equipment, items: GOOD.map(plannedItem) };
+  await expect(storeDraft(world.ctx, ada.id, late)).rejects.toMatchObject({ code: "not_found" });
 });
 
 test("a model that stalls, before its headers or after them, is given up on", async () => {

@@ -6,6 +6,13 @@ import { lookUpExercises } from "../exercises/lookup";
 
 export type WorkoutRow = typeof workouts.$inferSelect;
 
+/** What `workoutTitle` reads. */
+export const titleColumns = {
+  name: workouts.name,
+  split: workouts.split,
+  muscleGroups: workouts.muscleGroups,
+};
+
 /** The items of these workouts, in order. */
 export async function itemsOf(db: Db, workoutIds: string[]) {
   const rows = await db
@@ -21,19 +28,17 @@ export async function itemsOf(db: Db, workoutIds: string[]) {
 }
 
 /** Stores a workout with fresh ids for its items, and gives its id. */
-export function insertWorkout(
-  db: Db,
+export async function insertWorkout(
+  tx: Db,
   workout: typeof workouts.$inferInsert,
   items: readonly PlannedItem[],
 ): Promise<string> {
-  return db.transaction(async (tx) => {
-    const { workoutId } = onlyRow(
-      await tx.insert(workouts).values(workout).returning({ workoutId: workouts.id }),
-    );
-    const rows = items.map(({ exerciseId, sets, reps, pct1rm, restSec }, position) => {
-      return { workoutId, position, exerciseId, sets, reps, pct1rm, restSec };
-    });
-    if (rows.length > 0) await tx.insert(workoutItems).values(rows);
-    return workoutId;
+  const { workoutId } = onlyRow(
+    await tx.insert(workouts).values(workout).returning({ workoutId: workouts.id }),
+  );
+  const rows = items.map(({ exerciseId, sets, reps, pct1rm, restSec }, position) => {
+    return { workoutId, position, exerciseId, sets, reps, pct1rm, restSec };
   });
+  if (rows.length > 0) await tx.insert(workoutItems).values(rows);
+  return workoutId;
 }

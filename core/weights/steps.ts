@@ -4,6 +4,8 @@ import { fromThousandths, toThousandths, type Rack } from "./units";
 
 /** Dumbbells and stacks rise by the gym's steps, whatever plates the member has. */
 const FIXED_STEP = { kg: 2500, lb: 5000 };
+/** Below the first of those steps hang the smallest dumbbells. */
+const SMALL_STEP = { kg: 500, lb: 1000 };
 
 /** In thousandths of the member's unit. Loadable weights are counted from `bar`, or from zero below it. */
 function ladder(loading: Loading, { unit, barKg, minPlateKg }: Rack) {
@@ -28,6 +30,12 @@ export function stepSizeKg(loading: Loading, rack: Rack): number {
 /** The heaviest weight, up to `kg`, that the member can load. */
 export function loadableKg(kg: number, loading: Loading, rack: Rack): number {
   return fromThousandths(ladder(loading, rack).atOrBelow(toThousandths(kg, rack.unit)), rack.unit);
+}
+
+/** As `loadableKg`, for a dumbbell or stack that the usual step would round down to nothing. */
+export function smallWeightKg(kg: number, { unit }: Rack): number {
+  const weight = toThousandths(kg, unit);
+  return fromThousandths(weight - (weight % SMALL_STEP[unit]), unit);
 }
 
 /** The next loadable weight up or down. At a limit, the weight stays. */

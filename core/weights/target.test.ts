@@ -104,6 +104,16 @@ test("dumbbells rise by their own steps, whatever plates the member has", () => 
   expect(plateHintText(30, "each", metric)).toBeNull();
 });
 
+test("a beginner's lightest dumbbells are not rounded down to nothing", () => {
+  expect(targetKg(at(0.65, "each"), estimateKg(2, 12), metric)).toBe(1.5);
+  const inPounds = targetKg(
+    at(0.65, "each"),
+    estimateKg(toKg(5, "lb"), 12),
+    lifterWith("lb", 45, 2.5),
+  );
+  expect(fromKg(inPounds, "lb")).toBe(4);
+});
+
 test.each([
   [100, "per side: 20 + 20"],
   [80, "per side: 25 + 5"],

@@ -1,5 +1,5 @@
 import type { Exercise } from "../catalogue/exercise";
-import { loadableKg } from "./steps";
+import { loadableKg, smallWeightKg } from "./steps";
 import type { Lifter } from "./units";
 
 /**
@@ -14,7 +14,10 @@ export function targetKg(
   if (oneRepMaxKg === null || oneRepMaxKg === undefined) return null;
   const { loading, assistable } = item.exercise;
   const ownKg = loading === "bodyweight" ? lifter.bodyweightKg : 0;
-  const kg = loadableKg(item.pct1rm * oneRepMaxKg - ownKg, loading, lifter);
+  const wantedKg = item.pct1rm * oneRepMaxKg - ownKg;
+  const kg = loadableKg(wantedKg, loading, lifter);
+  if (kg === 0 && (loading === "each" || loading === "single"))
+    return smallWeightKg(wantedKg, lifter);
   // Nothing can make a push-up lighter.
   return assistable ? kg : Math.max(kg, 0);
 }

@@ -4,16 +4,19 @@ import { isoCBOR } from "@simplewebauthn/server/helpers";
 
 const FLAGS = { userPresent: 0x01, userVerified: 0x04, holdsKey: 0x40 };
 
+type Cbor = Parameters<typeof isoCBOR.encode>[0];
+
 interface Circumstances {
   origin?: string;
   rpId?: string;
   userVerified?: boolean;
+  /** Unless the format is "none", the key signs its own attestation. */
+  attestation?: { format: string; certificates?: Uint8Array[] };
 }
 
 const bytesOf = (base64url = "") => new Uint8Array(Buffer.from(base64url, "base64url"));
 const encoded = (bytes: Uint8Array) => Buffer.from(bytes).toString("base64url");
-const cborMap = (...entries: [string | number, Parameters<typeof isoCBOR.encode>[0]][]) =>
-  isoCBOR.encode(new Map(entries));
+const cborMap = (...entries: [string | number, Cbor][]) => isoCBOR.encode(new Map(entries));
 
 /** One ES256 passkey in software, which answers as a phone would for `https://samebar.test`. */
 export function createAuthenticator() {
@@ -43,6 +46,9 @@ export function createAuthenticator() {
     };
   }
 
+  const signature = (authData: Buffer, clientData: Buffer) =>
+    sign("sha256", Buffer.concat([authData, hash("sha256", clientData, "buffer")]), privateKey);
+
   const credential = (response: Record<string, Uint8Array>) => ({
     id: encoded(id),
     rawId: encoded(id),
@@ -62,22 +68,26 @@ export function createAuthenticator() {
         id,
         coseKey,
       ]);
+      const { format, certificates } = circumstances.attestation ?? { format: "none" };
+      const statement = new Map<string, Cbor>();
+      if (format !== "none")
+        statement.set("alg", -7).set("sig", new Uint8Array(signature(withKey, clientData)));
+      if (certificates) statement.set("x5c", certificates);
       return credential({
         clientDataJSON: clientData,
         attestationObject: cborMap(
-          ["fmt", "none"],
-          ["attStmt", new Map<string, string>()],
+          ["fmt", format],
+          ["attStmt", statement],
           ["authData", new Uint8Array(withKey)],
         ),
       });
     },
     get(options: WebAuthnJson, circumstances: Circumstances = {}) {
       const { clientData, authData } = begin("get", options, circumstances);
-      const signed = Buffer.concat([authData, hash("sha256", clientData, "buffer")]);
       return credential({
         clientDataJSON: clientData,
         authenticatorData: authData,
-        signature: sign("sha256", signed, privateKey),
+        signature: signature(authData, clientData),
       });
     },
   };

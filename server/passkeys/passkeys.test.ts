@@ -78,6 +78,20 @@ test("neither a challenge nor a passkey serves a second account", async () => {
   );
 });
 
+test.each(["packed", "android-key"])(
+  "a %s attestation with certificates is refused unread, and a self-signed one is taken",
+  async (format) => {
+    const [member, key] = [await world.member("Ada"), createAuthenticator()];
+    const options = await member.api(passkeysApi.beginAdding);
+    const addWith = (attestation) => add(member, key.create(options, { attestation }));
+    await expect(addWith({ format, certificates: [Uint8Array.of(1)] })).rejects.toThrow(UNVERIFIED);
+
+    // Verifying it would have used the challenge up.
+    await addWith({ format: "packed" });
+    expect(await member.api(passkeysApi.mine)).toHaveLength(1);
+  },
+);
+
 test("a removed passkey says what to do instead", async () => {
   const { member, key } = await memberWithPasskey();
   const [{ id: passkeyId }] = await member.api(passkeysApi.mine);

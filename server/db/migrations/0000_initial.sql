@@ -461,8 +461,10 @@ CREATE INDEX "imports_user_id_created_at_index" ON "imports" USING btree ("user_
 CREATE UNIQUE INDEX "imports_one_running_each" ON "imports" USING btree ("user_id") WHERE "imports"."status" = 'running';--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
-CREATE INDEX "paid_periods_user_id_index" ON "paid_periods" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "paid_periods_user_id_ends_at_index" ON "paid_periods" USING btree ("user_id","ends_at");--> statement-breakpoint
 CREATE INDEX "pro_gifts_user_id_index" ON "pro_gifts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "usage_user_id_free_month_index" ON "usage" USING btree ("user_id","free_month");--> statement-breakpoint
+CREATE INDEX "lifts_of_own_exercises" ON "lifts" USING btree ("exercise_id") WHERE length(exercise_id) = 36;--> statement-breakpoint
 CREATE INDEX "one_rep_max_entries_user_id_exercise_id_index" ON "one_rep_max_entries" USING btree ("user_id","exercise_id");--> statement-breakpoint
 CREATE INDEX "personal_records_user_id_exercise_id_achieved_at_index" ON "personal_records" USING btree ("user_id","exercise_id","achieved_at");--> statement-breakpoint
 CREATE INDEX "personal_records_session_id_user_id_index" ON "personal_records" USING btree ("session_id","user_id");--> statement-breakpoint
@@ -478,6 +480,7 @@ CREATE UNIQUE INDEX "set_logs_identity" ON "set_logs" USING btree ("session_id",
 CREATE INDEX "set_logs_user_id_exercise_id_done_at_index" ON "set_logs" USING btree ("user_id","exercise_id","done_at");--> statement-breakpoint
 CREATE INDEX "set_logs_unsettled" ON "set_logs" USING btree ("user_id") WHERE not "set_logs"."settled";--> statement-breakpoint
 CREATE INDEX "workout_items_workout_id_index" ON "workout_items" USING btree ("workout_id");--> statement-breakpoint
+CREATE INDEX "workout_items_of_own_exercises" ON "workout_items" USING btree ("exercise_id") WHERE length(exercise_id) = 36;--> statement-breakpoint
 CREATE INDEX "workouts_crew_id_kind_index" ON "workouts" USING btree ("crew_id","kind");--> statement-breakpoint
 CREATE INDEX "workouts_created_by_index" ON "workouts" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "workouts_outside_sessions" ON "workouts" USING btree ("created_at") WHERE "workouts"."kind" <> 'session';

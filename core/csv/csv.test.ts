@@ -42,3 +42,10 @@ test("numbers are read with either decimal mark", () => {
   expect(readDecimal("1,000", ".")).toBe(1000);
   for (const cell of ["", "NA", "-", "1.2.3", "0x10", "e5"]) expect(readDecimal(cell)).toBeNull();
 });
+
+test("a spreadsheet's empty tail is ignored, and an endless gap or line is refused", () => {
+  const [top, gap] = ["site_name;town\nIron;Sale\n", ";\n".repeat(1_000_000)];
+  expect(read(top + gap)).toEqual([[2, "Iron", "Sale"]]);
+  expect(() => read(`${top}${gap}Anvil;Sale`)).toThrow("empty rows");
+  expect(() => read(`${top}"Anvil${gap}Sale`)).toThrow("Line 3 never ends");
+});

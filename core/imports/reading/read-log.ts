@@ -60,9 +60,8 @@ async function readRows(table: Table<Layout>, assumedUnit: Unit, pace: Pace) {
 
   const decimals = watchDecimalMark();
   const waiting: Cells[] = [];
-  let rows = 0;
   for (const row of table.rows) {
-    requireAtMost(MAX_ROWS, ++rows, "rows");
+    requireAtMost(MAX_ROWS, row.line, "rows");
     const cells = cellsOf(row, table);
     if (decimals.isPlain(cells.get("weight"))) take(cells);
     else waiting.push(cells);

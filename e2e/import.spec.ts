@@ -4,7 +4,7 @@ import type { Page } from "@playwright/test";
 import { MAX_FILE_BYTES } from "@samebar/core/imports/limits";
 import { BENCH, enterOneRepMaxes } from "@samebar/dev/testing/lifters";
 import { plannedItem } from "@samebar/dev/testing/workouts";
-import { button } from "./support/live";
+import { button, group, tap } from "./support/controls";
 import { expect, test } from "./support/test";
 import { pickExercise, weightOf } from "./support/workouts";
 
@@ -15,7 +15,7 @@ async function chooseFile(phone: Page, name: string, content?: string): Promise<
   const path = content ? test.info().outputPath(name) : join(FIXTURES, name);
   if (content) await writeFile(path, content);
   const chooser = phone.waitForEvent("filechooser");
-  await button(phone, "Choose a file").click();
+  await tap(phone, "Choose a file");
   await (await chooser).setFiles(path);
 }
 
@@ -28,9 +28,9 @@ test("import: a Strong export sets the weights of the first generated workout", 
   const crewId = await world.crew(ada, await world.member("Ben"));
   const phone = await openPhone(ada, "/setup/lifts");
 
-  await button(phone, /Import your history/).click();
+  await tap(phone, /Import your history/);
   await chooseFile(phone, "strong-warmups-rest-timers.csv");
-  await expect(phone.getByRole("group", { name: "What comes in" })).toContainText(
+  await expect(group(phone, "What comes in")).toContainText(
     /2Workouts8Sets.*2 Mar 2026 to 5 Mar 2026/,
   );
   await expect(button(phone, "Import 2 workouts")).toBeDisabled();
@@ -38,12 +38,12 @@ test("import: a Strong export sets the weights of the first generated workout", 
   await expect(phone.getByText("Rest timers and notes")).toBeVisible();
   await expect(phone.getByRole("switch", { name: "Barbell bench press" })).toBeChecked();
 
-  await button(phone, /^Squat \(Barbell\)/).click();
-  await button(phone, "Choose another exercise").click();
+  await tap(phone, /^Squat \(Barbell\)/);
+  await tap(phone, "Choose another exercise");
   await pickExercise(phone, "Barbell front squat");
-  await button(phone, "Import 2 workouts").click();
-  await expect(phone.getByRole("group", { name: "Imported" })).toContainText("8Sets");
-  await button(phone, "Done").click();
+  await tap(phone, "Import 2 workouts");
+  await expect(group(phone, "Imported")).toContainText("8Sets");
+  await tap(phone, "Done");
   await expect(phone.getByText("1RM 192.5 lb")).toBeVisible();
 
   const items = [
@@ -54,7 +54,7 @@ test("import: a Strong export sets the weights of the first generated workout", 
   world.model.replyNext({ json: { items: items.map(plannedItem) } });
   await phone.goto(`/generate?crewId=${crewId}`);
   await phone.getByRole("radio", { name: "Full body" }).click();
-  await button(phone, "Generate").click();
+  await tap(phone, "Generate");
   await expect(weightOf(phone, "Barbell bench press", "Ada")).toContainText("140 lb");
   await expect(weightOf(phone, "Barbell front squat", "Ada")).toContainText("205 lb");
 });
@@ -67,7 +67,7 @@ test("import: a wrong file is refused, an entered 1RM stays, nothing doubles, an
   const ada = await world.member("Ada");
   await enterOneRepMaxes(ada, { [BENCH]: 100 });
   const phone = await openPhone(ada, "/history");
-  await button(phone, /^Import/).click();
+  await tap(phone, /^Import/);
 
   await chooseFile(phone, "bank.csv", "Date,Payee,Amount\n2026-01-05,Gym,30");
   await expect(phone.getByText("This file isn't a workout export.")).toBeVisible();
@@ -82,17 +82,17 @@ test("import: a wrong file is refused, an entered 1RM stays, nothing doubles, an
   const bench = phone.getByRole("switch", { name: "Barbell bench press" });
   await expect(bench).toContainText("Replaces your 100 kg");
   await expect(bench).not.toBeChecked();
-  await button(phone, "Import 2 workouts").click();
-  await button(phone, "Done").click();
+  await tap(phone, "Import 2 workouts");
+  await tap(phone, "Done");
   await phone.getByText("Late push").click();
-  await expect(phone.getByRole("group", { name: "Totals" })).toContainText("53 min");
+  await expect(group(phone, "Totals")).toContainText("53 min");
 
   await phone.goto("/import");
   await chooseFile(phone, "hevy-lb.csv");
   await expect(phone.getByText("Nothing new")).toBeVisible();
-  await button(phone, "Choose another file").click();
-  await button(phone, "Undo hevy-lb.csv").click();
-  await button(phone, "Undo import").click();
+  await tap(phone, "Choose another file");
+  await tap(phone, "Undo hevy-lb.csv");
+  await tap(phone, "Undo import");
   await expect(phone.getByText("Your imports")).toBeHidden();
   await phone.goto("/history");
   await expect(phone.getByText("No sessions yet")).toBeVisible();

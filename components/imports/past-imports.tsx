@@ -2,7 +2,6 @@ import { importsApi, type HistoryImport } from "@samebar/core/imports/contract";
 import { countOf } from "@samebar/core/text/count";
 import FileDown from "lucide-react-native/icons/file-down";
 import { useState } from "react";
-import { joinFacts } from "@/components/history/facts";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
@@ -11,6 +10,7 @@ import { Loaded } from "@/components/ui/loaded";
 import { toast } from "@/components/ui/toast";
 import { useAction, useRead } from "@/data/requests";
 import { formatDate } from "@/lib/dates";
+import { joinFacts } from "@/lib/facts";
 
 export function PastImports() {
   const list = useRead(importsApi.list);

@@ -11,18 +11,10 @@ interface SwitchRowProps extends Pick<RowContentProps, "title" | "subtitle" | "i
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
-  /** Spoken in place of the title. */
-  "aria-label"?: string;
 }
 
 /** The whole row is the switch. */
-export function SwitchRow({
-  value,
-  onChange,
-  disabled,
-  "aria-label": label,
-  ...content
-}: SwitchRowProps) {
+export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowProps) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(value ? THUMB_TRAVEL : 0, SPRING) }],
   }));
@@ -31,7 +23,7 @@ export function SwitchRow({
       checked={value}
       onCheckedChange={onChange}
       disabled={disabled}
-      aria-label={label ?? content.title}
+      aria-label={content.title}
       accessibilityHint={content.subtitle}
       className={cn(ROW_LAYOUT, "active:opacity-70", disabled && "opacity-40")}
     >

@@ -25,6 +25,9 @@ export const EQUIPMENT_LABELS: Record<Equipment, string> = {
 };
 
 /** "Back · Barbell". */
-export function describeExercise({ primaryMuscle, equipment }: Exercise): string {
+export function describeExercise({
+  primaryMuscle,
+  equipment,
+}: Pick<Exercise, "primaryMuscle" | "equipment">): string {
   return `${MUSCLE_LABELS[primaryMuscle]} · ${EQUIPMENT_LABELS[equipment]}`;
 }

@@ -14,6 +14,7 @@ import { refreshInSessions } from "../session/crew-changes";
 import { planImport } from "./plan";
 import { storeExercises } from "./store-exercises";
 import { storeWorkouts } from "./store-workouts";
+import { GENTLE_STRIDE } from "./turns";
 
 export interface Run extends Decisions {
   importId: string;
@@ -21,8 +22,9 @@ export interface Run extends Decisions {
   log: TrainingLog;
 }
 
-/** Working out records takes the rest. */
-const SHARE_OF_STORING = 0.7;
+// Adding up each session takes the rest.
+const SHARE_OF_STORING = 0.45;
+const SHARE_OF_RECORDS = 0.5;
 const PROGRESS_STEP = 0.05;
 
 async function storeOneRepMaxes(
@@ -70,7 +72,8 @@ async function store(ctx: Context, tx: Db, run: Run): Promise<void> {
     await report((SHARE_OF_STORING * stored) / sets);
   }
   const oneRepMaxEntryIds = await storeOneRepMaxes(tx, run, exercises, now);
-  if (sets > 0) await rebuildMember(tx, userId);
+  const afterLift = (share: number) => report(SHARE_OF_STORING + SHARE_OF_RECORDS * share);
+  if (sets > 0) await rebuildMember(tx, userId, { ...GENTLE_STRIDE, afterLift });
 
   const matches = [...exercises].map(([name, { id }]) => ({ name, exerciseId: id }));
   const added = { workouts, sets, matches, createdExerciseIds, oneRepMaxEntryIds };

@@ -12,7 +12,7 @@ import { workoutItems, workouts } from "../db/tables/workouts";
 import { listWeighIns } from "../records/weigh-ins";
 import { gentlePace } from "./turns";
 
-const SETS_PER_BATCH = 150;
+const SETS_PER_BATCH = 100;
 
 interface Destination {
   importId: string;

@@ -2,9 +2,11 @@ import { setTimeout as pause } from "node:timers/promises";
 import { Refusal } from "@samebar/core/contract/refusal";
 import type { Pace } from "@samebar/core/imports/log";
 import type { Context } from "../context";
+import type { Stride } from "../records/rebuild";
 
 const WORK_MS = 0.5;
 const REST_MS = 1;
+const REST_AFTER_STEP_MS = 8;
 const MOST_AT_ONCE = 4;
 
 /** Rests after every short stretch of work, so that a live session's set hardly waits for it. */
@@ -16,6 +18,11 @@ export function gentlePace(): Pace {
   };
   return () => (performance.now() - restedAt > WORK_MS ? rest() : undefined);
 }
+
+export const GENTLE_STRIDE: Stride = {
+  setsPerStep: 100,
+  afterStep: () => pause(REST_AFTER_STEP_MS),
+};
 
 const underWay = new WeakMap<Context, number>();
 

@@ -12,7 +12,7 @@ import { rebuildMember } from "../records/rebuild";
 import { lockMember } from "../records/standings";
 import { refreshInSessions } from "../session/crew-changes";
 import { listImports, stillRunning } from "./imports";
-import { takeTurn } from "./turns";
+import { GENTLE_STRIDE, takeTurn } from "./turns";
 
 const SESSIONS_PER_STEP = 100;
 
@@ -82,7 +82,7 @@ async function remove(tx: Db, userId: string, importId: string): Promise<void> {
   const [removed] = await tx.delete(imports).where(eq(imports.id, importId)).returning();
   if (!removed) return;
   await tx.delete(oneRepMaxEntries).where(inArray(oneRepMaxEntries.id, removed.oneRepMaxEntryIds));
-  await rebuildMember(tx, userId);
+  await rebuildMember(tx, userId, GENTLE_STRIDE);
   await archiveUnused(tx, userId, removed.createdExerciseIds);
 }
 

@@ -1,11 +1,10 @@
 import type { Exercise } from "@samebar/core/catalogue/exercise";
-import { EQUIPMENT_LABELS, MUSCLE_LABELS } from "@samebar/core/catalogue/labels";
+import { describeExercise } from "@samebar/core/catalogue/labels";
 import type { Match } from "@samebar/core/imports/contract";
 import { countOf } from "@samebar/core/text/count";
 import { useState } from "react";
 import { EQUIPMENT_ICONS } from "@/components/exercises/equipment-icons";
 import { ExercisePicker } from "@/components/exercises/exercise-picker";
-import { joinFacts } from "@/components/history/facts";
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { ListRow } from "@/components/ui/list-row";
@@ -49,10 +48,7 @@ export function MatchSheet({
         <ListRow
           icon={EQUIPMENT_ICONS[target.equipment]}
           title={target.name}
-          subtitle={joinFacts(
-            MUSCLE_LABELS[target.primaryMuscle],
-            EQUIPMENT_LABELS[target.equipment],
-          )}
+          subtitle={describeExercise(target)}
           value={!exercise && <Badge label="Your own" />}
         />
       </Sheet>

@@ -3,11 +3,11 @@ import type { Match } from "@samebar/core/imports/contract";
 import { countOf } from "@samebar/core/text/count";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import { useState } from "react";
-import { joinFacts } from "@/components/history/facts";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { joinFacts } from "@/lib/facts";
 import { MatchSheet } from "./match-sheet";
 import { ShortList } from "./short-list";
 

@@ -1,16 +1,17 @@
 import type { Proposal } from "@samebar/core/imports/proposals";
-import { estimateParts, formatEstimate, formatSet } from "@samebar/core/weights/format";
+import { formatEstimate, formatSet } from "@samebar/core/weights/format";
 import Gauge from "lucide-react-native/icons/gauge";
-import { joinFacts } from "@/components/history/facts";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
-import { Figure } from "@/components/ui/figure";
 import { useMe } from "@/data/provider";
 import { formatDate } from "@/lib/dates";
+import { joinFacts } from "@/lib/facts";
 import { ShortList } from "./short-list";
+
+const NO_BREAK_SPACE = "\u00A0";
 
 interface ProposalsCardProps {
   proposals: Proposal[];
@@ -65,20 +66,8 @@ function ProposalRow({ proposal, ...toggle }: ProposalRowProps) {
   const { exercise, valueKg, at, replacesKg } = proposal;
   const basis = joinFacts(formatSet(proposal, unit, exercise.loading), formatDate(at));
   const replaces = replacesKg === null ? "" : `\nReplaces your ${formatEstimate(replacesKg, unit)}`;
+  const value = formatEstimate(valueKg, unit).replace(" ", NO_BREAK_SPACE);
   return (
-    <SwitchRow
-      {...toggle}
-      title={exercise.name}
-      aria-label={`${exercise.name}, ${formatEstimate(valueKg, unit)}`}
-      subtitle={basis + replaces}
-      leading={
-        <Figure
-          size="lead"
-          value={estimateParts(valueKg, unit).figure}
-          label={unit}
-          className="min-w-14 items-center rounded-xl bg-inset px-1 py-1"
-        />
-      }
-    />
+    <SwitchRow {...toggle} title={joinFacts(exercise.name, value)} subtitle={basis + replaces} />
   );
 }

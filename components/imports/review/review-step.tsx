@@ -58,7 +58,7 @@ export function ReviewStep({
   );
 
   return (
-    <Screen title="Check your import" back={back} footer={footer}>
+    <Screen title="Review import" back={back} footer={footer}>
       <SummaryCard fileName={fileName} preview={preview} hasDates={!open.includes("dateOrder")} />
       <QuestionsCard
         questions={questions}

@@ -8,6 +8,7 @@ import type { Field } from "./formats";
 import type { Layout } from "./layout";
 
 const MOST_COMMAS_IN_NAME = 8;
+const UNIT_AFTER_WEIGHT = /\s?(kgs?|lbs?)$/i;
 
 /** A row by its fields. One that the file lacks is empty. */
 export interface Cells {
@@ -63,9 +64,12 @@ export function cellsOf(row: Row, table: Table<Layout>): Cells {
   const weight = (columns.weight ?? []).reduce((rounder, column) =>
     decimalsIn(cells[column]) < decimalsIn(cells[rounder]) ? column : rounder,
   );
+  const [amount = "", ownUnit = ""] = (cells[weight] ?? "").split(UNIT_AFTER_WEIGHT);
   const get = (field: Field) => {
-    const column = field === "weight" ? weight : columns[field]?.[0];
+    const column = columns[field]?.[0];
+    if (field === "weight") return amount;
     return column === undefined ? "" : (cells[column] ?? "");
   };
-  return { line: row.line, get, unit: unitIn(get("unit")) ?? unitIn(table.names[weight] ?? "") };
+  const unit = unitIn(ownUnit || get("unit")) ?? unitIn(table.names[weight] ?? "");
+  return { line: row.line, get, unit };
 }

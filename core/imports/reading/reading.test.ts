@@ -104,6 +104,15 @@ test("dates that read both ways are a question, unless another date settles it",
   await expect(readLog(mixed)).rejects.toThrow(/line 2 has the day first.*line 3 the month/);
 });
 
+test("a unit after a weight is that weight's", async () => {
+  const log = await readLog(strong("2026-01-05;Squat;62,5 kg;5", "2026-01-05;Squat;135lbs;5"));
+  expect(setsOf(log)).toMatchObject([
+    { weight: 62.5, unit: "kg" },
+    { weight: 135, unit: "lb" },
+  ]);
+  expect(log.questions.unit).toBeUndefined();
+});
+
 test("a weight with three digits after its mark goes by the file's other weights", async () => {
   const weightBeside = async (other) =>
     setsOf(await readLog(strong("2026-01-05;Leg Press;1,025;5", `2026-01-05;Curl;${other};5`)))[0]

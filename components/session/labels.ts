@@ -1,10 +1,5 @@
 import type { Exercise } from "@samebar/core/catalogue/exercise";
-import type { SetRef } from "@samebar/core/session/set";
 import type { SessionItem } from "@samebar/core/session/state";
-
-export function setName({ setNo, warmUp }: Pick<SetRef, "setNo" | "warmUp">): string {
-  return `${warmUp ? "Warm-up" : "Set"} ${setNo}`;
-}
 
 /** What a set was lifted as, which after a swap is not the item's exercise. */
 export function exerciseOf(item: SessionItem, set: { exerciseId: string }): Exercise {

@@ -1,4 +1,5 @@
 import { findInCatalogue } from "@samebar/core/catalogue/catalogue";
+import { setName } from "@samebar/core/session/set-names";
 import { formatSet } from "@samebar/core/weights/format";
 import { useState } from "react";
 import { Button } from "@/components/ui/button";
@@ -9,7 +10,6 @@ import { useRefusedSets, useSessions } from "@/data/session/hooks";
 import type { RefusedSet } from "@/data/session/shown";
 import { SetFields } from "./entry/set-fields";
 import { useSetDraft } from "./entry/use-set-draft";
-import { setName } from "./labels";
 
 // The session may be long over, so the set itself has to tell how its weight reads.
 const loadingOf = ({ set }: RefusedSet) =>

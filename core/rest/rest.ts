@@ -19,6 +19,13 @@ export type RestTimerState = z.infer<typeof restTimerState>;
 
 export const NOT_RESTING: RestTimerState = { afterSet: null, rest: null };
 
+export function restMsAfter(
+  { warmUp }: { warmUp: boolean },
+  { restSec }: { restSec: number },
+): number {
+  return (warmUp ? Math.min(restSec, LONGEST_WARM_UP_REST_SEC) : restSec) * SECOND;
+}
+
 export function restLeftMs({ startedAt, endsAt }: Rest, now: number): number {
   return Math.max(endsAt - Math.max(now, startedAt), 0);
 }
@@ -54,7 +61,6 @@ export function followSets(
   const item = session.items.find(({ id }) => id === latest.itemId);
   if (wasUndone || !hasSetsLeft || !item) return { afterSet, rest: null };
 
-  const seconds = latest.warmUp ? Math.min(item.restSec, LONGEST_WARM_UP_REST_SEC) : item.restSec;
   const startedAt = Math.min(latest.doneAt, now);
-  return { afterSet, rest: { startedAt, endsAt: startedAt + seconds * SECOND } };
+  return { afterSet, rest: { startedAt, endsAt: startedAt + restMsAfter(latest, item) } };
 }

@@ -1,5 +1,6 @@
 import type { Exercise } from "@samebar/core/catalogue/exercise";
 import { setKey, type LoggedSet } from "@samebar/core/session/set";
+import { setName } from "@samebar/core/session/set-names";
 import { formatWeight } from "@samebar/core/weights/format";
 import { loadKg, needsConfirmation } from "@samebar/core/weights/load";
 import { useState } from "react";
@@ -11,7 +12,6 @@ import {
   type SetDraft,
   type SetResult,
 } from "@/components/session/entry/use-set-draft";
-import { setName } from "@/components/session/labels";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { toast } from "@/components/ui/toast";

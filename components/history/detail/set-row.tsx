@@ -1,10 +1,10 @@
 import type { Loading } from "@samebar/core/catalogue/exercise";
 import type { SessionLog } from "@samebar/core/history/session-log";
 import { setKey, type LoggedSet } from "@samebar/core/session/set";
+import { setName } from "@samebar/core/session/set-names";
 import { formatSet } from "@samebar/core/weights/format";
 import Pencil from "lucide-react-native/icons/pencil";
 import { Pressable, View } from "react-native";
-import { setName } from "@/components/session/labels";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";

@@ -1,5 +1,6 @@
 import type { PlannedSet } from "@samebar/core/session/next-set";
 import type { LoggedSet } from "@samebar/core/session/set";
+import { setName } from "@samebar/core/session/set-names";
 import { findMember, type SessionItem } from "@samebar/core/session/state";
 import { countOf } from "@samebar/core/text/count";
 import { formatSet } from "@samebar/core/weights/format";
@@ -11,7 +12,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
 import { cn } from "@/lib/cn";
-import { exerciseOf, setName } from "../labels";
+import { exerciseOf } from "../labels";
 import { useLive } from "../use-live";
 
 interface SetLineProps {

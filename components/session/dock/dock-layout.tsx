@@ -1,4 +1,5 @@
 import { latestSet } from "@samebar/core/session/focus";
+import { setName } from "@samebar/core/session/set-names";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
@@ -7,7 +8,6 @@ import { IconButton } from "@/components/ui/icon-button";
 import { toast } from "@/components/ui/toast";
 import { useAccount } from "@/data/provider";
 import { useSessions } from "@/data/session/hooks";
-import { setName } from "../labels";
 import { useLive, useSessionId } from "../use-live";
 import { RestBar } from "./rest-bar";
 

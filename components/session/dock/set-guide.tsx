@@ -2,6 +2,7 @@ import { changeText } from "@samebar/core/one-bar/change";
 import type { NextChange } from "@samebar/core/one-bar/next-changes";
 import { findExercise } from "@samebar/core/session/focus";
 import type { PlannedSet } from "@samebar/core/session/next-set";
+import { setPlace } from "@samebar/core/session/set-names";
 import type { LifterRow } from "@samebar/core/session/view";
 import { formatWeight } from "@samebar/core/weights/format";
 import { plateHintText } from "@samebar/core/weights/plates";
@@ -11,7 +12,6 @@ import { Text } from "@/components/ui/text";
 import { useServices } from "@/hooks/use-services";
 import { AssistChoice } from "../entry/set-fields";
 import type { SetDraft } from "../entry/use-set-draft";
-import { setName } from "../labels";
 import { useLive } from "../use-live";
 import { useNextChange } from "../use-next-changes";
 import { BarChange, LoadedBar } from "./plates";
@@ -51,13 +51,12 @@ export function SetGuide({ row, set, draft }: SetGuideProps) {
   const { weightKg, loading, unit } = draft;
   const change = useNextChange(set, weightKg);
   const isMyTurn = useIsMyTurn(set);
-  const warmUps = row.warmUps.length + row.toCome.filter(({ warmUp }) => warmUp).length;
 
   return (
     <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
       <View className="shrink grow basis-[6.5rem]">
         <Text variant="overline" tone="muted">
-          {`${setName(set)} of ${set.warmUp ? warmUps : row.plannedSets}`}
+          {setPlace(set, row)}
           {isMyTurn && <Text tone="accent"> · Your turn</Text>}
         </Text>
         <Text variant="label" tabular>

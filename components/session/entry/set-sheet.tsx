@@ -1,5 +1,6 @@
 import type { PlannedSet } from "@samebar/core/session/next-set";
 import { setKey, type LoggedSet } from "@samebar/core/session/set";
+import { setName } from "@samebar/core/session/set-names";
 import type { SessionItem } from "@samebar/core/session/state";
 import type { LifterRow } from "@samebar/core/session/view";
 import { plateHintText } from "@samebar/core/weights/plates";
@@ -9,7 +10,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useUnsavedText } from "@/components/ui/unsaved-text";
 import { useSessions } from "@/data/session/hooks";
-import { exerciseOf, setName } from "../labels";
+import { exerciseOf } from "../labels";
 import { useSessionId } from "../use-live";
 import { useLogSet } from "../use-log-set";
 import { RpeChoice } from "./rpe-choice";

@@ -7,6 +7,7 @@ import type { Files, Sharing } from "./files";
 import type { Locator, MapView } from "./location";
 import type { Passkeys } from "./passkeys";
 import type { KeyValueStore, TokenStore } from "./storage";
+import type { Watch } from "./watch";
 
 /** Everything outside the app's own code. An entry point builds this and hands it in. */
 export interface Services {
@@ -23,6 +24,8 @@ export interface Services {
   passkeys: Passkeys;
   /** Absent where no map can be drawn, such as Android without a Google Maps key. */
   MapView?: MapView;
+  /** Absent in Expo Go, which cannot load the native module. */
+  watch?: Watch;
   billing?: Billing;
   notifier?: Pick<Notifier, "register">;
 }

@@ -12,7 +12,7 @@ const FACTS = [
   {
     icon: Database,
     title: "What we store",
-    text: "Your e-mail address, profile and settings; your crews, sets, records and notes; your gym, plan and referrals; your passkeys and the names of your devices. Heart rate is stored only if you allow it on your watch. Of a file that you import we keep its name and the sets. There are no ads and no trackers.",
+    text: "Your e-mail address, profile and settings; your crews, sets, records and notes; your gym, plan and referrals; your passkeys and the names of your devices. Only if you allow health access do we store your heart rate with each set, and save your workouts to your phone's health app. Of a file that you import we keep its name and the sets. There are no ads and no trackers.",
   },
   {
     icon: Lock,

@@ -4,6 +4,7 @@ import { memo, useDeferredValue, useEffect } from "react";
 import { ScrollView } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
+import { useShowOnWatch } from "@/components/watch/use-watch";
 import { useServices } from "@/hooks/use-services";
 import { CrewRows } from "./crew/crew-rows";
 import { MySetsCard } from "./crew/my-sets-card";
@@ -28,6 +29,7 @@ export function LiveScreen() {
 
 function ShownExercise() {
   const { item, isAway, show } = useShownItem();
+  useShowOnWatch(item?.id ?? null);
   // On a change of exercise the dock answers the tap at once, and the larger part above follows.
   const itemAbove = useDeferredValue(item);
   if (!item || !itemAbove) return null;

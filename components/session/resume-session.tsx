@@ -1,11 +1,13 @@
 import { router, usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
+import { useWatch } from "@/components/watch/use-watch";
 import { useMySessionId } from "@/data/session/hooks";
 import { useRestTimer } from "./use-rest-timer";
 
-/** Starts the set queue and the rest timer, and opens the app into the session that I am in. */
+/** Starts the set queue, the rest timer and the watch, and opens the app into my session. */
 export function ResumeSession() {
   useRestTimer();
+  useWatch();
   const sessionId = useMySessionId();
   const pathname = usePathname();
   const hasDecided = useRef(false);

@@ -3,6 +3,7 @@ import BicepsFlexed from "lucide-react-native/icons/biceps-flexed";
 import Dumbbell from "lucide-react-native/icons/dumbbell";
 import Flame from "lucide-react-native/icons/flame";
 import ListPlus from "lucide-react-native/icons/list-plus";
+import Watch from "lucide-react-native/icons/watch";
 import Weight from "lucide-react-native/icons/weight";
 import { useState } from "react";
 import { RackSheet } from "@/components/account/rack-sheet";
@@ -21,6 +22,7 @@ export function TrainingGroup() {
         href="/strength"
       />
       <LinkRow icon={ListPlus} title="Your exercises" href="/settings/exercises" />
+      <LinkRow icon={Watch} title="Watch and health" href="/settings/watch" />
       <PreferenceRow
         preference="warmUpSets"
         icon={Flame}

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { HeartRate } from "@/components/watch/heart-rate";
 import { useNow } from "@/hooks/use-now";
 import { useServices } from "@/hooks/use-services";
 import { formatCountdown } from "@/lib/dates";
@@ -27,7 +28,10 @@ export const RestBar = memo(function RestBar({ restSec }: { restSec: number }) {
           >{`${formatCountdown(restSec * SECOND)} rest between sets`}</Text>
         </View>
       )}
-      {rest && <RestControls />}
+      <View className="flex-row items-center">
+        {rest && <RestControls />}
+        <HeartRate />
+      </View>
     </View>
   );
 });

@@ -6,6 +6,7 @@ import { files, sharing } from "./files";
 import { locator } from "./locator";
 import { passkeys } from "./passkeys";
 import { storage, tokenStore } from "./storage";
+import { watch } from "./watch/service";
 
 declare global {
   interface Window {
@@ -26,5 +27,6 @@ export const browserServices: Services = {
   sharing,
   locator,
   passkeys,
+  watch,
   MapView: DrawnMap,
 };

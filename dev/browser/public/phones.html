@@ -14,7 +14,7 @@
       }
       main {
         display: flex;
-        gap: 32px;
+        gap: 16px;
         justify-content: safe center;
         align-items: center;
         min-height: 100vh;
@@ -27,13 +27,21 @@
         border: 8px solid #000;
         border-radius: 36px;
       }
+      iframe[name$="watch"] {
+        width: 232px;
+        height: 340px;
+        border: 0;
+        border-radius: 0;
+      }
     </style>
   </head>
   <body>
     <main>
       <!-- A frame's name gives it storage of its own, and so its own account. -->
+      <iframe name="left-watch" title="Left watch" src="/watch-face?phone=left"></iframe>
       <iframe name="left" title="Left phone" src="/"></iframe>
       <iframe name="right" title="Right phone" src="/"></iframe>
+      <iframe name="right-watch" title="Right watch" src="/watch-face?phone=right"></iframe>
     </main>
   </body>
 </html>

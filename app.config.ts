@@ -32,8 +32,17 @@ export default {
   ios: {
     bundleIdentifier: appId,
     buildNumber,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
-    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+    entitlements: {
+      "com.apple.developer.healthkit": true,
+      "com.apple.developer.usernotifications.time-sensitive": true,
+    },
+    infoPlist: {
+      NSHealthShareUsageDescription:
+        "Samebar shows your heart rate while you lift and keeps it with each set. Your crew never sees it.",
+      NSHealthUpdateUsageDescription: "Samebar saves your finished workouts to Health.",
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: COLLECTED_DATA.map((kind) => ({
@@ -54,7 +63,10 @@ export default {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
     },
-    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    permissions: [
+      "android.permission.SCHEDULE_EXACT_ALARM",
+      "android.permission.health.WRITE_EXERCISE",
+    ],
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
@@ -90,6 +102,18 @@ export default {
     ["react-native-maps", { androidGoogleMapsApiKey }],
     ["./config/with-app-links", { paths: ["/join/", "/refer/"] }],
     ["./config/with-storage-size", { megabytes: 64 }],
+    // Health Connect's library needs Android 8.
+    ["expo-build-properties", { android: { minSdkVersion: 26 } }],
+    ["@bacons/apple-targets", { root: "./watch" }],
+    [
+      "./config/with-wear-app",
+      {
+        drawables: {
+          launcher_logo: "./assets/adaptive-icon.png",
+          status_logo: "./assets/notification-icon.png",
+        },
+      },
+    ],
   ],
   extra: { hasGoogleMapsKey: Boolean(androidGoogleMapsApiKey) },
 } satisfies ExpoConfig;

@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import plist from "@expo/plist";
 import { AndroidConfig } from "expo/config-plugins";
@@ -26,6 +26,7 @@ describe("Android", async () => {
       "INTERNET",
       "SCHEDULE_EXACT_ALARM",
       "VIBRATE",
+      "health.WRITE_EXERCISE",
     ]);
     expect(permissions("remove")).toEqual([
       "READ_EXTERNAL_STORAGE",
@@ -65,6 +66,16 @@ describe("Android", async () => {
   test("has room for the cache and the set queue", async () => {
     expect(await read("android/gradle.properties")).toMatch(/^AsyncStorage_db_size_in_MB=64$/m);
   });
+
+  test("includes the Wear OS app with its icons, and is new enough for Health Connect", async () => {
+    const [, wear] = (await read("android/settings.gradle")).match(/':wear'.*rootDir, '(.*)'/);
+    expect(await read(`android/${wear}/build.gradle`)).toContain("com.android.application");
+    expect(await readdir(join(folder, "android/wear-res/drawable-nodpi"))).toEqual([
+      "launcher_logo.png",
+      "status_logo.png",
+    ]);
+    expect(await read("android/gradle.properties")).toMatch(/^android.minSdkVersion=26$/m);
+  });
 });
 
 describe("iOS", async () => {
@@ -73,7 +84,11 @@ describe("iOS", async () => {
 
   test("asks only for permissions that the app uses, in its own words", () => {
     const purposes = Object.keys(info).filter((key) => key.endsWith("UsageDescription"));
-    expect(purposes).toEqual(["NSLocationWhenInUseUsageDescription"]);
+    expect(purposes.sort()).toEqual([
+      "NSHealthShareUsageDescription",
+      "NSHealthUpdateUsageDescription",
+      "NSLocationWhenInUseUsageDescription",
+    ]);
     for (const purpose of purposes) expect(info[purpose]).toMatch(/^Samebar /);
   });
 
@@ -86,13 +101,29 @@ describe("iOS", async () => {
     });
   });
 
-  test("is entitled to the server's links and passkeys, and to alerts that pass Focus", () => {
+  test("embeds the watch app, which may run workouts and gives the phone's reasons", async () => {
+    const project = await read("ios/Samebar.xcodeproj/project.pbxproj");
+    expect(project).toContain("Embed Watch Content");
+    expect(project).toContain("PRODUCT_BUNDLE_IDENTIFIER = app.samebar.watchkitapp;");
+    expect(project).toContain("INFOPLIST_KEY_WKCompanionAppBundleIdentifier = app.samebar;");
+
+    const [, granted] = project.match(/CODE_SIGN_ENTITLEMENTS = "?([^";]*Watch[^";]*)/);
+    expect(plist.parse(await read(`ios/${granted}`))).toEqual({
+      "com.apple.developer.healthkit": true,
+    });
+    const { WKBackgroundModes, ...purposes } = plist.parse(await read("watch/watchos/Info.plist"));
+    expect(WKBackgroundModes).toEqual(["workout-processing"]);
+    expect(info).toMatchObject(purposes);
+  });
+
+  test("is entitled to the server's links and passkeys, to HealthKit, and to alerts that pass Focus", () => {
     expect(entitlements).toEqual({
       "aps-environment": "development",
       "com.apple.developer.associated-domains": [
         "applinks:api.samebar.test",
         "webcredentials:api.samebar.test",
       ],
+      "com.apple.developer.healthkit": true,
       "com.apple.developer.usernotifications.time-sensitive": true,
     });
   });

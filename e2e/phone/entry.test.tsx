@@ -60,6 +60,12 @@ test("the production entry signs in, logs a set, schedules its alert and follows
   expect(content.data).toEqual({ path: `/session/${sessionId}` });
   expect(Math.abs(trigger.timestamp - set.doneAt - 90_000)).toBeLessThanOrEqual(1000);
 
+  const [{ place, ticket }] = JSON.parse(native.WatchLink.show.mock.lastCall[0]).sets;
+  expect(place).toMatch(/^Set 2 /);
+  const text = JSON.stringify({ version: 1, kind: "done", id: "1", at: Date.now(), ticket });
+  await act(async () => native.WatchLink.addListener.mock.lastCall[1]({ text }));
+  await waitFor(async () => expect(await onBackend("sets")).toHaveLength(2));
+
   cancelScheduledNotificationAsync.mockClear();
   await onBackend("end");
   await waitFor(() => expect(cancelScheduledNotificationAsync).toHaveBeenCalledWith("rest"));

@@ -49,11 +49,12 @@ export async function exportBundle(
 export async function generateNativeProjects(settings?: Settings) {
   const folder = await mkdtemp(join(tmpdir(), "samebar-prebuild-"));
   const remove = () => rm(folder, { recursive: true });
+  const writtenTo = ["package.json", "watch"];
   const onlyRead = (await readdir(ROOT)).filter(
-    (name) => !/^(\.|ios$|android$|package\.json$)/.test(name),
+    (name) => !/^(\.|ios$|android$)/.test(name) && !writtenTo.includes(name),
   );
   await Promise.all(onlyRead.map((name) => symlink(join(ROOT, name), join(folder, name))));
-  await cp(join(ROOT, "package.json"), join(folder, "package.json"));
+  for (const name of writtenTo) await cp(join(ROOT, name), join(folder, name), { recursive: true });
   try {
     await expo(["prebuild", "--no-install"], settings, folder);
   } catch (error) {

@@ -14,6 +14,11 @@ NativeModulesProxy.ReactNativePasskeys = {
   create: jest.fn(),
   get: jest.fn(),
 };
+NativeModulesProxy.WatchLink = {
+  show: jest.fn().mockResolvedValue(),
+  addListener: jest.fn(() => ({ remove: jest.fn() })),
+};
+NativeModulesProxy.HealthStore = { permission: jest.fn().mockResolvedValue("undetermined") };
 // jest-expo's mocks are those of Expo Go on iOS. A store build is not Expo Go, and Android has channels.
 delete NativeModulesProxy.ExpoGo;
 NativeModulesProxy.ExponentConstants = { executionEnvironment: "bare", manifest: appConfig };

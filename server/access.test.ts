@@ -44,6 +44,8 @@ test("the table holds every route, page and event that the server has", async ()
 test.each(ACCESS_TABLE.map((entry) => [entry.name, entry]))(
   "%s",
   async (_, { access, prepare }) => {
+    // A sign-out in the line before has closed the scene's sockets for good.
+    await scene.live.disconnect();
     for (const [role, expected] of Object.entries(access)) {
       await world.db.delete(rateLimits);
       const attempt = await prepare(scene, callers[role]);

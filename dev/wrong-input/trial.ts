@@ -76,6 +76,8 @@ export async function prepareTrial(world: World) {
 
     await world.finishPendingWork();
     await restoreTables(ctx, asSet);
+    // A sign-out closes the scene's sockets for good.
+    await scene.live.disconnect();
     return { sent: variants.length, complaints, slowestMs };
   };
 }

@@ -8,6 +8,8 @@ export type Db = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const PROBE_IDLE_LINK_AFTER_MS = 10_000;
+/** A new connection has to plan every statement again, and would do so just when a burst comes. */
+const KEEP_IDLE_MS = 300_000;
 
 /** With `timeoutMs`, neither side waits longer for the other, nor holds locks for one that has gone silent. */
 export function connectionTo(url: string, timeoutMs?: number): pg.ClientConfig {
@@ -48,7 +50,7 @@ export function openDatabase(
   onLinkLost: (error: Error) => void,
   timeoutMs?: number,
 ) {
-  const pool = new pg.Pool({ ...connectionTo(url, timeoutMs), max: poolSize });
+  const pool = new pg.Pool({ ...connectionTo(url, timeoutMs), max: poolSize, idleTimeoutMillis: KEEP_IDLE_MS });
   // A dropped link is an `error` event on the pool if idle and on the client if in use.
   // Either would end the process if nobody listened.
   pool.on("error", onLinkLost);

@@ -18,6 +18,7 @@ import type { Context } from "../context";
 import type { Feature } from "../feature";
 import { refusalFor } from "../refusals";
 import { serveRoute } from "./serve-route";
+import { refuseConnection, unreadableRequest } from "./unreadable";
 
 const MAX_BODY_BYTES = 64 * 1024;
 const SLOWEST_UPLOAD = 300 * SECOND;
@@ -25,14 +26,6 @@ const SLOWEST_UPLOAD = 300 * SECOND;
 function refuse(reply: FastifyReply, error: Error & { statusCode?: number }): void {
   const refusal = unreadableRequest(error) ?? refusalFor(error, reply.log);
   void reply.code(REFUSAL_STATUS[refusal.code]).send(refusal.body);
-}
-
-/** Fastify's own objections, in the contract's form. */
-function unreadableRequest(error: Error & { statusCode?: number }): Refusal | undefined {
-  if (error instanceof Refusal || (error.statusCode ?? 500) >= 500) return undefined;
-  return error.statusCode === 413
-    ? new Refusal("too_large", "That is more than the server takes in one request.")
-    : new Refusal("invalid", "The server couldn't read that request.");
 }
 
 export async function createHttpApp(ctx: Context, features: Feature[]): Promise<FastifyInstance> {
@@ -46,6 +39,7 @@ export async function createHttpApp(ctx: Context, features: Feature[]): Promise<
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: SLOWEST_UPLOAD,
+    clientErrorHandler: refuseConnection,
     frameworkErrors: (error, _request, reply) => refuse(reply, error),
   });
 

@@ -1,5 +1,6 @@
 import type { Acknowledgement } from "@samebar/core/contract/event";
 import { checked, Refusal } from "@samebar/core/contract/refusal";
+import pLimit from "p-limit";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import type { Socket } from "socket.io";
 import { identify, type Caller } from "../auth/devices";
@@ -12,6 +13,11 @@ import { deviceRoom, userRoom } from "./realtime";
 const MAX_EVENT_CHARACTERS = 16 * 1024;
 /** Room for a phone to resend a whole crew's workout at once. */
 export const EVENT_RATE = { points: 400, duration: 10 };
+/**
+ * Each admitted phone reloads its session and sends its queue. When thousands return together, the
+ * rest wait at the door, so that those inside are answered before they would give up and start again.
+ */
+const ADMISSIONS_AT_ONCE = 16;
 
 function isTooLarge(payload: unknown): boolean {
   try {
@@ -45,8 +51,13 @@ export function serveEvents(ctx: Context, handlers: EventHandler[]) {
     }
   }
 
+  const inTurn = pLimit(ADMISSIONS_AT_ONCE);
+  // One that has hung up while waiting is not worth a query.
+  const tokenOf = ({ conn, handshake }: Socket): unknown =>
+    conn.readyState === "open" && handshake.auth.token;
+
   ctx.realtime.io.use((socket, next) => {
-    identify(ctx, socket.handshake.auth.token).then(
+    inTurn(() => identify(ctx, tokenOf(socket))).then(
       (caller) => {
         socket.data = caller;
         next();

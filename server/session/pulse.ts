@@ -16,7 +16,10 @@ const PULSE = `
   ), seen as (
     update session_members set seen_at = $3 from allowed where session_id = $1 and user_id = $2
   )
-  select version, host_id as "hostId", ${SIGHTINGS} as sightings from allowed`;
+  select version, host_id as "hostId", ${SIGHTINGS} as sightings,
+    -- The next pulse replaces a sighting that a crash loses, so none waits for the disk.
+    set_config('synchronous_commit', 'off', true)
+  from allowed`;
 
 /** Notes that a crewmate's phone is reachable. Refuses anyone else. */
 export async function pulse(ctx: Context, { userId, payload }: Sent) {

@@ -53,7 +53,7 @@ export function routeTarget(world: World, { token }: Member, endpoint: Endpoint)
       body &&
       UNREADABLE_BODIES.map((rawBody, index) => ({
         label: `unreadable body ${index}`,
-        sent: { rawBody },
+        spoil: (valid) => ({ ...partsOf(valid), rawBody }),
       })),
     mustRefuse: (sent) => body?.safeParse(partsOf(sent).body).success === false,
     async send(sent) {

@@ -1,3 +1,4 @@
+import { REFUSAL_STATUS } from "@samebar/core/contract/refusal";
 import { issueToken } from "@samebar/server/auth/devices";
 import { rateLimits } from "@samebar/server/db/tables/plumbing";
 import type { Dice } from "../dice";
@@ -8,7 +9,13 @@ import type { World } from "../testing/world";
 import { eventTarget, pageTarget, routeTarget, type Answer, type Target } from "./targets";
 import { variantsOf, type Variant } from "./variants";
 
-const TOO_FREQUENT = 429;
+/** An earlier variant that succeeded may be the cause of these, and would shield the code from the rest. */
+const USED_UP = new Set<number>([REFUSAL_STATUS.conflict, REFUSAL_STATUS.expired]);
+
+interface Call {
+  target: Target;
+  valid: unknown;
+}
 
 function complaintAbout({ status, message }: Answer, mustRefuse: boolean): string | undefined {
   if (status >= 500) return `failed with ${status}`;
@@ -17,11 +24,11 @@ function complaintAbout({ status, message }: Answer, mustRefuse: boolean): strin
 }
 
 /** As many that the contract lets through as that it stops, since only those meet the code behind it. */
-function sampleOf(variants: Variant[], { schema }: Target, dice: Dice, count: number): Variant[] {
-  const shuffled = variants
+function sampleFor({ target: { schema }, valid }: Call, dice: Dice, count: number): Variant[] {
+  const shuffled = variantsOf(schema)
     .map((variant) => ({ ...variant, place: dice.between(0, 2 ** 30) }))
     .sort((a, b) => a.place - b.place);
-  const passing = new Set(shuffled.filter(({ sent }) => schema.safeParse(sent).success));
+  const passing = new Set(shuffled.filter(({ spoil }) => schema.safeParse(spoil(valid)).success));
   const stopped = shuffled.filter((variant) => !passing.has(variant));
   return [...stopped.slice(0, count / 2), ...[...passing].slice(0, count / 2)];
 }
@@ -47,37 +54,42 @@ export async function prepareTrial(world: World) {
     return pageTarget(world, name, valid);
   }
 
-  return async ({ name, request }: Entry, dice: Dice, count: number) => {
+  async function prepareCall({ name, request }: Entry): Promise<Call> {
     const valid = (await request?.(scene, owner)) ?? {};
-    let target = await aimAt(name, valid);
-    const extras = (target.extraVariants ?? []).map(({ label, sent }) => ({
-      label,
-      sent: Object.assign({}, valid, sent),
-    }));
-    const variants = [
-      ...extras,
-      ...sampleOf(variantsOf(target.schema, valid), target, dice, count),
-    ];
-    const complaints: string[] = [];
-    let slowestMs = 0;
+    return { valid, target: await aimAt(name, valid) };
+  }
 
-    for (const { label, sent } of variants) {
-      const startedAt = performance.now();
-      let answer = await target.send(sent);
-      if (answer.status >= 400) slowestMs = Math.max(slowestMs, performance.now() - startedAt);
-      if (answer.status === TOO_FREQUENT) {
-        await ctx.db.delete(rateLimits);
-        target = await aimAt(name, valid);
-        answer = await target.send(sent);
-      }
-      const complaint = complaintAbout(answer, target.mustRefuse(sent));
-      if (complaint) complaints.push(`${name} with ${label} ${complaint}`);
-    }
-
+  async function restoreScene(): Promise<void> {
     await world.finishPendingWork();
     await restoreTables(ctx, asSet);
     // A sign-out closes the scene's sockets for good.
     await scene.live.disconnect();
-    return { sent: variants.length, complaints, slowestMs };
+  }
+
+  return async (entry: Entry, dice: Dice, count: number) => {
+    let call = await prepareCall(entry);
+    const variants = [...(call.target.extraVariants ?? []), ...sampleFor(call, dice, count)];
+    const result = { sent: variants.length, accepted: 0, slowestMs: 0, complaints: [] as string[] };
+    let isFresh = true;
+
+    for (const { label, spoil } of variants) {
+      const startedAt = performance.now();
+      let answer = await call.target.send(spoil(call.valid));
+      if (answer.status >= 400)
+        result.slowestMs = Math.max(result.slowestMs, performance.now() - startedAt);
+      if (
+        answer.status === REFUSAL_STATUS.too_frequent ||
+        (USED_UP.has(answer.status) && !isFresh)
+      ) {
+        await restoreScene();
+        [call, isFresh] = [await prepareCall(entry), true];
+        answer = await call.target.send(spoil(call.valid));
+      }
+      if (answer.status < 400) [result.accepted, isFresh] = [result.accepted + 1, false];
+      const complaint = complaintAbout(answer, call.target.mustRefuse(spoil(call.valid)));
+      if (complaint) result.complaints.push(`${entry.name} with ${label} ${complaint}`);
+    }
+    await restoreScene();
+    return result;
   };
 }

@@ -6,7 +6,7 @@ type Path = string[];
 export interface Variant {
   /** Where the wrong value went, and which it was. */
   label: string;
-  sent: unknown;
+  spoil: (valid: unknown) => unknown;
 }
 
 const isNested = (value: unknown): value is Record<string, unknown> =>
@@ -36,15 +36,18 @@ function changed(
   });
 }
 
-/** `valid` with one thing wrong: each wrong value in each place, and each value given twice. */
-export function variantsOf(schema: z.ZodType, valid: unknown): Variant[] {
+/** Ways to get one thing wrong: each wrong value in each place, and each value given twice. */
+export function variantsOf(schema: z.ZodType): Variant[] {
   const places = placesIn(z.toJSONSchema(schema, { io: "input", unrepresentable: "any" }));
   return places.flatMap((place) => [
-    { label: `${place.join(".")} twice`, sent: changed(valid, place, (old) => [old, old].flat()) },
+    {
+      label: `${place.join(".")} twice`,
+      spoil: (valid: unknown) => changed(valid, place, (old) => [old, old].flat()),
+    },
     ...Object.entries(WRONG_VALUES).flatMap(([kind, values]) =>
       values.map((value, index) => ({
         label: `${place.join(".")} = ${kind}[${index}]`,
-        sent: changed(valid, place, () => value),
+        spoil: (valid: unknown) => changed(valid, place, () => value),
       })),
     ),
   ]);

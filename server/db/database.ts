@@ -50,7 +50,11 @@ export function openDatabase(
   onLinkLost: (error: Error) => void,
   timeoutMs?: number,
 ) {
-  const pool = new pg.Pool({ ...connectionTo(url, timeoutMs), max: poolSize, idleTimeoutMillis: KEEP_IDLE_MS });
+  const pool = new pg.Pool({
+    ...connectionTo(url, timeoutMs),
+    max: poolSize,
+    idleTimeoutMillis: KEEP_IDLE_MS,
+  });
   // A dropped link is an `error` event on the pool if idle and on the client if in use.
   // Either would end the process if nobody listened.
   pool.on("error", onLinkLost);

@@ -11,6 +11,11 @@ export function violatesUnique(thrown: unknown, constraint: string): boolean {
   );
 }
 
+export function violatesForeignKey(thrown: unknown): boolean {
+  const error = unwrapped(thrown);
+  return error instanceof pg.DatabaseError && error.code === "23503";
+}
+
 // SQLSTATE classes: connection, rolled back, out of resources, shut down or cancelled; and
 // a transaction that was left idle.
 const PASSING_STATES = /^(08|40|53|57|25P03)/;

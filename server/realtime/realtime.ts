@@ -10,9 +10,10 @@ export const deviceRoom = (deviceId: string) => `device:${deviceId}`;
 type Rooms = string | string[];
 
 /** What every server does to its own sockets in some rooms. */
-type Order = { to: Rooms } & (
-  { event: string; payload: unknown } | { leave: string[] } | { disconnect: true }
-);
+type Order =
+  | { to: Rooms; event: string; payload: unknown }
+  | { to: string; leave: string }
+  | { to: Rooms; disconnect: true };
 
 /** Reaches phones, whichever server they are connected to. */
 export interface Realtime {
@@ -21,7 +22,8 @@ export interface Realtime {
   emit: <Payload>(to: Rooms, event: ServerEvent<Payload>, payload: NoInfer<Payload>) => void;
   /** Has these members' phones fetch the topics again. Call it after the change is committed. */
   refresh: (userIds: readonly string[], topics: readonly Topic[]) => void;
-  takeOutOfRooms: (userId: string, rooms: string[]) => void;
+  /** Out of every room whose name has this prefix. */
+  takeOutOfRooms: (userId: string, prefix: string) => void;
   disconnectDevices: (deviceIds: string[]) => void;
   /** Tells the other servers what is left to tell. */
   closeRelay: () => Promise<void>;
@@ -33,10 +35,16 @@ export async function startRealtime(
   // Long polling would need sticky sessions between servers.
   const io = new Server({ serveClient: false, transports: ["websocket"] });
 
+  function roomsBeside(room: string, prefix: string): string[] {
+    const { rooms, sids } = io.sockets.adapter;
+    const theirs = [...(rooms.get(room) ?? [])].flatMap((id) => [...(sids.get(id) ?? [])]);
+    return theirs.filter((name) => name.startsWith(prefix));
+  }
+
   function carryOut(order: Order): void {
     const sockets = io.to(order.to);
     if ("event" in order) sockets.emit(order.event, order.payload);
-    else if ("leave" in order) sockets.socketsLeave(order.leave);
+    else if ("leave" in order) sockets.socketsLeave(roomsBeside(order.to, order.leave));
     else sockets.disconnectSockets(true);
   }
 
@@ -58,7 +66,7 @@ export async function startRealtime(
     emit: (to, event, payload) => give({ to, event: event.name, payload }),
     refresh: (userIds, topics) =>
       give({ to: userIds.map(userRoom), event: topicsChanged.name, payload: topics }),
-    takeOutOfRooms: (userId, rooms) => give({ to: userRoom(userId), leave: rooms }),
+    takeOutOfRooms: (userId, prefix) => give({ to: userRoom(userId), leave: prefix }),
     disconnectDevices: (deviceIds) => give({ to: deviceIds.map(deviceRoom), disconnect: true }),
     closeRelay: () => relay.close(),
   };

@@ -10,7 +10,7 @@ const note = serverEvent<string>("note");
 
 async function serverBehindLink() {
   const link = await startDatabaseLink(world.databaseUrl);
-  const server = await world.addServer({ DATABASE_URL: link.url });
+  const server = await world.addServer({ DATABASE_URL: link.url, DATABASE_TIMEOUT_SECONDS: "2" });
   await world.finishPendingWork();
   onTestFinished(() => server.stop().then(link.close));
   return { link, server };
@@ -45,15 +45,19 @@ test("what a server could not tell the others, it tells them once it can", async
   await expect.poll(() => notes).toEqual(["late"]);
 });
 
-test("a sign-out that a server missed still closes the socket there", async () => {
-  const [{ server, link }, ada] = [await serverBehindLink(), await world.member("Ada")];
-  const witness = await world.addServer();
-  const [socket, witnessed] = [await ada.connect(server.url), await ada.connect(witness.url)];
+test.each(["cut", "goSilent"])(
+  "a sign-out that a server missed (%s) still closes its socket",
+  async (fault) => {
+    const [{ server, link }, ada] = [await serverBehindLink(), await world.member("Ada")];
+    const witness = await world.addServer();
+    const [socket, witnessed] = [await ada.connect(server.url), await ada.connect(witness.url)];
 
-  link.cut();
-  await signOutEverywhere(world.ctx, ada.id);
-  await expect.poll(() => witnessed.connected.getState()).toBe(false);
-  link.restore();
+    link[fault]();
+    await signOutEverywhere(world.ctx, ada.id);
+    await expect.poll(() => witnessed.connected.getState()).toBe(false);
+    link.restore();
 
-  await expect.poll(() => socket.connected.getState()).toBe(false);
-});
+    await expect.poll(() => socket.connected.getState()).toBe(false);
+    await witness.stop();
+  },
+);

@@ -26,11 +26,12 @@ export async function startRelay<Message>(
   { pool, log, settings }: Pick<Context, "pool" | "log" | "settings">,
   { onMessage, onMissed }: Listeners<Message>,
 ) {
+  const { url, timeoutMs } = settings.database;
   const thisServer = randomUUID();
   let closed = false;
 
   async function listen(): Promise<pg.Client> {
-    const client = new pg.Client(connectionTo(settings.database.url, settings.database.timeoutMs));
+    const client = new pg.Client(connectionTo(url, timeoutMs));
     const pieces: string[] = [];
     client.on("error", (err) => log.warn({ err }, "lost the link to the other servers"));
     // The notifications of one statement arrive together.
@@ -45,11 +46,19 @@ export async function startRelay<Message>(
     try {
       await client.connect();
       await client.query(`listen ${CHANNEL}`);
-      return client.once("end", () => void (listening = listenAgain()));
     } catch (error) {
       await client.end();
       throw error;
     }
+    // A link that only listens would never find out that it has gone silent.
+    const probe = setInterval(
+      () => void client.query("select").catch(() => client.end()),
+      timeoutMs,
+    );
+    return client.once("end", () => {
+      clearInterval(probe);
+      listening = listenAgain();
+    });
   }
 
   async function listenAgain(): Promise<pg.Client | undefined> {

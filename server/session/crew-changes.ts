@@ -8,7 +8,7 @@ import { sessionMembers, sessions, setLogs } from "../db/tables/session";
 import { userRoom } from "../realtime/realtime";
 import { changeSession, type Change } from "./change";
 import { sessionIsOpen } from "./open-sessions";
-import { sessionRoom } from "./room";
+import { SESSION_ROOMS } from "./room";
 import { retarget } from "./targets";
 
 const sessionIdsOf = (ctx: Context, userId: string) =>
@@ -38,12 +38,10 @@ export async function removeFromCrewSessions(
   crewId: string,
   userId: string,
 ): Promise<void> {
-  const ofCrew = eq(sessions.crewId, crewId);
-  const all = await ctx.db.select({ id: sessions.id }).from(sessions).where(ofCrew);
-  const rooms = all.map(({ id }) => sessionRoom(id));
-  ctx.realtime.takeOutOfRooms(userId, rooms);
+  // On hearing of it, their phones follow again whichever sessions they still may.
+  ctx.realtime.takeOutOfRooms(userId, SESSION_ROOMS);
   ctx.realtime.emit(userRoom(userId), sessionWithdrawn, { crewId });
-  await changeOpenSessions(ctx, ofCrew, ({ state }) => depart(state, userId));
+  await changeOpenSessions(ctx, eq(sessions.crewId, crewId), ({ state }) => depart(state, userId));
 }
 
 /** Call before deleting a crew. */

@@ -5,19 +5,19 @@ import type { SessionState } from "@samebar/core/session/state";
 import { workoutTitle } from "@samebar/core/workouts/splits";
 import type { Db } from "../db/database";
 import { lookUpExercises } from "../exercises/lookup";
-import { readStoredSession, type Profile } from "./stored-session";
+import { readStoredSession, type SessionPerson } from "./stored-session";
 
 export interface LoadedSession {
   state: SessionState;
   /** The crew as it is now, whether or not they are in the session. */
-  crew: Profile[];
+  crew: SessionPerson[];
 }
 
 /** An outsider can't tell a session from one that doesn't exist. */
 export const noSuchSession = () =>
   new Refusal("not_found", "This session is not in any of your crews.");
 
-export function requireCrewmate({ crew }: LoadedSession, userId: string): Profile {
+export function requireCrewmate({ crew }: LoadedSession, userId: string): SessionPerson {
   const profile = crew.find(({ attendee }) => attendee.userId === userId);
   if (!profile) throw noSuchSession();
   return profile;

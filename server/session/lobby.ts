@@ -11,7 +11,7 @@ import { notify } from "../notifications/notify";
 import { countSession } from "../plans/allowances";
 import { copyWorkout } from "../workouts/copy";
 import { announceChange, command, writeChange, type Changing, type Sent } from "./change";
-import { admit, refuseIfEngaged } from "./people";
+import { chargeToPlan, refuseIfEngaged } from "./people";
 import { retarget } from "./targets";
 
 /** Each one notifies the crew. */
@@ -73,7 +73,7 @@ export async function openLobby(
 
     return writeChange(ctx, tx, lobby.id, async (session) => {
       requireCompany(session);
-      await admit(ctx, session, hostId);
+      await chargeToPlan(ctx, session, hostId);
       const invited = session.crew
         .map(({ attendee }) => attendee)
         .filter(({ userId }) => userId === hostId || attendeeIds.includes(userId))

@@ -7,6 +7,7 @@ import { users } from "../db/tables/account";
 import { crewMembers, crews } from "../db/tables/crews";
 import { sessionMembers, sessions } from "../db/tables/session";
 import { workouts } from "../db/tables/workouts";
+import { titleColumns } from "../workouts/store";
 
 /** Written out, so that the index of open sessions serves it. */
 export const sessionIsOpen = sql`${sessions.status} in ('lobby', 'live')`;
@@ -20,7 +21,7 @@ export async function listOpenSessions(db: Db, userId: string): Promise<OpenSess
       hostId: sessions.hostId,
       wentLive: sessions.wentLive,
       startedAt: sessions.startedAt,
-      workout: { split: workouts.split, name: workouts.name, muscleGroups: workouts.muscleGroups },
+      workout: titleColumns,
     })
     .from(crewMembers)
     .innerJoin(sessions, and(eq(sessions.crewId, crewMembers.crewId), sessionIsOpen))

@@ -31,7 +31,11 @@ async function seated(session: Changing, userId: string): Promise<SessionState> 
 }
 
 /** A lobby only checks the member's plan. The session counts once they take part in it live. */
-export async function admit(ctx: Context, { tx, state }: Changing, userId: string): Promise<void> {
+export async function chargeToPlan(
+  ctx: Context,
+  { tx, state }: Changing,
+  userId: string,
+): Promise<void> {
   await requireSessionAllowance(ctx, tx, userId, state.id);
   if (state.status === "live") await countSession(ctx, tx, [userId], state.id);
 }
@@ -70,7 +74,7 @@ export async function joinSession(
   const state = await changeSession(ctx, snapshot.state.id, async (session) => {
     requireCrewmate(session, userId);
     const joined = join(await seated(session, userId), userId, session.now);
-    await admit(ctx, session, userId);
+    await chargeToPlan(ctx, session, userId);
     return joined;
   }).catch(refuseIfEngaged());
   return { ...snapshot, state };
@@ -80,7 +84,7 @@ export function bringMemberAlong(ctx: Context, sent: Sent<{ userId: string }>): 
   const { userId } = sent.payload;
   return command(ctx, sent, async (session) => {
     const brought = bringAlong(await seated(session, userId), sent.userId, userId, session.now);
-    await admit(ctx, session, userId).catch((error: unknown) => {
+    await chargeToPlan(ctx, session, userId).catch((error: unknown) => {
       // The sender can't upgrade for them, so must not be sent to the plans screen.
       if (!(error instanceof Refusal)) throw error;
       throw new Refusal("conflict", "They have no crew sessions left this month.");

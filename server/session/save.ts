@@ -8,7 +8,7 @@ import {
   type SessionMember,
   type SessionState,
 } from "@samebar/core/session/state";
-import { and, eq, inArray, sql } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 import type { Db } from "../db/database";
 import { sessionMembers, sessions, setLogs } from "../db/tables/session";
 import { workoutItems } from "../db/tables/workouts";
@@ -60,14 +60,7 @@ async function saveSeats(
 
 /** 1RMs and leaderboards take a session's sets into account only once it is over. */
 async function unsettleSets(tx: Db, sessionId: string): Promise<void> {
-  // Locked in the order that settling uses, so the two can't deadlock.
-  const inOrder = tx
-    .select({ id: setLogs.id })
-    .from(setLogs)
-    .where(eq(setLogs.sessionId, sessionId))
-    .orderBy(setLogs.id)
-    .for("no key update");
-  await tx.update(setLogs).set({ settled: false }).where(inArray(setLogs.id, inOrder));
+  await tx.update(setLogs).set({ settled: false }).where(eq(setLogs.sessionId, sessionId));
 }
 
 /** Writes what differs between two outlines. `tx` has the session locked. */

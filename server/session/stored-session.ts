@@ -9,7 +9,7 @@ import { prepared } from "../db/prepared";
 import { sessions } from "../db/tables/session";
 
 /** Someone in the session or its crew. Only `attendee` is for crewmates' eyes. */
-export interface Profile {
+export interface SessionPerson {
   attendee: Attendee;
   inCrew: boolean;
   bodyweightKg: number;
@@ -21,7 +21,7 @@ interface StoredSession {
   workout: Parameters<typeof workoutTitle>[0];
   items: (Prescription & { id: string; exerciseId: string; everExerciseIds: string[] })[];
   seats: Pick<SessionMember, "userId" | "presence" | "joinedAt" | "broughtAlong" | "assignments">[];
-  profiles: Profile[];
+  profiles: SessionPerson[];
   recordSets: SetRef[];
 }
 

@@ -54,5 +54,3 @@ export async function endSession(host: Page) {
   await button(host, "End for everyone").click();
   await expect(host).toHaveURL(/\/summary\//);
 }
-
-export { button };

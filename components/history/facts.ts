@@ -1,1 +1,0 @@
-export { joinFacts } from "@/lib/facts";

@@ -8,7 +8,7 @@ import { addPastLifting } from "@samebar/dev/testing/past-lifting";
 import { startSession } from "@samebar/dev/testing/sessions";
 import { useWorld } from "@samebar/dev/testing/use-world";
 import { eq, inArray } from "drizzle-orm";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { personalRecords } from "../db/tables/records";
 import { sessions, setLogs } from "../db/tables/session";
 import { rebuildLift, rebuildMember } from "./rebuild";
@@ -151,6 +151,23 @@ test("a set whose server died before settling it is settled once by those that r
   await other.stop();
   await world.finishPendingWork();
   expect(pushes()).toHaveLength(1);
+});
+
+test("a member whose sets can't be settled is reported, and holds up nobody else", async () => {
+  const { ada, session, records } = await adaTrains(100);
+  const eve = await world.member("Eve");
+  const set = { sessionId: session.id, itemId: randomUUID(), setNo: 1, actualKg: 105, reps: 1 };
+  const doneAt = world.clock.now();
+  await world.db.insert(setLogs).values([
+    { ...set, doneAt, userId: ada.id, exerciseId: BENCH },
+    { ...set, doneAt, userId: eve.id, exerciseId: "dropped-from-the-catalogue" },
+  ]);
+  const log = { error: vi.fn() };
+  await settleAll({ ...world.ctx, log });
+  await world.db.delete(setLogs).where(eq(setLogs.userId, eve.id));
+
+  expect(await records()).toBe(2);
+  expect(log.error.mock.calls).toMatchObject([[{ userIds: [eve.id] }, expect.any(String)]]);
 });
 
 test("imported sets give records without a push or a 1RM, and go without a trace", async () => {

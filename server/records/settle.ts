@@ -1,6 +1,7 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { and, count, gt, not } from "drizzle-orm";
 import type { Context } from "../context";
+import { isPassingFault } from "../db/errors";
 import { setLogs } from "../db/tables/session";
 import { settleMembers } from "./settle-members";
 
@@ -10,23 +11,46 @@ const MEMBERS_PER_BATCH = 200;
 /** Sets that stay locked for longer are left to the sweep. */
 const MOST_PASSES = 10;
 
+interface Waiting {
+  userId: string;
+  sets: number;
+}
+
+/**
+ * Resolves to false if some sets were locked. A batch that fails is halved until the member at
+ * fault stands alone, so that their data holds up nobody else's records.
+ */
+async function settleBatch(ctx: Context, batch: Waiting[]): Promise<boolean> {
+  const userIds = batch.map(({ userId }) => userId);
+  try {
+    return (await settleMembers(ctx, userIds)) >= batch.reduce((sum, { sets }) => sum + sets, 0);
+  } catch (err) {
+    if (isPassingFault(err)) throw err;
+    if (batch.length === 1) {
+      ctx.log.error({ err, userIds }, "a member's sets could not be settled");
+      return true;
+    }
+    const half = Math.ceil(batch.length / 2);
+    const first = await settleBatch(ctx, batch.slice(0, half));
+    return (await settleBatch(ctx, batch.slice(half))) && first;
+  }
+}
+
 /** Walks once through every member with unsettled sets. Resolves to false if it had to skip any. */
 export async function settleAll(ctx: Context): Promise<boolean> {
   let skipped = false;
   let after: string | undefined;
   do {
     if (after) await pause(PAUSE_MS);
-    const waiting = await ctx.db
+    const waiting: Waiting[] = await ctx.db
       .select({ userId: setLogs.userId, sets: count() })
       .from(setLogs)
       .where(and(not(setLogs.settled), after ? gt(setLogs.userId, after) : undefined))
       .groupBy(setLogs.userId)
       .orderBy(setLogs.userId)
       .limit(MEMBERS_PER_BATCH);
-    const userIds: string[] = waiting.map(({ userId }) => userId);
-    const settled = userIds.length > 0 ? await settleMembers(ctx, userIds) : 0;
-    skipped ||= settled < waiting.reduce((sum, { sets }) => sum + sets, 0);
-    after = userIds[MEMBERS_PER_BATCH - 1];
+    if (waiting.length > 0 && !(await settleBatch(ctx, waiting))) skipped = true;
+    after = waiting[MEMBERS_PER_BATCH - 1]?.userId;
   } while (after);
   return !skipped;
 }

@@ -39,7 +39,7 @@ async function crewOfThree() {
   };
 }
 
-test("a week sums each member's ended sessions in this crew, and ties rank 1, 1, 3", async () => {
+test("a week sums each member's working sets in this crew's ended sessions, and ties rank 1, 1, 3", async () => {
   const { ada, ben, cy, session, board } = await crewOfThree();
   const cysSet = { userId: cy.id, actualKg: 100 };
   await addPastSessions(world.db, [
@@ -50,6 +50,7 @@ test("a week sums each member's ended sessions in this crew, and ties rank 1, 1,
     ),
     session(
       "2027-04-06T18:00Z",
+      { userId: ada.id, actualKg: 40, warmUp: true },
       { userId: ada.id, actualKg: 65 },
       { userId: ben.id, actualKg: 90 },
       { ...cysSet, warmUp: true },

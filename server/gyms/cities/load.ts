@@ -1,5 +1,6 @@
 import { Readable, Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
+import { setTimeout } from "node:timers/promises";
 import { sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import type { Db } from "../../db/database";
@@ -7,6 +8,7 @@ import { cities, citySpellings } from "../../db/tables/gyms";
 import { readPlaces } from "./geonames";
 
 const PLACES_PER_BATCH = 1000;
+const RETRY_MS = 250;
 /** A place ranks as this many times smaller under another name than under its own. */
 const ALIAS_DISCOUNT = 10;
 
@@ -32,11 +34,15 @@ const insertion = (json: string) => sql`
   union all
   select unnest(aliases), population / ${ALIAS_DISCOUNT}, id from place`;
 
-function fillIfEmpty(db: Db): Promise<void> {
+/** False while another server is at it. */
+function tryToFill(db: Db): Promise<boolean> {
   return db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('samebar:cities'))`);
+    const { rowCount: hasLock } = await tx.execute(
+      sql`select where pg_try_advisory_xact_lock(hashtext('samebar:cities'))`,
+    );
+    if (!hasLock) return false;
     const [any] = await tx.select({ id: cities.id }).from(cities).limit(1);
-    if (any) return;
+    if (any) return true;
     // As streams, so that the next batch is parsed while PostgreSQL stores the last.
     await pipeline(
       Readable.from(batchesOfJson()),
@@ -48,7 +54,13 @@ function fillIfEmpty(db: Db): Promise<void> {
       }),
     );
     await tx.execute(sql`analyze ${cities} (id), ${citySpellings}`);
+    return true;
   });
+}
+
+// Waiting on the lock itself could outlast the time that a statement is allowed.
+async function fillIfEmpty(db: Db): Promise<void> {
+  while (!(await tryToFill(db))) await setTimeout(RETRY_MS);
 }
 
 const loads = new WeakMap<Db, Promise<void>>();

@@ -2,7 +2,7 @@ import type { Context } from "@samebar/server/context";
 import { chooseHomeGym } from "@samebar/server/gyms/home-gym";
 import { inventGym } from "../testing/gyms";
 
-const HOME_GYM = { lat: 56.1531, lon: 10.2009, address: "Old Boiler House, Århus" };
+const HOME_GYM = { lat: 55.6912, lon: 12.5531, address: "Old Boiler House, Copenhagen" };
 
 /** Invents a gym, and makes it every one of these members' own. */
 export async function shareSampleGym(ctx: Context, members: { id: string }[]): Promise<void> {

@@ -8,11 +8,16 @@ const point = z.object({ lat: degrees, lon: degrees });
 
 /** As `out body`, `out center`, `out bb` or `out geom` writes it. */
 const element = point.partial().extend({
-  type: z.string().transform(fold).pipe(z.enum(["node", "way", "relation"])),
+  type: z
+    .string()
+    .transform(fold)
+    .pipe(z.enum(["node", "way", "relation"])),
   id: reference,
   tags: z.record(z.string(), z.unknown()).optional(),
   center: point.optional(),
-  bounds: z.object({ minlat: degrees, minlon: degrees, maxlat: degrees, maxlon: degrees }).optional(),
+  bounds: z
+    .object({ minlat: degrees, minlon: degrees, maxlat: degrees, maxlon: degrees })
+    .optional(),
   geometry: z.array(point).optional(),
   nodes: z.array(reference).default([]),
   members: z.array(z.object({ type: z.string(), ref: reference })).default([]),

@@ -3,7 +3,6 @@ type StarterGym = [city: string, name: string, lat: number, lon: number];
 /** Well-known gyms, model-written and checked against no map. A position may be some streets off. */
 export const STARTER_GYMS: StarterGym[] = [
   ["Amsterdam", "USC Universum", 52.356, 4.956],
-  ["Århus", "DGI Huset Aarhus", 56.149, 10.207],
   ["Arlington", "Metroflex Gym", 32.697, -97.124],
   ["Auckland", "Les Mills Auckland City", -36.848, 174.757],
   ["Austin", "Gold's Gym Austin Downtown", 30.268, -97.742],

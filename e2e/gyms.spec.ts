@@ -1,21 +1,21 @@
 import { gymsApi } from "@samebar/core/gyms/contract";
 import { inventGym } from "@samebar/dev/testing/gyms";
 import { loadCities } from "@samebar/server/gyms/cities/load";
+import { button, field, heading, openTab, tap } from "./support/controls";
 import { expect, test } from "./support/test";
 
-const tap = (scope, name) => scope.getByRole("button", { name, exact: true }).click();
 const geolocation = { latitude: 56.000123, longitude: 10.000456 };
 const LOCATION_GRANTED = { geolocation, permissions: ["geolocation"] };
 
 test("check 11: with location denied, city search lists gyms", async ({ world, openPhone }) => {
   const [phone] = await Promise.all([openPhone(await world.member("Ada")), loadCities(world.db)]);
   await phone.context().grantPermissions([]);
-  await phone.getByRole("tab", { name: "Gyms" }).click();
+  await openTab(phone, "Gyms");
   await tap(phone, "Use my location");
-  await expect(phone.getByText("Samebar may not use your location")).toBeVisible();
+  await expect(phone.getByText("Location access is denied")).toBeVisible();
 
   await phone.getByRole("searchbox", { name: "Search by city" }).fill("los angeles");
-  await phone.getByRole("button", { name: "Los Angeles California, United States" }).click();
+  await tap(phone, "Los Angeles California, United States");
   await expect(phone.getByTestId("gym-row")).toHaveCount(4);
 
   await phone.getByRole("searchbox", { name: "Filter by gym name" }).fill("golds");
@@ -49,7 +49,7 @@ test("gyms: from granted location to a stranger at my gym accepting my invite", 
   await tap(phone, "Show my name here");
   await tap(phone, "Invite Ben");
   await tap(phone, "Invite to a new crew");
-  await phone.getByRole("textbox", { name: "Crew name" }).fill("Early Shift");
+  await field(phone, "Crew name").fill("Early Shift");
   await tap(phone, "Create and invite");
 
   const stranger = await openPhone(ben);
@@ -57,7 +57,7 @@ test("gyms: from granted location to a stranger at my gym accepting my invite", 
   await expect(phone.getByText("With you in Early Shift")).toBeVisible();
 
   await tap(phone, "No longer my gym");
-  await expect(phone.getByRole("button", { name: "Make it my gym" })).toBeVisible();
+  await expect(button(phone, "Make it my gym")).toBeVisible();
   const traces = JSON.stringify([urls, await phone.context().storageState(), world.logLines]);
   expect(traces).not.toMatch(/56\.0001|10\.0004/);
 });
@@ -79,11 +79,11 @@ test("gyms: a missing gym is added after a look at its lookalikes", async ({
   await expect(phone.getByText("Give its latitude and longitude")).toBeVisible();
 
   await tap(phone, "I'm at the gym now");
-  await expect(phone.getByRole("textbox", { name: "Position" })).toHaveValue("56.00012, 10.00046");
+  await expect(field(phone, "Position")).toHaveValue("56.00012, 10.00046");
   await tap(phone, "Add gym");
   await expect(phone.getByTestId("gym-row")).toHaveText([/Chalk Yoga/]);
   await tap(phone, "No, add mine");
-  await expect(phone.getByRole("heading", { name: "Chalk Hall" })).toBeVisible();
+  await expect(heading(phone, "Chalk Hall")).toBeVisible();
 
   await tap(phone, "Remove this gym");
   await tap(phone, "Remove");
@@ -94,7 +94,7 @@ test("gyms: a position that never comes leads to city search", async ({ world, o
   const phone = await openPhone(await world.member("Ada"), "/", LOCATION_GRANTED);
   await phone.clock.install();
   await phone.evaluate("navigator.geolocation.getCurrentPosition = () => {}; undefined");
-  await phone.getByRole("tab", { name: "Gyms" }).click();
+  await openTab(phone, "Gyms");
   await expect(phone.getByText("Finding you…")).toBeVisible();
 
   await expect(async () => {

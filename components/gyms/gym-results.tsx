@@ -27,7 +27,7 @@ import { useMyGym } from "./my-gym-card";
 import { SourceLine } from "./source-line";
 import type { Place } from "./use-place";
 
-const openGym = (gymId: string) => router.push(`/gyms/${gymId}`);
+const openGym = (gymId: string) => router.navigate(`/gyms/${gymId}`);
 
 const reachOf = ({ radiusMeters, cityName = "you" }: Place) =>
   `within ${formatDistance(radiusMeters)} of ${cityName}`;
@@ -48,7 +48,7 @@ export function GymResults({ place }: { place: Place }) {
     <EmptyState
       icon={MapPinPlus}
       title={name ? "No gym by that name" : "No gyms listed here yet"}
-      message={`We know of none ${reachOf(place)}. Add yours, and others who train there can find you.`}
+      message={`We know of none ${reachOf(place)}. Add yours, so that others can find it too.`}
       action={<Button label="Add a gym" onPress={() => setAdding(true)} />}
     />
   );

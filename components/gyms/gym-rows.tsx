@@ -7,12 +7,11 @@ import Users from "lucide-react-native/icons/users";
 import { Card } from "@/components/ui/card";
 import { IconDisc } from "@/components/ui/icon";
 import { List, ListRow } from "@/components/ui/list-row";
+import { joinFacts } from "@/lib/facts";
 import { useMyGym } from "./my-gym-card";
 
-function subtitleOf({ memberCount, address }: ListedGym): string {
-  const members = memberCount === 0 ? "No members yet" : countOf(memberCount, "member");
-  return address ? `${members} · ${address}` : members;
-}
+const subtitleOf = ({ memberCount, address }: ListedGym) =>
+  joinFacts(memberCount === 0 ? "No members yet" : countOf(memberCount, "member"), address);
 
 function discOf({ memberCount }: ListedGym, isMine: boolean) {
   if (isMine) return <IconDisc as={House} tone="success" />;

@@ -4,7 +4,7 @@ import type { Located, Locator } from "@/platform/location";
 const PATIENCE_MS = 10 * SECOND;
 
 export const OBSTACLES = {
-  denied: "Samebar may not use your location",
+  denied: "Location access is denied",
   unavailable: "Location is off or unavailable",
   slow: "Finding you takes too long",
 };

@@ -21,7 +21,7 @@ export function LocationOffer({ obstacle, onLocate }: LocationOfferProps) {
       <EmptyState
         icon={MapPin}
         title="See who lifts near you"
-        message={`Your location finds the gyms within ${formatDistance(NEARBY_METERS)}. It is never stored, and no other member sees it.`}
+        message={`Your location finds the gyms within ${formatDistance(NEARBY_METERS)}. It is never stored or shared.`}
         action={<Button label="Use my location" icon={LocateFixed} size="lg" onPress={onLocate} />}
       />
     );

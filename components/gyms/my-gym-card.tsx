@@ -18,7 +18,7 @@ export function MyGymCard() {
         title={gym.name}
         subtitle={`My gym · ${countOf(gym.memberCount, "member")}`}
         leading={<IconDisc as={House} tone="success" />}
-        onPress={() => router.push(`/gyms/${gym.id}`)}
+        onPress={() => router.navigate(`/gyms/${gym.id}`)}
       />
     </Card>
   );

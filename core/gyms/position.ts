@@ -15,7 +15,12 @@ const ANGLE = new RegExp(
 
 /** Reads "-2.32", "-2,32", "2.32° W" or "2°19'12"W". Anything else is NaN. */
 export function parseDegrees(text: string): number {
-  const plain = text.normalize("NFKC").replace(/\s/g, "").replace(",", ".").replace(/[−–]/, "-").toUpperCase();
+  const plain = text
+    .normalize("NFKC")
+    .replace(/\s/g, "")
+    .replace(",", ".")
+    .replace(/[−–]/, "-")
+    .toUpperCase();
   const [, before, whole, exponent = "", minutes = 0, seconds = 0, after] = ANGLE.exec(plain) ?? [];
   const size = Number(`${whole}${exponent}`) + Number(minutes) / 60 + Number(seconds) / 3600;
   return /[-SW]/.test(`${before}${after}`) ? -size : size;

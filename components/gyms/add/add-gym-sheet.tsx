@@ -1,15 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { Area } from "@samebar/core/gyms/area";
-import { gymName, gymsApi } from "@samebar/core/gyms/contract";
+import { gymName, gymsApi, type ListedGym } from "@samebar/core/gyms/contract";
 import { typedPosition } from "@samebar/core/gyms/position";
 import { router } from "expo-router";
+import { useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 import * as z from "zod";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { FormField, showRefusal } from "@/components/ui/form-field";
+import { FormField } from "@/components/ui/form-field";
 import { Sheet } from "@/components/ui/sheet";
-import { useAction } from "@/data/requests";
+import { useFormAction } from "@/components/ui/use-form-action";
 import { GymRows } from "../gym-rows";
 import { PositionField } from "./position-field";
 
@@ -24,17 +25,16 @@ interface AddGymSheetProps {
 
 export function AddGymSheet({ area, name, onClose }: AddGymSheetProps) {
   const form = useForm({ resolver: zodResolver(typedGym), defaultValues: { name, position: "" } });
-  const add = useAction(gymsApi.add, {
-    onSuccess: ({ gymId }) => gymId && openGym(gymId),
-    onError: (error) => showRefusal(form, error),
+  const [lookalikes, setLookalikes] = useState<ListedGym[]>([]);
+  const { submit, isPending } = useFormAction(form, gymsApi.add, {
+    request: (gym) => ({ body: { ...gym, anyway: lookalikes.length > 0 } }),
+    onSuccess: (answer) =>
+      answer.gymId ? openGym(answer.gymId) : setLookalikes(answer.lookalikes),
   });
-  const submit = (anyway: boolean) =>
-    form.handleSubmit((gym) => add.isPending || add.mutate({ body: { ...gym, anyway } }));
-  const lookalikes = add.data?.lookalikes ?? [];
 
   function openGym(gymId: string) {
     onClose();
-    router.push(`/gyms/${gymId}`);
+    router.navigate(`/gyms/${gymId}`);
   }
 
   return (
@@ -43,7 +43,7 @@ export function AddGymSheet({ area, name, onClose }: AddGymSheetProps) {
       onClose={onClose}
       title="Add a gym"
       subtitle="Every member will see its name and where it is, but not who added it."
-      footer={<Button label="Add gym" size="lg" loading={add.isPending} onPress={submit(false)} />}
+      footer={<Button label="Add gym" size="lg" loading={isPending} onPress={submit} />}
     >
       <FormField control={form.control} name="name" label="Gym name" autoCapitalize="words" />
       <Controller
@@ -55,12 +55,13 @@ export function AddGymSheet({ area, name, onClose }: AddGymSheetProps) {
       />
       <ConfirmSheet
         open={lookalikes.length > 0}
-        onClose={add.reset}
+        onClose={() => setLookalikes([])}
         title="Is it listed already?"
         message="If you see your gym here, open it, so that everyone who trains there meets on one page."
         confirmLabel="No, add mine"
         cancelLabel="Back"
-        onConfirm={submit(true)}
+        loading={isPending}
+        onConfirm={submit}
       >
         <GymRows gyms={lookalikes} onOpen={openGym} />
       </ConfirmSheet>

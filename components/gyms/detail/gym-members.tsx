@@ -1,7 +1,6 @@
+import { crewsApi } from "@samebar/core/crews/contract";
 import type { GymDetail } from "@samebar/core/gyms/contract";
 import type { Person } from "@samebar/core/people/person";
-import { countOf } from "@samebar/core/text/count";
-import { crewsApi } from "@samebar/core/crews/contract";
 import Users from "lucide-react-native/icons/users";
 import { useState } from "react";
 import { Avatar } from "@/components/ui/avatar";
@@ -44,7 +43,13 @@ export function GymMembers({ gym: { members, memberCount, isMine } }: { gym: Gym
     <Card
       title="Who trains here"
       icon={Users}
-      action={memberCount > 0 && <Text tone="muted">{countOf(memberCount, "member")}</Text>}
+      action={
+        memberCount > 0 && (
+          <Text tone="muted" tabular>
+            {memberCount}
+          </Text>
+        )
+      }
     >
       {members.length > 0 && <List>{members.map(rowOf)}</List>}
       {members.every(({ id }) => id === userId) && (

@@ -1,5 +1,5 @@
 import type { Loading } from "../catalogue/exercise";
-import { fromKg, type Unit } from "./units";
+import { fromKg, roundKg, toKg, type Unit } from "./units";
 
 /** "62.5", "1,102". */
 export function formatNumber(value: number): string {
@@ -11,9 +11,17 @@ export function weightAsTyped(kg: number, unit: Unit): string {
   return String(Math.abs(fromKg(kg, unit)));
 }
 
+const toTenths = (amount: number) => Math.round(amount * 10) / 10;
+
+/** As it was typed, or to a tenth if it was typed in the other unit. */
+function amountToShow(kg: number, unit: Unit): number {
+  const amount = fromKg(kg, unit);
+  return toKg(amount, unit) === roundKg(kg) ? amount : toTenths(amount);
+}
+
 /** A weight as a large figure and the small words after it. */
 export function weightParts(kg: number, unit: Unit, loading: Loading = "single") {
-  const amount = fromKg(kg, unit);
+  const amount = amountToShow(kg, unit);
   const figure = formatNumber(Math.abs(amount));
   if (loading === "each") return { figure, suffix: `${unit} each` };
   if (loading !== "bodyweight") return { figure, suffix: unit };
@@ -39,7 +47,7 @@ export function formatSet(
 
 /** An estimate is not known to the gram: "116.7", "kg". */
 export function estimateParts(kg: number, unit: Unit) {
-  return { figure: formatNumber(Math.round(fromKg(kg, unit) * 10) / 10), suffix: unit };
+  return { figure: formatNumber(toTenths(fromKg(kg, unit))), suffix: unit };
 }
 
 export function formatEstimate(kg: number, unit: Unit): string {

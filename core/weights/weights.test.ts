@@ -33,6 +33,8 @@ test("every quarter pound reads back as typed", () => {
 test("weights say what they mean", () => {
   expect(formatWeight(30, "kg", "each")).toBe("30 kg each");
   expect(formatWeight(toKg(1002.25, "lb"), "lb", "bar")).toBe("1,002.25 lb");
+  expect(formatWeight(toKg(185, "lb"), "kg")).toBe("83.9 kg");
+  expect(formatWeight(102.5, "lb")).toBe("226 lb");
   expect(weightAsTyped(toKg(1002.25, "lb"), "lb")).toBe("1002.25");
   expect(formatEstimate(116.6667, "kg")).toBe("116.7 kg");
   expect(formatVolume(1_234_567.4, "kg")).toBe("1,234,567 kg");

@@ -48,6 +48,8 @@ export default {
           Object.keys(PALETTES.dark).map((name) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
         ),
         line: "rgb(var(--ink) / 0.07)",
+        // Tailwind's reset gives every placeholder in a browser this colour.
+        gray: { 400: "rgb(var(--muted))" },
       },
       maxWidth: { page: "560px" },
     },

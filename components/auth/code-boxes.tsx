@@ -41,7 +41,7 @@ export function CodeBoxes({ value, error, onChange }: CodeBoxesProps) {
                 error && "border-danger",
               )}
             >
-              <Text variant="title" tabular maxFontSizeMultiplier={1.5}>
+              <Text variant="title" tabular growsLess>
                 {value[place] ?? " "}
               </Text>
             </View>

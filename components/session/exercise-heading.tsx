@@ -29,7 +29,7 @@ export function ExerciseHeading({ item }: { item: SessionItem }) {
         <Text
           level={1}
           variant={exercise.name.length > LONGEST_LARGE_NAME ? "heading" : "title"}
-          maxFontSizeMultiplier={1.3}
+          growsLess
           className="flex-1 font-extrabold"
         >
           {exercise.name}

@@ -20,8 +20,8 @@ function initialsOf(name: string): string {
 }
 
 function tintOf(name: string) {
-  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
-  return TINTS[sum % TINTS.length];
+  const hash = [...name].reduce((total, letter) => (total * 31 + letter.charCodeAt(0)) % 997, 0);
+  return TINTS[hash % TINTS.length];
 }
 
 interface AvatarProps {

@@ -18,8 +18,15 @@ export function OfferCard({ message, accept, onDecline, ...heading }: OfferCardP
     <Card {...heading}>
       <Text tone="muted">{message}</Text>
       <Row className="flex-wrap gap-2">
-        <Button variant="secondary" size="sm" {...accept} />
-        <Button label="No thanks" variant="ghost" tone="muted" size="sm" onPress={onDecline} />
+        <Button
+          label="No thanks"
+          variant="ghost"
+          tone="muted"
+          size="sm"
+          className="grow"
+          onPress={onDecline}
+        />
+        <Button variant="secondary" tone="accent" size="sm" className="grow" {...accept} />
       </Row>
     </Card>
   );

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { cn } from "@/lib/cn";
 import { Text } from "./text";
 
 /** A longer title, such as a name, is set smaller so that it fits two lines. */
@@ -22,13 +21,8 @@ export function ScreenHeader({ title, backButton, action }: ScreenHeaderProps) {
         level={title ? 1 : undefined}
         variant={isLong ? "heading" : "title"}
         numberOfLines={3}
-        // It is large already and never scrolls away, so it grows less than other text.
-        maxFontSizeMultiplier={1.25}
-        className={cn(
-          "flex-1 font-extrabold",
-          isLong ? "web:text-[length:min(1.375rem,27px)]" : "web:text-[length:min(1.75rem,35px)]",
-          "web:leading-tight",
-        )}
+        growsLess
+        className="min-w-0 flex-1 font-extrabold"
       >
         <Text tone="accent">{firstWord}</Text>
         {title.slice(firstWord.length)}

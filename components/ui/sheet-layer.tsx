@@ -1,12 +1,13 @@
 import { useIsFocused } from "expo-router";
-import { createContext, use, type ReactNode } from "react";
+import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { Modal, Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 import { ThemedView } from "./themed-view";
 import { Toasts } from "./toast";
 
-const InsideSheet = createContext(false);
+/** Lets a sheet tell the one beneath it that it is covered. */
+const SheetBeneath = createContext<((isCovered: boolean) => void) | null>(null);
 
 interface SheetLayerProps {
   label: string;
@@ -19,18 +20,25 @@ interface SheetLayerProps {
 export function SheetLayer({ label, onDismiss, children }: SheetLayerProps) {
   // A modal would otherwise cover a screen that a link or a notification opens.
   const isScreenInFront = useIsFocused();
-  const isOverSheet = use(InsideSheet);
+  const coverBeneath = use(SheetBeneath);
+  const [isCovered, setIsCovered] = useState(false);
+  useEffect(() => {
+    coverBeneath?.(true);
+    return () => coverBeneath?.(false);
+  }, [coverBeneath]);
+
   const content = (
     <GestureHandlerRootView>
       <ThemedView>
-        <InsideSheet value>{children}</InsideSheet>
+        <SheetBeneath value={setIsCovered}>{children}</SheetBeneath>
         <Toasts />
       </ThemedView>
     </GestureHandlerRootView>
   );
 
   // Of two modals that close together, iOS removes only the upper, and the lower blocks every touch.
-  if (isOverSheet && Platform.OS === "ios") return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  if (coverBeneath && Platform.OS === "ios")
+    return <FullWindowOverlay>{content}</FullWindowOverlay>;
 
   return (
     <Modal
@@ -39,6 +47,7 @@ export function SheetLayer({ label, onDismiss, children }: SheetLayerProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onDismiss}
     >
       {content}

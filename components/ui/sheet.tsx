@@ -60,7 +60,7 @@ function OpenSheet({
 
   const header = (
     <View className="flex-row items-center gap-2 pl-5 pr-2">
-      <Text level={2} variant="subheading" numberOfLines={3} className="flex-1">
+      <Text level={2} variant="subheading" numberOfLines={3} growsLess className="min-w-0 flex-1">
         {title}
       </Text>
       <IconButton icon={X} label="Close" tone="muted" onPress={dismiss} />

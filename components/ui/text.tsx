@@ -23,11 +23,22 @@ export interface TextProps extends NativeTextProps {
   tone?: Tone;
   /** Digits of equal width, for numbers that change or line up. */
   tabular?: boolean;
+  /** Large text grows less with the system's text size, where it would crowd out the rest. */
+  growsLess?: boolean;
   /** Makes it a heading of this level. */
   level?: 1 | 2 | 3;
 }
 
 export const MAX_FONT_SCALE = 2;
+const LESSER_FONT_SCALE = 1.25;
+
+/** The same limit for a browser, which ignores `maxFontSizeMultiplier`. */
+const LESSER_SIZES: Partial<Record<TextVariant, string>> = {
+  display: "web:text-[length:min(2rem,40px)]",
+  title: "web:text-[length:min(1.75rem,35px)]",
+  heading: "web:text-[length:min(1.375rem,27px)]",
+  subheading: "web:text-[length:min(1.25rem,25px)]",
+};
 
 const InsideText = createContext(false);
 const styles = StyleSheet.create({ tabular: { fontVariant: ["tabular-nums"] } });
@@ -37,6 +48,7 @@ export function Text({
   variant,
   tone,
   tabular,
+  growsLess,
   level,
   className,
   style,
@@ -46,10 +58,11 @@ export function Text({
   const inherits = use(InsideText);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={growsLess ? LESSER_FONT_SCALE : MAX_FONT_SCALE}
       className={cn(
         !inherits && [VARIANTS.body, TEXT_TONES.ink],
         variant && VARIANTS[variant],
+        variant && growsLess && [LESSER_SIZES[variant], "web:leading-tight"],
         tone && TEXT_TONES[tone],
         className,
       )}

@@ -49,7 +49,7 @@ export function LeftScreen() {
             loading={join.isPending}
             onPress={join.mutate}
           />
-          <Button label="Back to Home" size="lg" onPress={() => router.dismissTo("/")} />
+          <Button label="Go to Home" size="lg" onPress={() => router.dismissTo("/")} />
         </>
       }
     >

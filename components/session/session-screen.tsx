@@ -75,7 +75,7 @@ function CalledOffScreen() {
         tone="muted"
         title="This session was called off"
         message="Anyone in the crew can start another."
-        action={<Button label="Back to Home" onPress={() => router.dismissTo("/")} />}
+        action={<Button label="Go to Home" onPress={() => router.dismissTo("/")} />}
       />
     </Screen>
   );

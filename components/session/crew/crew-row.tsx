@@ -13,6 +13,7 @@ import { useMe } from "@/data/provider";
 import { cn } from "@/lib/cn";
 import { exerciseOf } from "../labels";
 import { useRecordSetNos } from "../my-records";
+import { NextUpMarker } from "./next-up-marker";
 import { SetTicks } from "./set-ticks";
 import { TickForButton } from "./tick-for-button";
 
@@ -49,6 +50,7 @@ export const CrewRow = memo(function CrewRow(props: CrewRowProps) {
   const hasRecord = useRecordSetNos(row).length > 0;
   const isMe = row.userId === me.id;
   const nextSet = row.presence === "left" ? null : row.nextSet;
+  const discSize = roomy ? 38 : 32;
   const lastSet = row.sets.at(-1);
   const set = nextSet ?? (lastSet && { ...lastSet, weightKg: lastSet.actualKg });
   const weight =
@@ -73,26 +75,18 @@ export const CrewRow = memo(function CrewRow(props: CrewRowProps) {
           roomy ? "min-h-16 py-2" : "min-h-11 py-0.5",
         )}
       >
-        <Avatar name={row.name} size={roomy ? 36 : 28} highlighted={isNext} />
+        {isNext ? <NextUpMarker size={discSize} /> : <Avatar name={row.name} size={discSize} />}
         <View className={cn("flex-1", roomy && "gap-0.5")}>
           <View className="flex-row flex-wrap items-center gap-x-2">
-            <View className="shrink grow basis-[5.5rem] flex-row items-center gap-1.5">
-              <Text
-                variant={roomy ? "lead" : "label"}
-                tone={isMe ? "accent" : "ink"}
-                numberOfLines={1}
-                className="shrink"
-              >
-                {row.name}
-              </Text>
-              {isNext && (
-                <View className="rounded-md bg-accent px-1.5">
-                  <Text variant="caption" tone="on-accent" className="font-bold">
-                    Next up
-                  </Text>
-                </View>
-              )}
-            </View>
+            <Text
+              variant={roomy ? "lead" : "label"}
+              tone={isMe ? "accent" : "ink"}
+              numberOfLines={1}
+              className="shrink grow basis-[4.5rem]"
+            >
+              {row.name}
+            </Text>
+
             {set && (
               <Text variant={roomy ? "subheading" : "lead"} tabular className="max-w-full">
                 {weight ? weight.figure : "–"}

@@ -59,7 +59,7 @@ export function SetGuide({ row, set, draft }: SetGuideProps) {
           {setPlace(set, row)}
           {isMyTurn && <Text tone="accent"> · Your turn</Text>}
         </Text>
-        <Text variant="label" tabular>
+        <Text variant={change || loading === "bodyweight" ? "label" : "lead"} tabular>
           {change ? changeText(change) : adviceFor({ row, set, draft })}
         </Text>
       </View>

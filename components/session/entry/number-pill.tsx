@@ -43,7 +43,7 @@ export const NumberPill = memo(function NumberPill({
     <IconButton
       icon={direction > 0 ? Plus : Minus}
       label={`${direction > 0 ? "Increase" : "Decrease"} ${label.toLowerCase()}`}
-      className="h-auto self-stretch rounded-2xl active:bg-ink/10"
+      className="z-10 h-auto self-stretch rounded-2xl active:bg-ink/10"
       onPress={() => onStep(direction)}
     />
   );
@@ -58,7 +58,8 @@ export const NumberPill = memo(function NumberPill({
     >
       {step(-1)}
       <View
-        className="flex-1 pb-1"
+        // The digits may reach into the blank edges of − and +.
+        className="-mx-2 flex-1 pb-1"
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || Infinity)}
       >
         <TextInput

@@ -39,7 +39,7 @@ export function SetFields({ draft }: { draft: SetDraft }) {
           error={draft.repsError}
           onChangeText={useStableHandler(draft.typeReps)}
           onStep={useStableHandler(draft.stepReps)}
-          className="min-w-[122px] flex-[2]"
+          className="min-w-[134px] flex-[2]"
         />
       </View>
     </View>

@@ -154,7 +154,7 @@ test("summary: it is right when the host ends offline, and gains the comparison 
   await expect(group(page, "Muscles worked")).toContainText("Chest 1 set");
 
   await page.goOnline();
-  await expect(group(page, "Totals")).toContainText("+10%Last Chest: 400 kg");
+  await expect(group(page, "Totals")).toContainText("+10%Chest last time: 400 kg");
   await expect(group(page, "Top sets")).toContainText("88 kg × 5 · was 80 kg × 5");
   await button(page, "Done").click();
   await page.getByRole("tab", { name: "History" }).click();

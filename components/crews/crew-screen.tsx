@@ -16,6 +16,7 @@ import { useAccount } from "@/data/provider";
 import { useRead } from "@/data/requests";
 import { CrewSettingsSheet } from "./crew-settings-sheet";
 import { MembersCard } from "./members-card";
+import { useHasOpenSession } from "./use-has-open-session";
 
 export function CrewScreen() {
   const { crewId } = useLocalSearchParams<{ crewId: string }>();
@@ -43,20 +44,26 @@ export function CrewScreen() {
 function CrewDetail({ crew }: { crew: Crew }) {
   const { userId, cache } = useAccount();
   const [settingsOpen, setSettingsOpen] = useState(false);
+  const hasOpenSession = useHasOpenSession(crew.id);
 
   return (
     <Screen
       title={crew.name}
       onRefresh={() => cache.refresh()}
       action={
-        <IconButton icon={Settings2} label="Crew settings" onPress={() => setSettingsOpen(true)} />
+        <IconButton
+          icon={Settings2}
+          label="Crew settings"
+          variant="secondary"
+          onPress={() => setSettingsOpen(true)}
+        />
       }
       footer={
         <Button
           label="Generate"
           size="lg"
           icon={Sparkles}
-          variant={crew.members.length > 1 ? "primary" : "secondary"}
+          variant={crew.members.length > 1 && !hasOpenSession ? "primary" : "secondary"}
           onPress={() => router.navigate(`/generate?crewId=${crew.id}`)}
         />
       }

@@ -32,7 +32,7 @@ export function MembersCard({ crew }: { crew: Crew }) {
             key={id}
             title={id === userId ? `${name} (you)` : name}
             subtitle={crewMayLog ? "Crewmates can log their sets" : undefined}
-            leading={<Avatar name={name} />}
+            leading={<Avatar name={name} highlighted={id === userId} />}
             value={id === crew.ownerId && <Badge label="Owner" />}
             onPress={id === userId ? undefined : () => setOpenedId(id)}
           />

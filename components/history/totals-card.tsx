@@ -46,12 +46,12 @@ export function TotalsCard({ log, part, label, children }: TotalsCardProps) {
         {duration !== null && (
           <Figure size="subheading" value={formatDuration(duration)} label="Duration" />
         )}
-        <Figure size="subheading" value={part.sets} label="Sets" />
-        <Figure size="subheading" value={part.reps} label="Reps" />
+        <Figure size="subheading" value={part.sets} label={part.sets === 1 ? "Set" : "Sets"} />
+        <Figure size="subheading" value={part.reps} label={part.reps === 1 ? "Rep" : "Reps"} />
         <Figure
           size="subheading"
           value={part.records.length}
-          label="PRs"
+          label={part.records.length === 1 ? "PR" : "PRs"}
           tone={part.records.length > 0 ? "accent" : "ink"}
         />
       </View>

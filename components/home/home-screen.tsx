@@ -23,9 +23,9 @@ export function HomeScreen() {
       onRefresh={() => cache.refresh()}
       footer={crews.data?.length ? <StartSessionButton crews={crews.data} /> : undefined}
     >
-      <PlanStatus />
       <OpenSessions />
       <ReceivedInvites />
+      <PlanStatus />
       <Loaded query={crews}>{(mine) => <CrewList crews={mine} />}</Loaded>
       <MonthAtAGlance />
       {crews.data?.length ? <NotificationOffer /> : null}

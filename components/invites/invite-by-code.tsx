@@ -38,7 +38,13 @@ export function InviteByCode({ crew }: { crew: Crew }) {
     <>
       <View className="items-center gap-3 py-2">
         <QrCode text={shared.link} label="QR code of the invite link" />
-        <Text variant="display" tabular selectable testID="invite-code" className="text-center">
+        <Text
+          variant="title"
+          growsLess
+          selectable
+          testID="invite-code"
+          className="text-center tracking-[1px]"
+        >
           {code}
         </Text>
         <Text tone="muted" className="text-center">

@@ -66,7 +66,8 @@ function InviteCard({ invite: { id, from, crewName, status } }: { invite: Receiv
         <Row className="flex-wrap gap-2 pb-2">
           <Button
             label="Decline"
-            variant="secondary"
+            variant="ghost"
+            tone="muted"
             size="sm"
             className="grow"
             loading={decline.isPending}
@@ -74,6 +75,8 @@ function InviteCard({ invite: { id, from, crewName, status } }: { invite: Receiv
           />
           <Button
             label="Accept"
+            variant="secondary"
+            tone="accent"
             size="sm"
             className="grow"
             loading={accept.isPending}

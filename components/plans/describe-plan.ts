@@ -20,7 +20,7 @@ export function describePlan({ entitlement, asOf }: PlanStanding, now: number) {
   const date = formatDate(periodEnd);
   if (plan === "trial")
     return { title: `Trial: ${days} left`, detail: `Full access until ${date}` };
-  if (gifted) return { title: `Pro: ${days} left`, detail: `Free until ${date}` };
+  if (gifted) return { title: `Pro: ${days} left`, detail: `No charge until ${date}` };
   switch (status) {
     case "active":
       return { title: PLAN_NAMES[plan], detail: `Paid until ${date}` };

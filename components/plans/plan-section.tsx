@@ -45,7 +45,7 @@ function PlanRows({ standing }: { standing: PlanStanding }) {
       {!subscribed && (
         <ListRow
           icon={Sparkles}
-          title="Upgrade to Pro"
+          title={entitlement.gifted ? "Subscribe to Pro" : "Upgrade to Pro"}
           subtitle="Lift without limits"
           onPress={openUpgrade}
         />

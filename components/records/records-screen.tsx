@@ -4,6 +4,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import Trophy from "lucide-react-native/icons/trophy";
 import { useState } from "react";
 import { View } from "react-native";
+import { ImportLink } from "@/components/history/import-link";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Loaded } from "@/components/ui/loaded";
 import { Screen } from "@/components/ui/screen";
@@ -39,12 +40,18 @@ export function RecordsScreen() {
     </View>
   );
   const nothing = search ? (
-    <EmptyState icon={SearchX} title="No match" message="Try another exercise or a muscle." />
+    <EmptyState
+      icon={SearchX}
+      tone="muted"
+      title="No record matches"
+      message="Try another exercise or a muscle."
+    />
   ) : (
     <EmptyState
       icon={Trophy}
       title="No records yet"
       message="Train with your crew, and your best set of every exercise appears here."
+      action={<ImportLink />}
     />
   );
 

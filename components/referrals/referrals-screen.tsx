@@ -51,10 +51,17 @@ function CodeCard({ code }: { code: string }) {
     <Card
       title="Your code"
       icon={Gift}
-      action={<IconButton icon={Copy} label="Copy code" onPress={() => sharing.copy(code)} />}
+      action={
+        <IconButton
+          icon={Copy}
+          label="Copy code"
+          className="-mr-3"
+          onPress={() => sharing.copy(code)}
+        />
+      }
     >
       <View className="rounded-xl bg-inset px-2 py-3.5">
-        <Text variant="title" selectable className="text-center tracking-[1px]">
+        <Text variant="title" growsLess selectable className="text-center tracking-[1px]">
           {code}
         </Text>
       </View>

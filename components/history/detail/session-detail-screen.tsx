@@ -65,11 +65,18 @@ function Sets({ log }: { log: SessionLog }) {
 function Actions({ log }: { log: SessionLog }) {
   const { id, crewId } = log;
   if (isOpen(log))
-    return <Button label="Open the session" onPress={() => router.navigate(`/session/${id}`)} />;
+    return (
+      <Button
+        label="Open the session"
+        size="lg"
+        onPress={() => router.navigate(`/session/${id}`)}
+      />
+    );
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
         label="Summary"
+        size="lg"
         variant="secondary"
         className="grow"
         onPress={() => router.navigate(`/summary/${id}?from=history`)}
@@ -77,6 +84,7 @@ function Actions({ log }: { log: SessionLog }) {
       <Button
         label="Repeat"
         icon={Repeat}
+        size="lg"
         className="grow"
         onPress={() =>
           router.navigate({

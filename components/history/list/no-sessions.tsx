@@ -3,6 +3,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import SearchX from "lucide-react-native/icons/search-x";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { ImportLink } from "../import-link";
 
 export function NoSessions({ onClearFilters }: { onClearFilters?: () => void }) {
   return onClearFilters ? (
@@ -22,11 +23,7 @@ export function NoSessions({ onClearFilters }: { onClearFilters?: () => void }) 
       action={
         <>
           <Button label="Go to Home" onPress={() => router.navigate("/")} />
-          <Button
-            label="Import from another app"
-            variant="link"
-            onPress={() => router.navigate("/import")}
-          />
+          <ImportLink />
         </>
       }
     />

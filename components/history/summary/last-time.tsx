@@ -42,7 +42,7 @@ export function VolumeChange({
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <Change by={percent} label={`${signOf(percent)}${Math.abs(percent)}%`} />
       <Text variant="caption" tone="muted" className="shrink">
-        {`Last ${last.title}: ${formatVolume(last.volumeKg, unit)} on ${formatShortDate(last.startedAt)}`}
+        {`${last.title} last time: ${formatVolume(last.volumeKg, unit)} on ${formatShortDate(last.startedAt)}`}
       </Text>
     </View>
   );

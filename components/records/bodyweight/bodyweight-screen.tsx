@@ -24,7 +24,9 @@ export function BodyweightScreen() {
       title="Bodyweight"
       subtitle="Only you see it. It counts as load in lifts such as pull-ups and dips."
       back="/records"
-      footer={<Button label="Log a weigh-in" icon={Plus} onPress={() => setIsLogging(true)} />}
+      footer={
+        <Button label="Log a weigh-in" icon={Plus} size="lg" onPress={() => setIsLogging(true)} />
+      }
     >
       <Loaded query={query} skeleton={<Skeleton className="h-80 rounded-2xl" />}>
         {(weighIns) =>

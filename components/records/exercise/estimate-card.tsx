@@ -33,7 +33,12 @@ export function EstimateCard({
           icon={Lock}
           message={`The free plan shows the last ${FREE_HISTORY_DAYS} days. Your older sets are kept.`}
           action={
-            <Button label="Unlock with Pro" variant="secondary" size="sm" onPress={openUpgrade} />
+            <Button
+              label="Unlock full history"
+              variant="secondary"
+              size="sm"
+              onPress={openUpgrade}
+            />
           }
         />
       )}

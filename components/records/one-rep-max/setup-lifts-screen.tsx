@@ -33,7 +33,7 @@ export function SetupLiftsScreen() {
   return (
     <Screen
       title="Your lifts"
-      subtitle="Enter your one-rep max (1RM), or any recent set for an estimate. Leave a lift blank to skip it: your first set fills it in."
+      subtitle="Step 2 of 2. Enter your one-rep max (1RM), or any recent set for an estimate. Leave a lift blank to skip it: your first set fills it in."
       back={false}
       footer={<Button label="Continue" size="lg" loading={enter.isPending} onPress={submit} />}
     >

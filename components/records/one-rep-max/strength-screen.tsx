@@ -27,7 +27,9 @@ export function StrengthScreen() {
       back="/records"
       scroll={false}
       className="px-0 pt-0"
-      footer={<Button label="Add a lift" icon={Plus} onPress={() => setIsPicking(true)} />}
+      footer={
+        <Button label="Add a lift" icon={Plus} size="lg" onPress={() => setIsPicking(true)} />
+      }
     >
       <LiftList
         lifts={strengthProfile(lifts.data ?? [])}

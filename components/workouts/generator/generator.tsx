@@ -110,6 +110,7 @@ export function Generator({ crew }: { crew: Crew }) {
 }
 
 function reasonFor({ split, lastTrainedAt }: Suggestion, crew: Crew, now: number): string {
-  const since = lastTrainedAt === null ? "" : `: last trained ${formatAgo(lastTrainedAt, now)}`;
-  return `${crew.name} has rested ${SPLIT_LABELS[split]} longest${since}.`;
+  const since =
+    lastTrainedAt === null ? "" : ` You last trained it ${formatAgo(lastTrainedAt, now)}.`;
+  return `${SPLIT_LABELS[split]} is due for ${crew.name}.${since}`;
 }

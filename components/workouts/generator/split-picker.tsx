@@ -19,7 +19,7 @@ interface SplitPickerProps {
 
 export function SplitPicker({ value, suggested, onChange }: SplitPickerProps) {
   return (
-    <View role="radiogroup" aria-label="Split" className="flex-row flex-wrap gap-2">
+    <View role="radiogroup" aria-label="Split" className="mt-1 flex-row flex-wrap gap-x-2 gap-y-3">
       {split.options.map((option) => (
         <Pressable
           key={option}
@@ -30,6 +30,7 @@ export function SplitPicker({ value, suggested, onChange }: SplitPickerProps) {
           className={cn(
             "min-h-12 min-w-[4.5rem] grow basis-[30%] justify-center gap-1 rounded-2xl border px-2 py-2.5 active:opacity-70",
             option === value ? "border-accent bg-accent/15" : "border-line bg-card",
+            option !== "custom" && "pt-3.5",
           )}
         >
           {option !== "custom" && <SplitPicture of={option} />}

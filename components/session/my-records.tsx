@@ -3,7 +3,7 @@ import type { LifterRow } from "@samebar/core/session/view";
 import { createContext, use, type ReactNode } from "react";
 import { useRecordCelebration } from "@/components/records/use-record-celebration";
 import { useAccount } from "@/data/provider";
-import { useLive } from "./use-live";
+import { useLiveDeferred } from "./use-live";
 
 /** The keys of my record sets, as one string so that it changes only when they do. */
 const RecordKeys = createContext("");
@@ -11,7 +11,7 @@ const RecordKeys = createContext("");
 /** Celebrates my records, and lets my row show them before the server has heard of them. */
 export function MyRecords({ children }: { children: ReactNode }) {
   const { userId } = useAccount();
-  const mySets = useLive(({ state }) => state.sets.filter((set) => set.userId === userId));
+  const mySets = useLiveDeferred(({ state }) => state.sets.filter((set) => set.userId === userId));
   return (
     <RecordKeys value={useRecordCelebration(mySets).map(setKey).join()}>{children}</RecordKeys>
   );

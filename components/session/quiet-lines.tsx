@@ -13,14 +13,7 @@ import { useRest } from "./use-rest-timer";
 
 /** What a lifter should know and need not act on. */
 export function QuietLines() {
-  const { connected, queuedSets, storageFull } = useSyncStatus();
   const cannotAlert = useRest((timer) => timer.cannotAlert);
-  // Every set is queued for an instant on its way out, which is not worth a word.
-  const isSlow = useDebounced(queuedSets > 0, 2 * SECOND);
-  const saved =
-    queuedSets > 0 && (isSlow || !connected) && `${countOf(queuedSets, "set")} saved on this phone`;
-  const sync = [!connected && "Offline", !storageFull && saved].filter(Boolean).join(" · ");
-
   return (
     <View role="status">
       {cannotAlert && (
@@ -29,6 +22,21 @@ export function QuietLines() {
           text="Notifications are off, so the timer can't alert you when the phone is locked."
         />
       )}
+      <SyncLines />
+    </View>
+  );
+}
+
+function SyncLines() {
+  const { connected, queuedSets, storageFull } = useSyncStatus();
+  // Every set is queued for an instant on its way out, which is not worth a word.
+  const isSlow = useDebounced(queuedSets > 0, 2 * SECOND);
+  const saved =
+    queuedSets > 0 && (isSlow || !connected) && `${countOf(queuedSets, "set")} saved on this phone`;
+  const sync = [!connected && "Offline", !storageFull && saved].filter(Boolean).join(" · ");
+
+  return (
+    <>
       {storageFull && (
         <Line
           icon={TriangleAlert}
@@ -36,7 +44,7 @@ export function QuietLines() {
         />
       )}
       {sync ? <Line icon={CloudOff} text={sync} /> : null}
-    </View>
+    </>
   );
 }
 

@@ -92,22 +92,14 @@ export interface ViewedSession {
   view: SessionView;
 }
 
-/** The exercises that no set has touched since `earlier`, if nothing else has changed. */
-function untouchedSince(
-  earlier: ViewedSession,
-  state: SessionState,
-  viewer: Viewer,
-): ExerciseView[] {
+/** The sets that differ from those of `earlier`. Null if anything else has changed too. */
+function setsChangedSince(earlier: ViewedSession, state: SessionState, viewer: Viewer) {
   const { items, members, sets } = earlier.state;
-  if (viewer !== earlier.viewer || state.items !== items || state.members !== members) return [];
-  const changed = [
+  if (viewer !== earlier.viewer || state.items !== items || state.members !== members) return null;
+  return [
     ...state.sets.filter((set, at) => set !== sets[at]),
     ...sets.filter((set, at) => set !== state.sets[at]),
   ];
-  return earlier.view.exercises.filter(
-    ({ item }) =>
-      !changed.some((set) => set.itemId === item.id || set.exerciseId === item.exercise.id),
-  );
 }
 
 /** Works out everything that a phone shows of a session. `earlier` only saves work. */
@@ -123,23 +115,30 @@ export function viewSession(
     (member) => viewer.connected || member.userId === viewer.userId || member.broughtAlong,
   );
 
-  function viewExercise(item: SessionItem): ExerciseView {
+  const changed = earlier && setsChangedSince(earlier, state, viewer);
+
+  function viewExercise(item: SessionItem, position: number): ExerciseView {
+    const known = changed ? earlier.view.exercises[position] : undefined;
+    const touchedIds = (changed ?? [])
+      .filter((set) => set.itemId === item.id || set.exerciseId === item.exercise.id)
+      .map((set) => set.userId);
+    if (known && touchedIds.length === 0) return known;
+
+    const untouchedRow = ({ userId }: SessionMember) =>
+      known?.rows.find((row) => row.userId === userId && !touchedIds.includes(userId));
     const placeOf = (member: SessionMember) =>
       assignmentOf(member, item.id).place ?? state.members.length;
     const rows = state.members
       .filter((member) => member.presence !== "invited")
       .sort((a, b) => placeOf(a) - placeOf(b))
-      .map((member) => rowOf(state, member, item, viewer))
+      .map((member) => untouchedRow(member) ?? rowOf(state, member, item, viewer))
       .filter((row) => isPresent(row) || row.sets.length > 0);
     const waiting = rows.filter((row) => waitedFor.some(({ userId }) => userId === row.userId));
     return { item, rows, nextUpId: turnsToCome(waiting)[0]?.row.userId ?? null };
   }
 
-  const untouched = earlier ? untouchedSince(earlier, state, viewer) : [];
   return {
-    exercises: state.items.map(
-      (item) => untouched.find((exercise) => exercise.item.id === item.id) ?? viewExercise(item),
-    ),
+    exercises: state.items.map(viewExercise),
     currentItemId: currentItem(state, waitedFor)?.id ?? null,
     myItemId: currentItem(state, me)?.id ?? null,
   };

@@ -113,7 +113,7 @@ export const CrewRow = memo(function CrewRow(props: CrewRowProps) {
                 </Text>
               </View>
             )}
-            <SetTicks row={row} />
+            <SetTicks itemId={item.id} userId={row.userId} />
           </View>
         </View>
       </Pressable>

@@ -1,9 +1,10 @@
 import { changeText } from "@samebar/core/one-bar/change";
 import { findExercise, findRow } from "@samebar/core/session/focus";
-import { useState } from "react";
+import type { ExerciseView } from "@samebar/core/session/view";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { Sheet } from "@/components/ui/sheet";
-import { useLive } from "../use-live";
+import { useLive, useLiveDeferred } from "../use-live";
 import { useNextChanges } from "../use-next-changes";
 import { CrewRow } from "./crew-row";
 import { LifterSets } from "./lifter-sets";
@@ -12,11 +13,14 @@ export const MOST_ROOMY_ROWS = 5;
 
 /** A row for each member, in lifting order. A row opens that member's sets. */
 export function CrewRows({ itemId }: { itemId: string }) {
-  const exercise = useLive(({ view }) => findExercise(view, itemId));
-  const changes = useNextChanges(itemId);
+  const exercise = useLiveDeferred(({ view }) => findExercise(view, itemId));
+  return exercise ? <Rows exercise={exercise} /> : null;
+}
+
+const Rows = memo(function Rows({ exercise }: { exercise: ExerciseView }) {
+  const changes = useNextChanges(exercise);
   const [openedId, setOpenedId] = useState<string | null>(null);
 
-  if (!exercise) return null;
   return (
     <>
       <View
@@ -40,11 +44,15 @@ export function CrewRows({ itemId }: { itemId: string }) {
         })}
       </View>
       {openedId && (
-        <LifterSheet itemId={itemId} userId={openedId} onClose={() => setOpenedId(null)} />
+        <LifterSheet
+          itemId={exercise.item.id}
+          userId={openedId}
+          onClose={() => setOpenedId(null)}
+        />
       )}
     </>
   );
-}
+});
 
 function LifterSheet(props: { itemId: string; userId: string; onClose: () => void }) {
   // It stays on the exercise that it was opened for, even if the crew moves on behind it.

@@ -1,22 +1,27 @@
 import { findExercise, findRow } from "@samebar/core/session/focus";
 import type { SessionItem } from "@samebar/core/session/state";
+import type { LifterRow } from "@samebar/core/session/view";
+import { memo } from "react";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/data/provider";
-import { useLive } from "../use-live";
+import { useLiveDeferred } from "../use-live";
 import { MOST_ROOMY_ROWS } from "./crew-rows";
 import { LifterSets } from "./lifter-sets";
 
 /** A small crew leaves room to show what a large one reaches by tapping their own row. */
 export function MySetsCard({ item }: { item: SessionItem }) {
   const { userId } = useAccount();
-  const row = useLive(({ view }) => {
+  const row = useLiveDeferred(({ view }) => {
     const exercise = findExercise(view, item.id);
     return exercise && exercise.rows.length < MOST_ROOMY_ROWS
       ? findRow(exercise, userId)
       : undefined;
   });
-  if (!row) return null;
+  return row ? <SetsCard item={item} row={row} /> : null;
+}
+
+const SetsCard = memo(function SetsCard({ item, row }: { item: SessionItem; row: LifterRow }) {
   return (
     <Card className="gap-1 p-3">
       <Text level={2} variant="overline" tone="muted">
@@ -25,4 +30,4 @@ export function MySetsCard({ item }: { item: SessionItem }) {
       <LifterSets item={item} row={row} />
     </Card>
   );
-}
+});

@@ -1,9 +1,11 @@
-import type { LifterRow } from "@samebar/core/session/view";
+import { findExercise, findRow } from "@samebar/core/session/focus";
+import type { SetRef } from "@samebar/core/session/set";
 import { countOf } from "@samebar/core/text/count";
 import { memo } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { cn } from "@/lib/cn";
+import { useLive } from "../use-live";
 
 const MOST_TICKS = 6;
 
@@ -22,8 +24,17 @@ const Tick = memo(function Tick({ done }: { done: boolean }) {
   );
 });
 
-/** A tick for each working set, or a count where there are too many to draw. */
-export function SetTicks({ row: { sets, plannedSets } }: { row: LifterRow }) {
+/**
+ * A tick for each working set, or a count where there are too many to draw. It follows the session
+ * by itself, so a tick shows in the frame of its tap, ahead of the rest of its row.
+ */
+export const SetTicks = memo(function SetTicks({
+  itemId,
+  userId,
+}: Pick<SetRef, "itemId" | "userId">) {
+  const row = useLive(({ view }) => findRow(findExercise(view, itemId), userId));
+  if (!row) return null;
+  const { sets, plannedSets } = row;
   return (
     <View
       role="img"
@@ -42,4 +53,4 @@ export function SetTicks({ row: { sets, plannedSets } }: { row: LifterRow }) {
       )}
     </View>
   );
-}
+});

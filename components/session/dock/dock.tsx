@@ -15,14 +15,8 @@ interface DockProps {
 }
 
 /** The bottom of the live screen, under the thumb. */
-export function Dock({ item, onShow }: DockProps) {
-  const { userId } = useAccount();
+export function Dock(props: DockProps) {
   const { bottom } = useSafeAreaInsets();
-  const row = useLive(({ view }) => findRow(findExercise(view, item.id), userId));
-  const settling = useSettling(
-    row?.nextSet ? `${setKey(row.nextSet)}/${item.exercise.id}` : item.id,
-  );
-
   return (
     <View
       role="region"
@@ -30,16 +24,21 @@ export function Dock({ item, onShow }: DockProps) {
       className="shrink rounded-t-3xl border border-b-0 border-line bg-card"
       style={{ marginBottom: -bottom, paddingBottom: Math.max(bottom, 8) }}
     >
-      {row?.nextSet ? (
-        <MySet item={item} row={row} set={row.nextSet} settling={settling} />
-      ) : (
-        <NoSetLeft
-          item={item}
-          skipped={row?.skipped ?? false}
-          settling={settling}
-          onShow={onShow}
-        />
-      )}
+      <DockContent {...props} />
     </View>
+  );
+}
+
+function DockContent({ item, onShow }: DockProps) {
+  const { userId } = useAccount();
+  const row = useLive(({ view }) => findRow(findExercise(view, item.id), userId));
+  const settling = useSettling(
+    row?.nextSet ? `${setKey(row.nextSet)}/${item.exercise.id}` : item.id,
+  );
+
+  return row?.nextSet ? (
+    <MySet item={item} row={row} set={row.nextSet} settling={settling} />
+  ) : (
+    <NoSetLeft item={item} skipped={row?.skipped ?? false} settling={settling} onShow={onShow} />
   );
 }

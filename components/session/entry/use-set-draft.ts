@@ -3,7 +3,7 @@ import { assistanceLimit, MAX_REPS, setWeightLimit, typedReps } from "@samebar/c
 import { weightAsTyped } from "@samebar/core/weights/format";
 import { stepKg } from "@samebar/core/weights/steps";
 import type { Rack } from "@samebar/core/weights/units";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 export interface SetResult {
   actualKg: number;
@@ -38,16 +38,20 @@ export function useSetDraft(start: Start, onWeight?: (kg: number) => void) {
   const edits = stored.key === key ? stored : { key };
   const edit = (change: Partial<Edits>) => setStored({ ...edits, ...change });
 
+  const startText = start.weightKg === null ? "" : weightAsTyped(start.weightKg, rack.unit);
   const {
-    weightText = start.weightKg === null ? "" : weightAsTyped(start.weightKg, rack.unit),
+    weightText = startText,
     repsText = String(start.reps),
     assisted = (start.weightKg ?? 0) < 0,
     submitted,
   } = edits;
   const limit = assisted ? assistanceLimit : setWeightLimit;
-  const weight = limit.typed(rack.unit).safeParse(weightText);
+  const typedWeight = useMemo(() => limit.typed(rack.unit), [limit, rack.unit]);
+  const weight = typedWeight.safeParse(weightText);
   const reps = typedReps.safeParse(repsText);
-  const weightKg = weight.success ? signed(weight.data, assisted) : null;
+  // A weight from the other unit is shown rounded, and must not change by being read back.
+  const sizeKg = weightText === startText ? Math.abs(start.weightKg ?? 0) : (weight.data ?? 0);
+  const weightKg = weight.success ? signed(sizeKg, assisted) : null;
 
   /** − and + act on the number as it is shown, also when that is assistance. */
   function stepWeight(direction: 1 | -1) {

@@ -130,7 +130,7 @@ function ExerciseLine({
         <Text variant="caption" tone="muted">
           {row?.skipped ? "Skipped" : `${item.sets} × ${item.reps} · ${load}`}
         </Text>
-        {onShow && row && <SetTicks row={row} />}
+        {onShow && row && <SetTicks itemId={item.id} userId={row.userId} />}
       </View>
     </View>
   );

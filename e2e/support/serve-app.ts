@@ -9,10 +9,14 @@ import sirv from "sirv";
 const PROJECT = resolve(import.meta.dirname, "../../dev/browser");
 
 /** Exports the browser entry and serves it, unless `E2E_APP_URL` names a running one. */
-export async function serveApp(): Promise<{ url: string; close: () => void }> {
+export async function serveApp({ sourceMaps = false } = {}): Promise<{
+  url: string;
+  close: () => void;
+}> {
   if (process.env.E2E_APP_URL) return { url: process.env.E2E_APP_URL, close: () => undefined };
 
-  await promisify(execFile)(process.execPath, [EXPO_CLI, "export", "--platform", "web"], {
+  const args = ["export", "--platform", "web", ...(sourceMaps ? ["--source-maps"] : [])];
+  await promisify(execFile)(process.execPath, [EXPO_CLI, ...args], {
     cwd: PROJECT,
     env: { ...process.env, ...QUIET_EXPO },
   });

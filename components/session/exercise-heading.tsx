@@ -39,7 +39,7 @@ export function ExerciseHeading({ item }: { item: SessionItem }) {
           label="Cues and past sets"
           tone="muted"
           className="-mr-3"
-          onPress={() => router.push(`/exercises/${exercise.id}`)}
+          onPress={() => router.navigate(`/exercises/${exercise.id}`)}
         />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-1">

@@ -9,6 +9,7 @@ import { List, ListRow } from "@/components/ui/list-row";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { useMe } from "@/data/provider";
+import { joinFacts } from "@/lib/facts";
 import { QuietLines } from "./quiet-lines";
 import { useJoin } from "./use-join";
 import { useLive } from "./use-live";
@@ -39,7 +40,7 @@ export function LeftScreen() {
   return (
     <Screen
       title="You left"
-      subtitle={[state.title, state.crewName].filter(Boolean).join(" · ")}
+      subtitle={joinFacts(state.title, state.crewName)}
       footer={
         <>
           <QuietLines />

@@ -1,12 +1,13 @@
 import type { SessionItem } from "@samebar/core/session/state";
+import { useFocusEffect } from "expo-router";
 import CornerUpLeft from "lucide-react-native/icons/corner-up-left";
-import { memo, useDeferredValue, useEffect } from "react";
+import { memo, useDeferredValue } from "react";
 import { ScrollView } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { useShowOnWatch } from "@/components/watch/use-watch";
 import { useServices } from "@/hooks/use-services";
-import { CrewRows } from "./crew/crew-rows";
+import { LiftingOrder } from "./crew/lifting-order";
 import { MySetsCard } from "./crew/my-sets-card";
 import { Dock } from "./dock/dock";
 import { ExerciseHeading } from "./exercise-heading";
@@ -19,7 +20,7 @@ import { useShownItem } from "./use-shown-item";
 /** Each part follows the session by itself, so a set re-renders only what it changes. */
 export function LiveScreen() {
   const { device } = useServices();
-  useEffect(() => device.keepAwake(), [device]);
+  useFocusEffect(device.keepAwake);
   return (
     <Screen scroll={false} className="gap-0 px-0 pt-1">
       <ShownExercise />
@@ -70,7 +71,7 @@ const AboveDock = memo(function AboveDock({ item, isAway, onShow }: AboveDockPro
         )}
         <RefusedSets />
         <TakeOverNotice />
-        <CrewRows itemId={item.id} />
+        <LiftingOrder itemId={item.id} />
         <MySetsCard item={item} />
       </ScrollView>
     </>

@@ -12,6 +12,7 @@ import { Screen } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/data/provider";
 import { useSessions } from "@/data/session/hooks";
+import { joinFacts } from "@/lib/facts";
 import { goBack } from "@/lib/go-back";
 import { ExerciseList } from "./manage/exercise-list";
 import { OneBarSwitch } from "./manage/one-bar-switch";
@@ -32,9 +33,7 @@ export function LobbyScreen() {
   return (
     <Screen
       title={state.title}
-      subtitle={[state.crewName, state.status === "live" ? "Under way" : "Lobby"]
-        .filter(Boolean)
-        .join(" · ")}
+      subtitle={joinFacts(state.crewName, state.status === "live" ? "Under way" : "Lobby")}
 
       footer={
         <>

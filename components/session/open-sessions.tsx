@@ -55,7 +55,7 @@ export function OpenSessions({ crewId }: { crewId?: string }) {
 
 function OpenSessionCard({ session }: { session: Glance }) {
   const { id, title, crewName, status, present, myPresence } = session;
-  const open = () => router.push(`/session/${id}`);
+  const open = () => router.navigate(`/session/${id}`);
   const join = useJoin(id, open);
 
   return (

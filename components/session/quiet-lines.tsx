@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useSyncStatus } from "@/data/session/hooks";
 import { useDebounced } from "@/hooks/use-debounced";
+import { joinFacts } from "@/lib/facts";
 import { useRest } from "./use-rest-timer";
 
 /** What a lifter should know and need not act on. */
@@ -33,7 +34,7 @@ function SyncLines() {
   const isSlow = useDebounced(queuedSets > 0, 2 * SECOND);
   const saved =
     queuedSets > 0 && (isSlow || !connected) && `${countOf(queuedSets, "set")} saved on this phone`;
-  const sync = [!connected && "Offline", !storageFull && saved].filter(Boolean).join(" · ");
+  const sync = joinFacts(!connected && "Offline", !storageFull && saved);
 
   return (
     <>

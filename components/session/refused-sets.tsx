@@ -8,7 +8,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { useMe } from "@/data/provider";
 import { useRefusedSets, useSessions } from "@/data/session/hooks";
 import type { RefusedSet } from "@/data/session/shown";
-import { SetFields } from "./entry/set-fields";
+import { SheetSetFields } from "./entry/set-fields";
 import { useSetDraft } from "./entry/use-set-draft";
 
 // The session may be long over, so the set itself has to tell how its weight reads.
@@ -81,7 +81,7 @@ function FixSheet({ refused, onClose }: { refused: RefusedSet; onClose: () => vo
         </>
       }
     >
-      <SetFields draft={draft} />
+      <SheetSetFields draft={draft} />
     </Sheet>
   );
 }

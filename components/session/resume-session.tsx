@@ -16,7 +16,7 @@ export function ResumeSession() {
     if (hasDecided.current || sessionId === undefined || pathname === "/sign-in") return;
     hasDecided.current = true;
     // A link that launched the app comes first.
-    if (sessionId && pathname === "/") router.push(`/session/${sessionId}`);
+    if (sessionId && pathname === "/") router.navigate(`/session/${sessionId}`);
   }, [sessionId, pathname]);
 
   return null;

@@ -5,17 +5,15 @@ import { formatWeight } from "@samebar/core/weights/format";
 import { loadKg, needsConfirmation } from "@samebar/core/weights/load";
 import { useState } from "react";
 import { RpeChoice } from "@/components/session/entry/rpe-choice";
-import { AssistChoice, SetFields } from "@/components/session/entry/set-fields";
+import { SheetSetFields } from "@/components/session/entry/set-fields";
 import { TypoQuestion } from "@/components/session/entry/typo-question";
 import {
   useSetDraft,
-  type SetDraft,
   type SetResult,
 } from "@/components/session/entry/use-set-draft";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { toast } from "@/components/ui/toast";
-import { useUnsavedText } from "@/components/ui/unsaved-text";
 import { useMe } from "@/data/provider";
 import { useLift } from "@/data/records/lifts";
 import { useSessions } from "@/data/session/hooks";
@@ -76,7 +74,7 @@ export function CorrectionSheet({ sessionId, exercise, set, onClose }: Correctio
         </>
       }
     >
-      <Fields draft={draft} />
+      <SheetSetFields draft={draft} />
       <RpeChoice value={rpe} onChange={setRpe} />
       {doubted && (
         <TypoQuestion
@@ -87,15 +85,5 @@ export function CorrectionSheet({ sessionId, exercise, set, onClose }: Correctio
         />
       )}
     </Sheet>
-  );
-}
-
-function Fields({ draft }: { draft: SetDraft }) {
-  useUnsavedText(draft.isChanged);
-  return (
-    <>
-      {draft.loading === "bodyweight" && <AssistChoice draft={draft} />}
-      <SetFields draft={draft} />
-    </>
   );
 }

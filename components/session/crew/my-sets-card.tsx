@@ -6,7 +6,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/data/provider";
 import { useLiveDeferred } from "../use-live";
-import { MOST_ROOMY_ROWS } from "./crew-rows";
+import { MOST_ROOMY_ROWS } from "./lifting-order";
 import { LifterSets } from "./lifter-sets";
 
 /** A small crew leaves room to show what a large one reaches by tapping their own row. */

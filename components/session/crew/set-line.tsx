@@ -12,6 +12,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
 import { cn } from "@/lib/cn";
+import { joinFacts } from "@/lib/facts";
 import { exerciseOf } from "../labels";
 import { useLive } from "../use-live";
 
@@ -36,13 +37,11 @@ export const SetLine = memo(function SetLine({ item, set, isRecord, onOpen }: Se
     kg === null
       ? countOf(set.reps, "rep")
       : formatSet({ ...set, actualKg: kg }, unit, exercise.loading);
-  const details = [
+  const details = joinFacts(
     exercise.id !== item.exercise.id && exercise.name,
-    logged?.rpe && `RPE ${logged.rpe}`,
+    logged?.rpe ? `RPE ${logged.rpe}` : null,
     helper && `Logged by ${helper}`,
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  );
   const spoken = [setName(set), result, !logged && "to come", isRecord && "PR", details];
 
   return (

@@ -3,9 +3,9 @@ import { setKey } from "@samebar/core/session/set";
 import Check from "lucide-react-native/icons/check";
 import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
+import { useSettling } from "@/hooks/use-settling";
 import { cn } from "@/lib/cn";
 import { useLogSet } from "../use-log-set";
-import { useSettling } from "../use-settling";
 
 interface TickForButtonProps {
   name: string;

@@ -4,8 +4,8 @@ import type { SessionItem } from "@samebar/core/session/state";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAccount } from "@/data/provider";
+import { useSettling } from "@/hooks/use-settling";
 import { useLive } from "../use-live";
-import { useSettling } from "../use-settling";
 import { MySet } from "./my-set";
 import { NoSetLeft } from "./no-set-left";
 

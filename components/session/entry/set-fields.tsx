@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
+import { useUnsavedText } from "@/components/ui/unsaved-text";
 import { useStableHandler } from "@/hooks/use-stable-handler";
 import { NumberPill } from "./number-pill";
 import type { SetDraft } from "./use-set-draft";
@@ -59,5 +60,16 @@ export function AssistChoice({ draft }: { draft: SetDraft }) {
       value={draft.assisted ? "assisted" : "added"}
       onChange={(choice) => draft.setAssisted(choice === "assisted")}
     />
+  );
+}
+
+/** The fields as a sheet shows them. It asks before it drops a change. */
+export function SheetSetFields({ draft }: { draft: SetDraft }) {
+  useUnsavedText(draft.isChanged);
+  return (
+    <>
+      {draft.loading === "bodyweight" && <AssistChoice draft={draft} />}
+      <SetFields draft={draft} />
+    </>
   );
 }

@@ -8,14 +8,13 @@ import { useState } from "react";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
-import { useUnsavedText } from "@/components/ui/unsaved-text";
 import { useSessions } from "@/data/session/hooks";
 import { exerciseOf } from "../labels";
 import { useSessionId } from "../use-live";
 import { useLogSet } from "../use-log-set";
 import { RpeChoice } from "./rpe-choice";
-import { AssistChoice, SetFields } from "./set-fields";
-import { useSetDraft, type SetDraft } from "./use-set-draft";
+import { SheetSetFields } from "./set-fields";
+import { useSetDraft } from "./use-set-draft";
 import { useTypoCheck } from "./use-typo-check";
 
 interface SetSheetProps {
@@ -76,24 +75,14 @@ export function SetSheet({ onClose, ...opened }: SetSheetProps) {
         </>
       }
     >
-      <Fields draft={draft} row={row} />
-      <RpeChoice value={rpe} onChange={setRpe} />
-      {question}
-    </Sheet>
-  );
-}
-
-function Fields({ draft, row }: { draft: SetDraft; row: LifterRow }) {
-  useUnsavedText(draft.isChanged);
-  return (
-    <>
-      {draft.loading === "bodyweight" && <AssistChoice draft={draft} />}
-      <SetFields draft={draft} />
+      <SheetSetFields draft={draft} />
       {draft.loading === "bar" && (
         <Text tone="muted" className="-mt-2">
           {draft.weightKg === null ? " " : plateHintText(draft.weightKg, "bar", row.rack)}
         </Text>
       )}
-    </>
+      <RpeChoice value={rpe} onChange={setRpe} />
+      {question}
+    </Sheet>
   );
 }

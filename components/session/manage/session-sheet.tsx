@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Separator } from "@/components/ui/separator";
 import { Sheet, type SheetProps } from "@/components/ui/sheet";
+import { joinFacts } from "@/lib/facts";
 import { useIsHost, useLive } from "../use-live";
 import { FinishSheet } from "./finish-sheet";
 import { OneBarSwitch } from "./one-bar-switch";
@@ -10,9 +11,7 @@ import { People } from "./people";
 
 export function SessionSheet({ open, onClose }: Pick<SheetProps, "open" | "onClose">) {
   const isHost = useIsHost();
-  const subtitle = useLive(({ state }) =>
-    [state.title, state.crewName].filter(Boolean).join(" · "),
-  );
+  const subtitle = useLive(({ state }) => joinFacts(state.title, state.crewName));
   const [finishing, setFinishing] = useState(false);
 
   function finish() {

@@ -11,6 +11,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
 import { cn } from "@/lib/cn";
+import { joinFacts } from "@/lib/facts";
 import { exerciseOf } from "../labels";
 import { useRecordSetNos } from "../my-records";
 import { NextUpMarker } from "./next-up-marker";
@@ -19,7 +20,7 @@ import { TickForButton } from "./tick-for-button";
 
 const PLATE_KINDS = { kg: "metric", lb: "pounds" };
 
-interface CrewRowProps {
+interface LifterLineProps {
   item: SessionItem;
   row: LifterRow;
   isNext: boolean;
@@ -30,7 +31,7 @@ interface CrewRowProps {
   onOpen: (userId: string) => void;
 }
 
-function hintFor({ item, row, changeLine }: CrewRowProps, myUnit: Unit): string {
+function hintFor({ item, row, changeLine }: LifterLineProps, myUnit: Unit): string {
   const { nextSet, rack } = row;
   if (row.presence === "left") return "Left";
   if (!nextSet) return row.skipped ? "Skipped" : "Finished";
@@ -38,13 +39,10 @@ function hintFor({ item, row, changeLine }: CrewRowProps, myUnit: Unit): string 
 
   const plates = changeLine ?? plateHintText(nextSet.weightKg, item.exercise.loading, rack);
   const kind = plates && /\d/.test(plates) && rack.unit !== myUnit && PLATE_KINDS[rack.unit];
-  return (
-    [nextSet.warmUp && "Warm-up", plates, kind].filter(Boolean).join(" · ") ||
-    `Set ${nextSet.setNo}`
-  );
+  return joinFacts(nextSet.warmUp && "Warm-up", plates, kind) || `Set ${nextSet.setNo}`;
 }
 
-export const CrewRow = memo(function CrewRow(props: CrewRowProps) {
+export const LifterLine = memo(function LifterLine(props: LifterLineProps) {
   const { item, row, isNext, roomy, onOpen } = props;
   const me = useMe();
   const hasRecord = useRecordSetNos(row).length > 0;

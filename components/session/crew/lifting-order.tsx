@@ -6,13 +6,13 @@ import { View } from "react-native";
 import { Sheet } from "@/components/ui/sheet";
 import { useLive, useLiveDeferred } from "../use-live";
 import { useNextChanges } from "../use-next-changes";
-import { CrewRow } from "./crew-row";
+import { LifterLine } from "./lifter-line";
 import { LifterSets } from "./lifter-sets";
 
 export const MOST_ROOMY_ROWS = 5;
 
 /** A row for each member, in lifting order. A row opens that member's sets. */
-export function CrewRows({ itemId }: { itemId: string }) {
+export function LiftingOrder({ itemId }: { itemId: string }) {
   const exercise = useLiveDeferred(({ view }) => findExercise(view, itemId));
   return exercise ? <Rows exercise={exercise} /> : null;
 }
@@ -31,7 +31,7 @@ const Rows = memo(function Rows({ exercise }: { exercise: ExerciseView }) {
         {exercise.rows.map((row) => {
           const change = changes[row.userId];
           return (
-            <CrewRow
+            <LifterLine
               key={row.userId}
               item={exercise.item}
               row={row}

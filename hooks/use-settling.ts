@@ -1,4 +1,4 @@
-import { useDebounced } from "@/hooks/use-debounced";
+import { useDebounced } from "./use-debounced";
 
 /** Longer than a double tap, and far shorter than any set. */
 const SETTLE_MS = 450;

@@ -7,10 +7,7 @@ import { useState } from "react";
 import { RpeChoice } from "@/components/session/entry/rpe-choice";
 import { SheetSetFields } from "@/components/session/entry/set-fields";
 import { TypoQuestion } from "@/components/session/entry/typo-question";
-import {
-  useSetDraft,
-  type SetResult,
-} from "@/components/session/entry/use-set-draft";
+import { useSetDraft, type SetResult } from "@/components/session/entry/use-set-draft";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheet";
 import { toast } from "@/components/ui/toast";

@@ -4,10 +4,11 @@ import type { Sent } from "./change";
 import { noSuchSession } from "./load";
 import { epochMs, jsonRows } from "./stored-session";
 
+// With `engaged` in the condition, statistics from a quiet hour would have every lifter's seat read.
 const SIGHTINGS = jsonRows(`
-  select user_id as "userId", presence, brought_along as "broughtAlong", ${epochMs(`greatest(
+  select user_id as "userId", engaged, presence, brought_along as "broughtAlong", ${epochMs(`greatest(
     seen_at, case user_id when $2 then $3 when host_id then host_logged_at end)`)} as "seenAt"
-  from session_members where session_id = $1 and engaged order by joined_at`);
+  from session_members where session_id = $1 order by joined_at`);
 
 const PULSE = `
   with allowed as (
@@ -27,7 +28,7 @@ export async function pulse(ctx: Context, { userId, payload }: Sent) {
   const { rows } = await ctx.pool.query<{
     version: number;
     hostId: string | null;
-    sightings: Sighting[];
+    sightings: (Sighting & { engaged: boolean })[];
   }>({
     name: "pulse",
     text: PULSE,
@@ -35,9 +36,10 @@ export async function pulse(ctx: Context, { userId, payload }: Sent) {
   });
   const [session] = rows;
   if (!session) throw noSuchSession();
+  const sightings = session.sightings.filter(({ engaged }) => engaged);
   return {
     version: session.version,
     hostId: session.hostId,
-    mayTakeOver: standInHostId(session.hostId, session.sightings, now) === userId,
+    mayTakeOver: standInHostId(session.hostId, sightings, now) === userId,
   };
 }

@@ -28,7 +28,7 @@ function Reading({ reading }: { reading: HeartReading }) {
       accessible
       role="img"
       aria-label={`Heart rate: ${bpm} beats a minute`}
-      className="min-w-9 items-center"
+      className="mr-1 min-w-9 items-center"
     >
       <Icon as={Heart} size={14} tone="danger" strokeWidth={2.5} />
       <Text variant="label" tabular maxFontSizeMultiplier={1.3}>

@@ -44,7 +44,7 @@ module.exports = {
       name: "core-is-pure",
       severity: "error",
       from: { path: "^core/", pathNot: TESTS },
-      to: { pathNot: ["^core/", "node_modules/(@types/)?(zod|date-fns|geolib|papaparse)/"] },
+      to: { pathNot: ["^core/", "node_modules/(@types/)?(zod|date-fns|papaparse)/"] },
     },
     {
       name: "no-cycles",

@@ -27,7 +27,7 @@ const missingFromHermes = [
   ].map((property) => ({ object: "Intl", property })),
 ].map((builtIn) => ({ ...builtIn, message: "Hermes, the phone's engine, lacks it." }));
 
-const heavyIndexes = ["date-fns", "geolib", "lucide-react-native", "@expo-google-fonts/inter"].map(
+const heavyIndexes = ["date-fns", "lucide-react-native", "@expo-google-fonts/inter"].map(
   (name) => ({
     name,
     message: "Import the one part you need: the index puts the whole library in the bundle.",

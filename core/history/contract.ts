@@ -18,7 +18,6 @@ export type HistoryFilter = z.infer<typeof historyFilter>;
 
 /** Where a page begins. Sessions can share a start, so the id settles their order. */
 const cursor = z.object({ to: instant, beforeId: id });
-export type HistoryCursor = z.infer<typeof cursor>;
 
 const totals = z.object({
   startedAt: instant,

@@ -27,8 +27,6 @@ function weightLimit(minKg: number, maxKg: number) {
   };
 }
 
-export type WeightLimit = ReturnType<typeof weightLimit>;
-
 export const oneRepMaxLimit = weightLimit(1, 500);
 export const setWeightLimit = weightLimit(0, 500);
 export const bodyweightLimit = weightLimit(30, 300);

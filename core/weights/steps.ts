@@ -23,10 +23,6 @@ function ladder(loading: Loading, { unit, barKg, minPlateKg }: Rack) {
   return { step, atOrBelow, above };
 }
 
-export function stepSizeKg(loading: Loading, rack: Rack): number {
-  return fromThousandths(ladder(loading, rack).step, rack.unit);
-}
-
 /** The heaviest weight, up to `kg`, that the member can load. */
 export function loadableKg(kg: number, loading: Loading, rack: Rack): number {
   return fromThousandths(ladder(loading, rack).atOrBelow(toThousandths(kg, rack.unit)), rack.unit);

@@ -28,8 +28,6 @@ const RAMPS: Record<Loading, { share: number; reps: number }[]> = {
   ],
 };
 
-export const MAX_WARM_UP_SETS = RAMPS.bar.length;
-
 /** Rising, loadable sets below `workingKg`. A light weight gets fewer, or none. */
 export function warmUpRamp(workingKg: number, loading: Loading, rack: Rack): WarmUpSet[] {
   const lightestKg = loading === "bar" ? rack.barKg : 0;

@@ -1,5 +1,3 @@
-export type MovableClock = ReturnType<typeof createMovableClock>;
-
 /** Runs with real time, and can be moved or stopped. */
 export function createMovableClock() {
   let offset = 0;

@@ -12,7 +12,6 @@ import { gazetteerOfOneTown } from "./gazetteer";
 import type { World } from "./world";
 
 export type Build = Awaited<ReturnType<typeof throwawayBuild>>;
-export type ServerProcess = Awaited<ReturnType<typeof runBuild>>;
 
 /** Built as `npm run build` does it, and below `server/`, where it finds its dependencies. */
 export async function throwawayBuild(entry = "main.ts") {

@@ -65,5 +65,3 @@ export async function startModel({ port = 0 } = {}) {
     },
   };
 }
-
-export type StandInModel = Awaited<ReturnType<typeof startModel>>;

@@ -22,7 +22,7 @@ export function LocationOffer({ obstacle, onLocate }: LocationOfferProps) {
         icon={MapPin}
         title="See who lifts near you"
         message={`Your location finds the gyms within ${formatDistance(NEARBY_METERS)}. It is never stored or shared.`}
-        action={<Button label="Use my location" icon={LocateFixed} size="lg" onPress={onLocate} />}
+        action={<Button label="Use my location" icon={LocateFixed} onPress={onLocate} />}
       />
     );
   }

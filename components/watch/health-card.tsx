@@ -19,7 +19,7 @@ export function HealthCard({ access, store }: { access: HealthAccess; store: Hea
 
   return (
     <Card title="Heart rate and workouts" icon={HeartPulse}>
-      <Text>
+      <Text tone="muted">
         {`Your watch's heart rate shows while you lift and is kept with each set. Finished workouts are saved to ${store.name}.`}
       </Text>
       <SwitchRow

@@ -63,11 +63,11 @@ function WatchCard({ watch }: { watch: Watch }) {
       icon={WatchIcon}
       action={status && <Badge label={status.label} tone={status.tone} />}
     >
-      <Text>
+      <Text tone="muted">
         See your set, its plates and who is up. Press Done on your wrist, and feel a tap when the
         rest is over.
       </Text>
-      {status && <Text tone="muted">{status.advice}</Text>}
+      {status && <Text>{status.advice}</Text>}
     </Card>
   );
 }

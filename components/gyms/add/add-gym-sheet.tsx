@@ -43,7 +43,7 @@ export function AddGymSheet({ area, name, onClose }: AddGymSheetProps) {
       onClose={onClose}
       title="Add a gym"
       subtitle="Every member will see its name and where it is, but not who added it."
-      footer={<Button label="Add gym" size="lg" loading={isPending} onPress={submit} />}
+      footer={<Button label="Add gym" loading={isPending} onPress={submit} />}
     >
       <FormField control={form.control} name="name" label="Gym name" autoCapitalize="words" />
       <Controller

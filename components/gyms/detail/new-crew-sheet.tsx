@@ -24,7 +24,7 @@ export function NewCrewSheet({ person, onClose }: { person: Person; onClose: () 
       onClose={onClose}
       title="New crew"
       subtitle={`Name it, and ${person.name} gets the first invite.`}
-      footer={<Button label="Create and invite" size="lg" loading={isPending} onPress={submit} />}
+      footer={<Button label="Create and invite" loading={isPending} onPress={submit} />}
     >
       {nameField}
     </Sheet>

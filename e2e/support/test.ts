@@ -12,7 +12,7 @@ export interface Phone extends Page {
   goOnline: () => Promise<void>;
 }
 
-interface Fixtures {
+export interface Fixtures {
   /** This test's own server, database, inbox, model and clock. */
   world: World;
   /** Opens the app at `path` on a new phone, signed in unless `member` is null. */

@@ -1,0 +1,7 @@
+import { defineConfig } from "@playwright/test";
+import tests from "../playwright.config";
+
+export default defineConfig(tests, {
+  testMatch: "*.shots.ts",
+  globalSetup: "../support/global-setup.ts",
+});

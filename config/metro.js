@@ -5,13 +5,17 @@ const { withNativeWind } = require("nativewind/metro");
 const ROOT = path.dirname(__dirname);
 
 /** The bundler's settings for any Expo project whose entry renders this app. */
-exports.metroConfigFor = (projectRoot) =>
-  withNativeWind(
-    { ...getDefaultConfig(projectRoot), watchFolders: [ROOT] },
-    {
-      input: path.join(ROOT, "global.css"),
-      configPath: path.join(ROOT, "tailwind.config.ts"),
-      inlineRem: 16,
-      disableTypeScriptGeneration: true,
-    },
-  );
+exports.metroConfigFor = (projectRoot) => {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [ROOT];
+  // A module runs when it is first used, so start-up runs only what the first screen needs.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return withNativeWind(config, {
+    input: path.join(ROOT, "global.css"),
+    configPath: path.join(ROOT, "tailwind.config.ts"),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};

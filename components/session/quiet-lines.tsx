@@ -7,6 +7,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import type { Tone } from "@/components/ui/tone";
 import { useSyncStatus } from "@/data/session/hooks";
 import { useDebounced } from "@/hooks/use-debounced";
 import { joinFacts } from "@/lib/facts";
@@ -35,13 +36,18 @@ function SyncLines() {
   const saved =
     queuedSets > 0 && (isSlow || !connected) && `${countOf(queuedSets, "set")} saved on this phone`;
   const sync = joinFacts(!connected && "Offline", !storageFull && saved);
+  const remedy =
+    queuedSets > 0
+      ? "Keep the app open until your sets are sent."
+      : "Your sets so far have been sent.";
 
   return (
     <>
       {storageFull && (
         <Line
           icon={TriangleAlert}
-          text="This phone's storage is full. Keep the app open until your sets are sent."
+          tone="warning"
+          text={`This phone's storage is full. ${remedy}`}
         />
       )}
       {sync ? <Line icon={CloudOff} text={sync} /> : null}
@@ -49,11 +55,11 @@ function SyncLines() {
   );
 }
 
-function Line({ icon, text }: { icon: LucideIcon; text: string }) {
+function Line({ icon, text, tone = "muted" }: { icon: LucideIcon; text: string; tone?: Tone }) {
   return (
     <View className="flex-row items-center justify-center gap-1.5 px-4 py-1">
-      <Icon as={icon} size={14} tone="muted" />
-      <Text variant="caption" tone="muted" className="shrink">
+      <Icon as={icon} size={14} tone={tone} />
+      <Text variant="caption" tone={tone} className="shrink">
         {text}
       </Text>
     </View>

@@ -1,12 +1,13 @@
 import { findInCatalogue } from "@samebar/core/catalogue/catalogue";
 import { setName } from "@samebar/core/session/set-names";
+import { findMember } from "@samebar/core/session/state";
 import { formatSet } from "@samebar/core/weights/format";
 import { useState } from "react";
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { useMe } from "@/data/provider";
-import { useRefusedSets, useSessions } from "@/data/session/hooks";
+import { useRefusedSets, useSession, useSessions } from "@/data/session/hooks";
 import type { RefusedSet } from "@/data/session/shown";
 import { SheetSetFields } from "./entry/set-fields";
 import { useSetDraft } from "./entry/use-set-draft";
@@ -23,15 +24,17 @@ export function RefusedSets() {
 }
 
 function RefusedSetNotice({ refused }: { refused: RefusedSet }) {
-  const { unit } = useMe();
+  const { id: myId, unit } = useMe();
   const [fixing, setFixing] = useState(false);
-  const { set, message } = refused;
+  const { sessionId, set, message } = refused;
+  const lifter = useSession(sessionId, ({ state }) => findMember(state, set.userId)?.name);
+  const forWhom = set.userId === myId ? "" : ` for ${lifter ?? "a crewmate"}`;
   const name = findInCatalogue(set.exerciseId)?.name ?? setName(set);
   return (
     <>
       <Notice
         tone="warning"
-        title={`${name}, ${formatSet(set, unit, loadingOf(refused))}, is not saved yet`}
+        title={`${name}${forWhom}, ${formatSet(set, unit, loadingOf(refused))}, is not saved yet`}
         message={message}
         action={
           <Button

@@ -39,6 +39,7 @@ export function openSocket({ apiUrl, token, onSignedOut, timing = USUAL_TIMING }
     auth: { token },
     transports: ["websocket"],
     forceNew: true,
+    timeout: 2 * timing.acknowledgeWithinMs,
     reconnectionDelay: timing.firstRetryMs,
     reconnectionDelayMax: timing.slowestRetryMs,
   });
@@ -53,6 +54,10 @@ export function openSocket({ apiUrl, token, onSignedOut, timing = USUAL_TIMING }
   function retryAfter(ms: number): void {
     if (!closed && !socket.active) setTimeout(() => socket.active || reconnect(), ms);
   }
+
+  // Engine.IO leaves a handshake that it has given up on open, and later ones queue behind it.
+  const dropTransport = () => void socket.io.engine.transport.close();
+  socket.io.on("error", dropTransport).on("close", dropTransport);
 
   socket.on("connect", () => connected.setState(true));
   socket.on("disconnect", () => {

@@ -1,6 +1,5 @@
 import { recordsApi, type Offer } from "@samebar/core/records/contract";
 import { estimateParts, formatEstimate, formatWeight } from "@samebar/core/weights/format";
-import { targetKg } from "@samebar/core/weights/target";
 import Check from "lucide-react-native/icons/check";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
@@ -38,7 +37,7 @@ export function ProgressionOffers({ sessionId }: { sessionId: string }) {
 function OfferRow({ sessionId, offer }: { sessionId: string; offer: Offer }) {
   const me = useMe();
   const take = useAction(recordsApi.takeOffer, { onError: toast.error });
-  const { exercise, direction, sets, reps, oneRepMaxKg, offeredKg } = offer;
+  const { exercise, direction, sets, reps, oneRepMaxKg, offeredKg, nextTargetKg } = offer;
   const { action, done, icon } = WORDS[direction];
   const newKg = offeredKg ?? oneRepMaxKg;
   const from = offeredKg === null ? "" : `${estimateParts(oneRepMaxKg, me.unit).figure} → `;
@@ -46,7 +45,11 @@ function OfferRow({ sessionId, offer }: { sessionId: string; offer: Offer }) {
     direction === "raise"
       ? `You made every rep of ${sets} × ${reps}`
       : "You fell short two sessions running";
-  const target = formatWeight(targetKg(offer, newKg, me) ?? 0, me.unit, exercise.loading);
+  const target = formatWeight(nextTargetKg, me.unit, exercise.loading);
+  const outlook =
+    nextTargetKg === offer.lastTargetKg
+      ? `Your target stays at ${target} for now`
+      : `Next target: ${target}`;
 
   return (
     <View className="gap-1.5 pb-3 pt-2">
@@ -70,7 +73,7 @@ function OfferRow({ sessionId, offer }: { sessionId: string; offer: Offer }) {
         )}
       </Row>
       <Text variant="caption" tone="muted">
-        {`${reason}. Next target: ${target}.`}
+        {`${reason}. ${outlook}.`}
       </Text>
     </View>
   );

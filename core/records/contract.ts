@@ -42,10 +42,11 @@ const offer = z.object({
   direction: z.enum(["raise", "cut"]),
   sets: z.int(),
   reps: z.int(),
-  pct1rm: z.number(),
   oneRepMaxKg: z.number(),
   /** Null once the offer has been taken. */
   offeredKg: z.number().nullable(),
+  lastTargetKg: z.number(),
+  nextTargetKg: z.number(),
 });
 export type Offer = z.infer<typeof offer>;
 

@@ -1,7 +1,6 @@
 import { expect, test } from "vitest";
 import { catalogueExercise } from "../catalogue/catalogue";
 import { usualRack } from "../weights/rack";
-import { targetKg } from "../weights/target";
 import { toKg } from "../weights/units";
 import type { OneRepMax } from "./lift";
 import { offerAfter, type Attempt } from "./progression";
@@ -15,6 +14,7 @@ const attemptAt =
   (counts: number[], actualKg = 75, targetKg: number | null = 75): Attempt[] => [
     {
       item,
+      equipment: ["barbell", "bodyweight"],
       sets: counts.map((reps, index) => ({ setNo: index + 1, targetKg, actualKg, reps, doneAt })),
     },
   ];
@@ -42,11 +42,18 @@ test("a raise puts one more step on the bar, in round numbers of the member's un
   const lb = (weight: number) => toKg(weight, "lb");
   const offer = offerAfter(today([8, 8, 8], lb(165), lb(165)), [], max(lb(225)), imperial);
   expect(offer?.offeredKg).toBe(lb(227));
-  expect(targetKg(item, offer?.offeredKg, imperial)).toBe(lb(170));
+  expect(offer?.nextTargetKg).toBe(lb(170));
 });
 
 test("a light lift rises by a tenth at most", () => {
-  expect(offerAfter(today([8, 8, 8], 7.5, 7.5), [], max(10), lifter)?.offeredKg).toBe(11);
+  const offer = offerAfter(today([8, 8, 8], 7.5, 7.5), [], max(10), lifter);
+  expect(offer).toMatchObject({ offeredKg: 11, lastTargetKg: 7.5, nextTargetKg: 7.5 });
+});
+
+test("a raise promises no assistance to a crew without machines", () => {
+  const dip = { ...item, exercise: catalogueExercise("chest-dip") };
+  const dips = today([8, 8, 8], 0, 0).map((attempt) => ({ ...attempt, item: dip }));
+  expect(offerAfter(dips, [], max(90), lifter)).toMatchObject({ offeredKg: 99, nextTargetKg: 0 });
 });
 
 test("no raise is offered on top of a better estimate", () => {

@@ -1,7 +1,8 @@
-import type { Exercise } from "../catalogue/exercise";
+import type { Equipment, Exercise } from "../catalogue/exercise";
 import { oneRepMaxLimit } from "../weights/limits";
 import { loadKg } from "../weights/load";
 import { stepKg } from "../weights/steps";
+import { targetKg } from "../weights/target";
 import { fromThousandths, toThousandths, type Lifter } from "../weights/units";
 import type { Prescription } from "../workouts/workout";
 import { DUST_KG } from "./bests";
@@ -16,6 +17,7 @@ const ROUND_TO = { kg: 500, lb: 1000 };
 /** One workout item, and the member's working sets of it. */
 export interface Attempt {
   item: Pick<Prescription, "sets" | "reps" | "pct1rm"> & { exercise: Exercise };
+  equipment: Equipment[];
   sets: (Effort & { setNo: number; targetKg: number | null; doneAt: number })[];
 }
 
@@ -31,13 +33,14 @@ function judged({ item, sets }: Attempt) {
 
 const madeEveryRep = (attempt: Attempt) =>
   judged(attempt).filter((set) => set.made).length === attempt.item.sets;
+const liftedTargetKg = (attempt: Attempt) =>
+  Math.min(...judged(attempt).map((set) => set.targetKg));
 const fellShort = (attempt: Attempt) => judged(attempt).some((set) => set.missed);
 
 /** The 1RM that would put one more step on this item's target. */
 function nextStepKg(attempt: Attempt, lifter: Lifter): number {
   const { exercise, pct1rm } = attempt.item;
-  const targetKg = Math.min(...judged(attempt).map((set) => set.targetKg));
-  const nextKg = stepKg(targetKg, 1, exercise.loading, lifter);
+  const nextKg = stepKg(liftedTargetKg(attempt), 1, exercise.loading, lifter);
   return loadKg(nextKg, exercise.loading, lifter.bodyweightKg) / pct1rm;
 }
 
@@ -75,18 +78,25 @@ export function offerAfter(
   oneRepMax: OneRepMax | null,
   lifter: Lifter,
 ): Offer | null {
-  const item = today[0]?.item;
-  if (!item || !oneRepMax) return null;
+  if (!today[0] || !oneRepMax) return null;
+  const { item, equipment } = today[0];
   const { valueKg, source, updatedAt } = oneRepMax;
   const changedSince = (attempts: Attempt[]) =>
     attempts.some(({ sets }) => sets.some((set) => set.doneAt < updatedAt));
   const direction = progressionOf(today, lastTime);
   if (!direction) return null;
 
-  const offer = { ...item, direction, oneRepMaxKg: valueKg };
-  if (changedSince(today)) return source === "progression" ? { ...offer, offeredKg: null } : null;
+  const offer = (offeredKg: number | null): Offer => ({
+    ...item,
+    direction,
+    oneRepMaxKg: valueKg,
+    offeredKg,
+    lastTargetKg: Math.min(...today.map(liftedTargetKg)),
+    nextTargetKg: targetKg(item, offeredKg ?? valueKg, lifter, equipment) ?? 0,
+  });
+  if (changedSince(today)) return source === "progression" ? offer(null) : null;
   // Misses under an earlier 1RM have been answered already.
   if (direction === "cut" && changedSince(lastTime)) return null;
   const offeredKg = progressedKg(direction, today, valueKg, lifter);
-  return offeredKg === null ? null : { ...offer, offeredKg };
+  return offeredKg === null ? null : offer(offeredKg);
 }

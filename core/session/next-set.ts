@@ -29,7 +29,7 @@ export function estimatedTargetKg(
     .sort((a, b) => a.doneAt - b.doneAt || a.setNo - b.setNo || (a.itemId < b.itemId ? -1 : 1))
     .map((set) => estimateKg(loadKg(set.actualKg, loading, bodyweightKg), set.reps))
     .find((estimate) => estimate !== null);
-  return targetKg(item, oneRepMaxKg, { ...member.rack, bodyweightKg });
+  return targetKg(item, oneRepMaxKg, { ...member.rack, bodyweightKg }, state.equipment);
 }
 
 /** `bodyweightKg` is null on a crewmate's phone, which then relies on the server's estimate. */

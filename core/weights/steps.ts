@@ -4,7 +4,9 @@ import { fromThousandths, toThousandths, type Rack } from "./units";
 
 /** Dumbbells and stacks rise by the gym's steps, whatever plates the member has. */
 const FIXED_STEP = { kg: 2500, lb: 5000 };
-/** Below the first of those steps hang the smallest dumbbells. */
+/** Light dumbbells hang closer together: from 10 kg, the usual step would take off a quarter. */
+const LIGHT_DUMBBELLS = { kg: { upTo: 10_000, step: 1000 }, lb: { upTo: 25_000, step: 2500 } };
+/** Below the first usual step hang the smallest of all. */
 const SMALL_STEP = { kg: 500, lb: 1000 };
 
 /** In thousandths of the member's unit. Loadable weights are counted from `bar`, or from zero below it. */
@@ -12,12 +14,15 @@ function ladder(loading: Loading, { unit, barKg, minPlateKg }: Rack) {
   const onBar = loading === "bar";
   const bar = onBar ? toThousandths(barKg, unit) : 0;
   const step = onBar ? 2 * toThousandths(minPlateKg, unit) : FIXED_STEP[unit];
+  const light = LIGHT_DUMBBELLS[unit];
+  const stepAt = (weight: number) =>
+    loading === "each" && weight < light.upTo ? light.step : step;
   const atOrBelow = (weight: number) => {
     const start = weight < bar ? 0 : bar;
-    return start + Math.floor((weight - start) / step) * step;
+    return start + Math.floor((weight - start) / stepAt(weight)) * stepAt(weight);
   };
   const above = (weight: number) => {
-    const next = atOrBelow(weight) + step;
+    const next = atOrBelow(weight) + stepAt(weight);
     return weight < bar ? Math.min(next, bar) : next;
   };
   return { step, atOrBelow, above };

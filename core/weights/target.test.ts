@@ -104,6 +104,20 @@ test("dumbbells rise by their own steps, whatever plates the member has", () => 
   expect(plateHintText(30, "each", metric)).toBeNull();
 });
 
+test.each([
+  ["kg", 10, 9, [8, 9, 10, 12.5]],
+  ["lb", 25, 22.5, [20, 22.5, 25, 30]],
+] as const)("light dumbbells in %s rise by small steps", (unit, lifted, target, rack) => {
+  const lifter = { ...usualRack(unit), bodyweightKg: 60 };
+  const oneRepMaxKg = estimateKg(toKg(lifted, unit), 5);
+  expect(targetKg(at(0.8, "each"), oneRepMaxKg, lifter)).toBe(toKg(target, unit));
+
+  const step = (direction: 1 | -1) => (weight: number) =>
+    fromKg(stepKg(toKg(weight, unit), direction, "each", lifter), unit);
+  expect(rack.slice(0, -1).map(step(1))).toEqual(rack.slice(1));
+  expect(rack.slice(1).map(step(-1))).toEqual(rack.slice(0, -1));
+});
+
 test("a beginner's lightest dumbbells are not rounded down to nothing", () => {
   expect(targetKg(at(0.65, "each"), estimateKg(2, 12), metric)).toBe(1.5);
   const inPounds = targetKg(
@@ -141,7 +155,7 @@ test("warm-ups ramp to the member's own weight", () => {
   expect(weights(30, "bar")).toEqual([20, 25]);
   expect(weights(20, "bar")).toEqual([]);
   expect(weights(30, "each")).toEqual([15, 22.5]);
-  expect(weights(2.5, "each")).toEqual([]);
+  expect(weights(1, "each")).toEqual([]);
   expect(weights(20, "bodyweight")).toEqual([0, 10]);
   expect(weights(-20, "bodyweight")).toEqual([]);
 });

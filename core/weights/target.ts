@@ -1,5 +1,5 @@
-import type { Exercise } from "../catalogue/exercise";
-import { loadableKg, smallWeightKg } from "./steps";
+import { equipment, type Equipment, type Exercise } from "../catalogue/exercise";
+import { loadableKg, smallWeightKg, stepSizeKg } from "./steps";
 import type { Lifter } from "./units";
 
 /**
@@ -10,14 +10,15 @@ export function targetKg(
   item: { pct1rm: number; exercise: Exercise },
   oneRepMaxKg: number | null | undefined,
   lifter: Lifter,
+  available: readonly Equipment[] = equipment.options,
 ): number | null {
   if (oneRepMaxKg === null || oneRepMaxKg === undefined) return null;
   const { loading, assistable } = item.exercise;
   const ownKg = loading === "bodyweight" ? lifter.bodyweightKg : 0;
   const wantedKg = item.pct1rm * oneRepMaxKg - ownKg;
-  const kg = loadableKg(wantedKg, loading, lifter);
-  if (kg === 0 && (loading === "each" || loading === "single"))
+  if ((loading === "each" || loading === "single") && wantedKg < stepSizeKg(loading, lifter))
     return smallWeightKg(wantedKg, lifter);
-  // Nothing can make a push-up lighter.
-  return assistable ? kg : Math.max(kg, 0);
+  const kg = loadableKg(wantedKg, loading, lifter);
+  // Nothing can make a push-up lighter, and only a machine takes a known weight off a dip.
+  return assistable && available.includes("machine") ? kg : Math.max(kg, 0);
 }

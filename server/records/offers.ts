@@ -9,7 +9,7 @@ import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { lifts } from "../db/tables/records";
 import { setLogs } from "../db/tables/session";
-import { workoutItems } from "../db/tables/workouts";
+import { workoutItems, workouts } from "../db/tables/workouts";
 import { lookUpExercises } from "../exercises/lookup";
 import { saveEntries } from "./entries";
 import { type LiftKey } from "./spans";
@@ -26,9 +26,10 @@ function prescribedSets(db: Db, userId: string, sessionIds: string[]) {
     eq(workoutItems.exerciseId, exerciseId),
   );
   return db
-    .select({ set, item: workoutItems })
+    .select({ set, item: workoutItems, equipment: workouts.equipment })
     .from(setLogs)
     .innerJoin(workoutItems, isItsItem)
+    .innerJoin(workouts, eq(workouts.id, workoutItems.workoutId))
     .where(and(inArray(sessionId, sessionIds), eq(setLogs.userId, userId), isWorkingSet));
 }
 
@@ -38,6 +39,7 @@ function attemptsAt(exercise: Exercise, sessionId: string | null, all: Prescribe
   );
   return [...groupedBy(own, ({ item }) => item.id).values()].map((rows) => ({
     item: { ...rows[0].item, exercise },
+    equipment: rows[0].equipment,
     sets: rows.map(({ set }) => set),
   }));
 }

@@ -17,6 +17,7 @@ export async function retarget(
     tx,
     lifters.map(({ userId }) => userId),
     items,
+    state.equipment,
   );
   return lifters.reduce(
     (earlier, lifter) =>

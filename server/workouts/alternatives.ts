@@ -45,6 +45,11 @@ export async function suggestAlternatives(
   const me = onlyRow(crew.filter(({ id }) => id === userId));
   return alternatives.map((exercise) => ({
     exercise,
-    targetKg: targetKg({ ...item, exercise }, me.oneRepMaxesKg.get(exercise.id), me),
+    targetKg: targetKg(
+      { ...item, exercise },
+      me.oneRepMaxesKg.get(exercise.id),
+      me,
+      workout.equipment,
+    ),
   }));
 }

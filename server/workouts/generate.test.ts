@@ -37,6 +37,23 @@ test("each member gets their own weight, rounded to their own plates", async () 
   expect(targets[cal.id]).toBe(toKg(165, "lb"));
 });
 
+test.each([
+  [["bodyweight", "machine"], -20],
+  [["bodyweight", "dumbbell"], 0],
+] as [Choices["equipment"], number][])(
+  "with %j, a dip at three quarters of bodyweight has a target of %d kg",
+  async (available, kg) => {
+    const ada = await world.member("Ada");
+    await enterOneRepMaxes(ada, { "chest-dip": 0 });
+    const items = ["chest-dip", "push-up", "triceps-dip"].map(plannedItem);
+    world.model.replyNext({ json: { items } });
+
+    const workout = await generateWorkout(ada, await world.crew(ada), { equipment: available });
+
+    expect(itemAt(workout, 0).targetsKg).toEqual({ [ada.id]: kg });
+  },
+);
+
 test.each([[equipment.options], [["dumbbell"]], [["bodyweight"]]] as Choices["equipment"][][])(
   "every split and every single muscle can be trained with %j",
   async (available) => {

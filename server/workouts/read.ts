@@ -12,7 +12,8 @@ import { targetsFor } from "./targets";
 export async function readWorkout(db: Db, userId: string, workoutId: string): Promise<Workout> {
   const workout = await requireWorkout(db, workoutId, userId);
   const items = await itemsOf(db, [workoutId]);
-  const targets = [...(await targetsFor(db, await crewMemberIds(db, workout.crewId), items))];
+  const memberIds = await crewMemberIds(db, workout.crewId);
+  const targets = [...(await targetsFor(db, memberIds, items, workout.equipment))];
   const targetsOf = (itemId: string) =>
     Object.fromEntries(targets.map(([memberId, byItem]) => [memberId, byItem.get(itemId) ?? null]));
   return { ...workout, items: items.map((item) => ({ ...item, targetsKg: targetsOf(item.id) })) };

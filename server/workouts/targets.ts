@@ -1,3 +1,4 @@
+import type { Equipment } from "@samebar/core/catalogue/exercise";
 import { targetKg } from "@samebar/core/weights/target";
 import type { WorkoutItem } from "@samebar/core/workouts/workout";
 import { inArray } from "drizzle-orm";
@@ -26,13 +27,14 @@ export async function targetsFor(
   db: Db,
   userIds: string[],
   items: readonly Pick<WorkoutItem, "id" | "exercise" | "pct1rm">[],
+  equipment: readonly Equipment[],
 ): Promise<Map<string, Map<string, number | null>>> {
   const exerciseIds = items.map((item) => item.exercise.id);
   const targetsOf = (lifter: StrengthProfile) =>
     new Map(
       items.map((item) => [
         item.id,
-        targetKg(item, lifter.oneRepMaxesKg.get(item.exercise.id), lifter),
+        targetKg(item, lifter.oneRepMaxesKg.get(item.exercise.id), lifter, equipment),
       ]),
     );
   const lifters = await liftersOf(db, userIds, exerciseIds);

@@ -11,17 +11,19 @@ import { Screen } from "@/components/ui/screen";
 import { useAccount, useMe } from "@/data/provider";
 import { useRead } from "@/data/requests";
 import { StartSessionButton } from "./start-session-button";
+import { useIdleCrews } from "./use-idle-crews";
 
 export function HomeScreen() {
   const { cache } = useAccount();
   const [firstName] = useMe().name.split(" ");
   const crews = useRead(crewsApi.mine);
+  const idleCrews = useIdleCrews(crews.data ?? []);
 
   return (
     <Screen
       title={`Hey, ${firstName}`}
       onRefresh={() => cache.refresh()}
-      footer={crews.data?.length ? <StartSessionButton crews={crews.data} /> : undefined}
+      footer={idleCrews.length > 0 ? <StartSessionButton crews={idleCrews} /> : undefined}
     >
       <OpenSessions />
       <ReceivedInvites />

@@ -6,6 +6,7 @@ import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { PrivacyFacts } from "@/components/account/privacy-facts";
 import { PasskeySignIn } from "@/components/passkeys/passkey-sign-in";
+import { useOpenedLink } from "@/components/shell/opened-link";
 import { Button } from "@/components/ui/button";
 import { FormField } from "@/components/ui/form-field";
 import { Logo } from "@/components/ui/logo";
@@ -22,6 +23,7 @@ interface AddressStepProps {
 }
 
 export function AddressStep({ email, onSent }: AddressStepProps) {
+  const isInvited = useOpenedLink()?.startsWith("/join/");
   const form = useForm({
     resolver: zodResolver(authApi.requestCode.body),
     defaultValues: { email },
@@ -71,7 +73,9 @@ export function AddressStep({ email, onSent }: AddressStepProps) {
             <Text tone="accent">Your weight.</Text>
           </Text>
           <Text tone="muted" className="text-center">
-            One workout for your crew, loaded for each of you and tracked live.
+            {isInvited
+              ? "You're invited to a crew. Sign in or sign up with your e-mail address to join it."
+              : "One workout for your crew, loaded for each of you and tracked live."}
           </Text>
         </View>
       </View>

@@ -4,8 +4,7 @@ import { useAuth } from "@/data/provider";
 import { useServices } from "@/hooks/use-services";
 import type { KeyValueStore } from "@/platform/storage";
 import { detourFrom, isWorthReturningTo, type Stage } from "./access";
-
-const LINK_KEY = "opened-link";
+import { LINK_KEY } from "./opened-link";
 
 export function useStage(): Stage {
   const { account, hasProfile } = useAuth();

@@ -1,6 +1,7 @@
 import { compareTopSets, type LastTime, type TopSet } from "@samebar/core/history/last-time";
 import type { Block } from "@samebar/core/history/part";
 import { countOf } from "@samebar/core/text/count";
+import { HOUR } from "@samebar/core/time/durations";
 import { formatChange, formatSet, formatVolume } from "@samebar/core/weights/format";
 import type { Unit } from "@samebar/core/weights/units";
 import Dumbbell from "lucide-react-native/icons/dumbbell";
@@ -13,7 +14,8 @@ import { Card } from "@/components/ui/card";
 import { List, ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
-import { formatShortDate } from "@/lib/dates";
+import { useNow } from "@/hooks/use-now";
+import { formatDay } from "@/lib/dates";
 import { joinFacts } from "@/lib/facts";
 
 const signOf = (change: number) => (change < 0 ? "−" : "+");
@@ -36,13 +38,17 @@ export function VolumeChange({
   last: NonNullable<LastTime["session"]>;
 }) {
   const { unit } = useMe();
+  const now = useNow(HOUR);
   if (last.volumeKg === 0) return null;
   const percent = Math.round((volumeKg / last.volumeKg - 1) * 100);
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
       <Change by={percent} label={`${signOf(percent)}${Math.abs(percent)}%`} />
       <Text variant="caption" tone="muted" className="shrink">
-        {`${last.title} last time: ${formatVolume(last.volumeKg, unit)} on ${formatShortDate(last.startedAt)}`}
+        {joinFacts(
+          `${last.title} last time: ${formatVolume(last.volumeKg, unit)}`,
+          formatDay(last.startedAt, now),
+        )}
       </Text>
     </View>
   );

@@ -12,7 +12,7 @@ import { setLogs } from "../db/tables/session";
 import { workoutItems, workouts } from "../db/tables/workouts";
 import { lookUpExercises } from "../exercises/lookup";
 import { saveEntries } from "./entries";
-import { type LiftKey } from "./spans";
+import type { LiftKey } from "./spans";
 import { isWorkingSet } from "./working-sets";
 
 type PrescribedSet = Awaited<ReturnType<typeof prescribedSets>>[number];

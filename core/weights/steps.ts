@@ -33,6 +33,10 @@ export function loadableKg(kg: number, loading: Loading, rack: Rack): number {
   return fromThousandths(ladder(loading, rack).atOrBelow(toThousandths(kg, rack.unit)), rack.unit);
 }
 
+export function isUnderFirstStep(kg: number, { unit }: Rack): boolean {
+  return toThousandths(kg, unit) < FIXED_STEP[unit];
+}
+
 /** As `loadableKg`, for a dumbbell or stack that the usual step would round down to nothing. */
 export function smallWeightKg(kg: number, { unit }: Rack): number {
   const weight = toThousandths(kg, unit);

@@ -1,5 +1,5 @@
 import { equipment, type Equipment, type Exercise } from "../catalogue/exercise";
-import { loadableKg, smallWeightKg, stepSizeKg } from "./steps";
+import { isUnderFirstStep, loadableKg, smallWeightKg } from "./steps";
 import type { Lifter } from "./units";
 
 /**
@@ -16,7 +16,7 @@ export function targetKg(
   const { loading, assistable } = item.exercise;
   const ownKg = loading === "bodyweight" ? lifter.bodyweightKg : 0;
   const wantedKg = item.pct1rm * oneRepMaxKg - ownKg;
-  if ((loading === "each" || loading === "single") && wantedKg < stepSizeKg(loading, lifter))
+  if ((loading === "each" || loading === "single") && isUnderFirstStep(wantedKg, lifter))
     return smallWeightKg(wantedKg, lifter);
   const kg = loadableKg(wantedKg, loading, lifter);
   // Nothing can make a push-up lighter, and only a machine takes a known weight off a dip.

@@ -25,7 +25,7 @@ function ladder(loading: Loading, { unit, barKg, minPlateKg }: Rack) {
     const next = atOrBelow(weight) + stepAt(weight);
     return weight < bar ? Math.min(next, bar) : next;
   };
-  return { step, atOrBelow, above };
+  return { atOrBelow, above };
 }
 
 /** The heaviest weight, up to `kg`, that the member can load. */

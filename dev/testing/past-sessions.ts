@@ -63,16 +63,14 @@ async function insertSession(tx: Db, past: PastSession): Promise<string> {
     endedAt: past.endedAt ?? Math.max(...sets.map((set) => set.doneAt)),
     itemExercises: Object.fromEntries(laidOut.map(({ item }) => [item.id, [item.exerciseId]])),
   });
-  await tx
-    .insert(sessionMembers)
-    .values(
-      userIds.map((userId) => ({
-        sessionId,
-        userId,
-        presence: "present" as const,
-        joinedAt: startedAt,
-      })),
-    );
+  await tx.insert(sessionMembers).values(
+    userIds.map((userId) => ({
+      sessionId,
+      userId,
+      presence: "present" as const,
+      joinedAt: startedAt,
+    })),
+  );
   await tx.insert(setLogs).values(sets.map((set) => ({ ...set, sessionId, settled: true })));
   return sessionId;
 }

@@ -15,9 +15,10 @@ export type Member = Awaited<ReturnType<World["member"]>>;
 const PINO_ERROR = '"level":50';
 
 /** The real server on a throw-away database, with the stand-ins around it. */
-export async function startWorld(variables: Variables = {}) {
+export async function startWorld(variables: Variables = {}, startsAt?: number) {
   const database = await throwawayDatabase();
   const standIns = await startStandIns();
+  if (startsAt) standIns.clock.set(startsAt);
   const logLines: string[] = [];
   const sockets: LiveSocket[] = [];
   const stops: (() => Promise<void>)[] = [];

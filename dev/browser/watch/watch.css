@@ -11,6 +11,10 @@
   font-variant-numeric: tabular-nums;
   accent-color: #ff6b2c;
 }
+.watch * {
+  box-sizing: border-box;
+  margin: 0;
+}
 .watch label {
   display: flex;
   justify-content: space-between;
@@ -71,6 +75,7 @@
   color: #ff6b2c;
 }
 .watch-face button {
+  border: 0;
   flex: none;
   height: 46px;
   border-radius: 23px;

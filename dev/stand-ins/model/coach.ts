@@ -84,6 +84,7 @@ function chooseAlternatives({ menu, replace, familiar }: SwapBrief) {
       4 * Number(isCompound === replace.isCompound) +
       2 * Number(String(secondaryMuscles) === String(replace.secondaryMuscles)) +
       2 * Number(familiar.includes(id)) +
+      3 * Number((equipment === "bodyweight") === (replace.equipment === "bodyweight")) +
       Number(equipment !== replace.equipment)
     );
   };

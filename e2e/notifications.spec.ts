@@ -2,7 +2,7 @@ import { invitesApi } from "@samebar/core/invites/contract";
 import { BENCH, enterOneRepMaxes } from "@samebar/dev/testing/lifters";
 import { openLobby } from "@samebar/dev/testing/sessions";
 import { pushTargets } from "@samebar/server/notifications/push-tokens";
-import { button, tap } from "./support/controls";
+import { button } from "./support/controls";
 import { expect, test } from "./support/test";
 
 test("notifications: offered once there is a crew, and each opens its screen", async ({

@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { BENCH, enterOneRepMaxes } from "@samebar/dev/testing/lifters";
 import { startSession } from "@samebar/dev/testing/sessions";
 import type { ItemSketch } from "@samebar/dev/testing/workouts";

@@ -60,7 +60,7 @@ test("a routine's weights are always today's", async () => {
   const { ada, ben, params } = await drafted();
   await save(ada, params.workoutId, "Monday");
   const bensBench = async () =>
-    (await ada.api(workoutsApi.get, { params })).items[0]!.targetsKg[ben.id];
+    (await ada.api(workoutsApi.get, { params })).items[0].targetsKg[ben.id];
   expect(await bensBench()).toBeNull();
   await enterOneRepMaxes(ben, { [BENCH]: 80 });
   expect(await bensBench()).toBe(60);

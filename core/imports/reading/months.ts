@@ -7,6 +7,7 @@ function namesIn(language: string, month: "short" | "long") {
   // With a day, because some languages then decline the month.
   const spelling = new Intl.DateTimeFormat(language, { day: "numeric", month, timeZone: "UTC" });
   return Array.from({ length: 12 }, (_, index) => {
+    // eslint-disable-next-line no-restricted-properties -- files are read on the server only
     const part = spelling.formatToParts(Date.UTC(2000, index)).find(({ type }) => type === "month");
     return [fold(part?.value ?? "").replace(/^de /, ""), index + 1] as const;
   });

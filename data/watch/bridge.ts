@@ -57,6 +57,15 @@ export const watchBridgeOf = perAccount((account, watch: Watch, alerts: Alerts) 
     sent = content;
   }
 
+  // A set and the rest that it starts reach the watch as one state.
+  let publishing: Promise<void> | undefined;
+  function publishOnce(): void {
+    publishing ??= Promise.resolve().then(() => {
+      publishing = undefined;
+      if (!closed) publish();
+    });
+  }
+
   function start(): void {
     const workouts = keepHealthWorkouts(account, watch.health, health);
     function receive(text: string): void {
@@ -69,7 +78,7 @@ export const watchBridgeOf = perAccount((account, watch: Watch, alerts: Alerts) 
     }
 
     for (const source of [sessions.store, timer, health.allowed, presses.received, shownItemId])
-      onClose(source.subscribe(publish));
+      onClose(source.subscribe(publishOnce));
     publish();
     onClose(watch.onMessage(receive));
     // The watch app may have been installed meanwhile.

@@ -38,7 +38,8 @@ for (const actualKg of QUEUED_WEIGHTS_KG) {
 await phone.sessions.saved();
 await world.finishPendingWork();
 
-const dumpOptions = ["--inserts", "--no-owner", "--no-privileges"];
+// The job queue is empty, and migrates its own schema.
+const dumpOptions = ["--inserts", "--no-owner", "--no-acl", "--exclude-schema=graphile_worker"];
 const files = {
   "export.json": await exportFile(owner, "json"),
   "export.csv": await exportFile(owner, "csv"),

@@ -43,7 +43,12 @@ export async function throwawayDatabase() {
   await onServer((client) => client.query(`create database ${name}`));
   return {
     url: addressOf(name),
-    drop: async () =>
-      void (await onServer((client) => client.query(`drop database ${name} with (force)`))),
+    drop: () =>
+      onServer(async (client) => {
+        // Only a superuser may force autovacuum out; a plain drop asks it to leave.
+        await client
+          .query(`drop database ${name} with (force)`)
+          .catch(() => client.query(`drop database ${name}`));
+      }),
   };
 }

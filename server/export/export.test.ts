@@ -6,11 +6,11 @@ import { toKg } from "@samebar/core/weights/units";
 import { castMembers, PRIVATE, setScene } from "@samebar/dev/testing/access/scene";
 import { BENCH } from "@samebar/dev/testing/lifters";
 import { startSession } from "@samebar/dev/testing/sessions";
+import { exportFile } from "@samebar/dev/testing/export";
 import { useWorld } from "@samebar/dev/testing/use-world";
 import { getTableName } from "drizzle-orm";
 import Papa from "papaparse";
 import { expect, test } from "vitest";
-import { writeExport } from "../../data/export";
 import { sessionMembers, sessions, setLogs } from "../db/tables/session";
 import { sha256 } from "../secrets";
 import { insertWorkout } from "../workouts/store";
@@ -26,17 +26,8 @@ const LEFT_OUT = {
   push_tokens: "a secret of an exported device",
 };
 
-async function exported(member, format) {
-  let text = "";
-  await writeExport(member.api, {
-    format,
-    unit: member.me.unit,
-    append: (piece) => (text += piece),
-  });
-  return text;
-}
 const csvOf = async (member) =>
-  Papa.parse(await exported(member, "csv"), { header: true, skipEmptyLines: true }).data;
+  Papa.parse(await exportFile(member, "csv"), { header: true, skipEmptyLines: true }).data;
 
 test("every table that refers to members, directly or not, is exported or left out for a reason", async () => {
   const { rows } = await world.ctx.pool.query(`
@@ -57,7 +48,7 @@ test("the JSON is complete on the free plan, and holds no secret and nobody else
   world.clock.set("2027-03-01T10:00:00Z");
   const { owner, member } = await setScene(world, await castMembers(world));
   world.clock.advance(60 * DAY);
-  const text = await exported(owner, "json");
+  const text = await exportFile(owner, "json");
 
   expect(JSON.parse(text)).toMatchObject({
     format: "samebar-export",
@@ -153,6 +144,6 @@ test.each([0, SESSIONS_PER_PAGE, 2 * SESSIONS_PER_PAGE + 1])(
     });
 
     expect((await csvOf(ada)).map((line) => line.session_id)).toEqual(ids);
-    expect(JSON.parse(await exported(ada, "json")).sessions.map(({ id }) => id)).toEqual(ids);
+    expect(JSON.parse(await exportFile(ada, "json")).sessions.map(({ id }) => id)).toEqual(ids);
   },
 );

@@ -14,11 +14,11 @@ import { castMembers, setScene } from "@samebar/dev/testing/access/scene";
 import { importHistory, SMALL_EXPORT, strongExport } from "@samebar/dev/testing/imports";
 import { BENCH, enterOneRepMaxes } from "@samebar/dev/testing/lifters";
 import { dumpTables, listTables } from "@samebar/dev/testing/tables";
+import { exportFile } from "@samebar/dev/testing/export";
 import { useWorld } from "@samebar/dev/testing/use-world";
 import { sql } from "drizzle-orm";
 import Papa from "papaparse";
 import { expect, test } from "vitest";
-import { writeExport } from "../../data/export";
 import { ownExercises } from "../db/tables/exercises";
 import { imports } from "../db/tables/imports";
 
@@ -204,11 +204,7 @@ test("Samebar's own export adds nothing to its account, and the same sets to ano
   await importHistory(world, owner, {
     text: strongExport([...ROWS, [FRIDAY, "=Squat, deep", 61.2349, 5]]),
   });
-  async function csvOf(member) {
-    let csv = "";
-    await writeExport(member.api, { format: "csv", unit: "lb", append: (piece) => (csv += piece) });
-    return csv;
-  }
+  const csvOf = (member) => exportFile(member, "csv", "lb");
   const setsIn = (csv) =>
     Papa.parse(csv, { header: true, skipEmptyLines: true })
       .data.map((row) =>

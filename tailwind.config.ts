@@ -2,7 +2,7 @@
 import nativewind from "nativewind/preset";
 import type { Config } from "tailwindcss";
 import defaults from "tailwindcss/defaultTheme";
-import { FONTS, PALETTES } from "./constants/theme";
+import { FONTS, PALETTES, TYPE } from "./constants/theme";
 
 const REM = 16;
 
@@ -15,10 +15,16 @@ const inPixels = (scale: Record<string, string>) =>
     ]),
   );
 
-const type = (size: number, lineHeight: number): [string, string] => [
-  `${size / REM}rem`,
-  `${lineHeight / REM}rem`,
-];
+const isBrowser = (process.env.NATIVEWIND_OS ?? "web") === "web";
+
+/** A browser ignores `maxFontSizeMultiplier`, so there the limits of growth are part of the size. */
+function fontSize({ size, lineHeight, largest }: (typeof TYPE)["body"]): [string, string] {
+  const length = (px: number) =>
+    isBrowser
+      ? `min(${px / REM}rem, ${px}px * min(${largest / size}, var(--most-growth, 2)))`
+      : `${px / REM}rem`;
+  return [length(size), length(lineHeight)];
+}
 
 export default {
   content: {
@@ -32,16 +38,9 @@ export default {
     borderRadius: inPixels({ ...defaults.borderRadius }),
     fontFamily: FONTS,
     fontWeight: {},
-    fontSize: {
-      hero: type(48, 56),
-      display: type(32, 38),
-      title: type(28, 34),
-      heading: type(22, 28),
-      subheading: type(20, 26),
-      lead: type(17, 22),
-      body: type(15, 21),
-      caption: type(12, 16),
-    },
+    fontSize: Object.fromEntries(
+      Object.entries(TYPE).map(([name, type]) => [name, fontSize(type)]),
+    ),
     extend: {
       colors: {
         ...Object.fromEntries(

@@ -44,4 +44,19 @@ export const FONTS = {
   extrabold: "Inter_800ExtraBold",
 } as const;
 
+/**
+ * In px. `largest` is as far as a size follows the system's text size: small type doubles, and
+ * headings grow only enough to stay ahead of it.
+ */
+export const TYPE = {
+  hero: { size: 48, lineHeight: 56, largest: 56 },
+  display: { size: 32, lineHeight: 38, largest: 40 },
+  title: { size: 28, lineHeight: 34, largest: 35 },
+  heading: { size: 22, lineHeight: 28, largest: 33 },
+  subheading: { size: 20, lineHeight: 26, largest: 32 },
+  lead: { size: 17, lineHeight: 22, largest: 30 },
+  body: { size: 15, lineHeight: 21, largest: 30 },
+  caption: { size: 12, lineHeight: 16, largest: 24 },
+};
+
 export const SPRING = { damping: 20, stiffness: 300, mass: 0.8 };

@@ -1,4 +1,5 @@
 import Database from "lucide-react-native/icons/database";
+import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import Lock from "lucide-react-native/icons/lock";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Search from "lucide-react-native/icons/search";
@@ -12,7 +13,7 @@ const FACTS = [
   {
     icon: Database,
     title: "What we store",
-    text: "Your e-mail address, profile and settings; your crews, sets, records and notes; your gym, plan and referrals; your passkeys and the names of your devices. Only if you allow health access do we store your heart rate with each set, and save your workouts to your phone's health app. Of a file that you import we keep its name and the sets. There are no ads and no trackers.",
+    text: "Your e-mail address and profile, your crews, sets and notes, your gym and plan, and your passkeys and devices. Of a file that you import, we keep its name and its sets. There are no ads and no trackers.",
   },
   {
     icon: Lock,
@@ -33,6 +34,11 @@ const FACTS = [
     icon: MapPin,
     title: "Your position",
     text: "It is used to find the gyms around you, and is neither stored nor logged.",
+  },
+  {
+    icon: HeartPulse,
+    title: "Your health data",
+    text: "Only if you allow it do we keep your heart rate with each set, and save your workouts to your phone's health app.",
   },
   {
     icon: Sparkles,

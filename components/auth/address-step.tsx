@@ -68,7 +68,7 @@ export function AddressStep({ email, onSent }: AddressStepProps) {
       <View className="grow justify-center gap-6">
         <CrewBars />
         <View className="gap-2">
-          <Text variant="display" growsLess className="text-center">
+          <Text variant="display" className="text-center">
             Same bar.{"\n"}
             <Text tone="accent">Your weight.</Text>
           </Text>

@@ -41,7 +41,7 @@ export function CodeBoxes({ value, error, onChange }: CodeBoxesProps) {
                 error && "border-danger",
               )}
             >
-              <Text variant="title" tabular growsLess>
+              <Text variant="title" tabular>
                 {value[place] ?? " "}
               </Text>
             </View>

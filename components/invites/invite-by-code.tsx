@@ -40,7 +40,6 @@ export function InviteByCode({ crew }: { crew: Crew }) {
         <QrCode text={shared.link} label="QR code of the invite link" />
         <Text
           variant="title"
-          growsLess
           selectable
           testID="invite-code"
           className="text-center tracking-[1px]"

@@ -18,9 +18,9 @@ export function describePlan({ entitlement, asOf }: PlanStanding, now: number) {
   // A phone whose clock is behind must not show a sixteenth day.
   const days = countOf(Math.max(1, daysLeft(periodEnd, Math.max(now, asOf))), "day");
   const date = formatDate(periodEnd);
-  if (plan === "trial")
-    return { title: `Trial: ${days} left`, detail: `Full access until ${date}` };
-  if (gifted) return { title: `Pro: ${days} left`, detail: `No charge until ${date}` };
+  const detail = `Full access until ${date}`;
+  if (plan === "trial") return { title: `Trial: ${days} left`, detail };
+  if (gifted) return { title: `Pro: ${days} left`, detail };
   switch (status) {
     case "active":
       return { title: PLAN_NAMES[plan], detail: `Paid until ${date}` };

@@ -7,6 +7,7 @@ import { EQUIPMENT_ICONS } from "@/components/exercises/equipment-icons";
 import { IconDisc } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { formatAgo } from "@/lib/dates";
+import { joinFacts } from "@/lib/facts";
 import { SetFigure } from "./set-figure";
 
 const FRESH_FOR = 7 * DAY;
@@ -26,7 +27,7 @@ export function BestSetRow({ lift: { exercise, bestSet }, now }: { lift: Lift; n
         )
       }
       title={exercise.name}
-      subtitle={`${MUSCLE_LABELS[exercise.primaryMuscle]} · ${when}`}
+      subtitle={joinFacts(MUSCLE_LABELS[exercise.primaryMuscle], when)}
       value={<SetFigure set={bestSet} loading={exercise.loading} />}
       chevron={false}
       onPress={() => router.navigate(`/exercises/${exercise.id}`)}

@@ -61,7 +61,7 @@ function CodeCard({ code }: { code: string }) {
       }
     >
       <View className="rounded-xl bg-inset px-2 py-3.5">
-        <Text variant="title" growsLess selectable className="text-center tracking-[1px]">
+        <Text variant="title" selectable className="text-center tracking-[1px]">
           {code}
         </Text>
       </View>

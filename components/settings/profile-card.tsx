@@ -36,7 +36,7 @@ export function ProfileCard() {
           onPress={() => setEditing(true)}
         />
       </Row>
-      <Row className="flex-wrap justify-between gap-x-1 gap-y-2 rounded-xl bg-inset p-3">
+      <Row className="flex-wrap justify-between gap-y-2 border-t border-line pt-3">
         <Figure size="lead" value={bodyweight.figure} unit={bodyweight.suffix} label="Bodyweight" />
         <Figure size="lead" value={GOALS[me.goal].label} label="Goal" />
         <Figure size="lead" value={me.daysPerWeek} label="Days/week" />

@@ -18,12 +18,14 @@ const SURFACE = "gap-3 rounded-2xl border border-line bg-card p-4";
 
 export function Card({ title, icon, action, onPress, className, children, ...props }: CardProps) {
   const header = title !== undefined && (
-    <View className="flex-row items-center gap-2">
-      {icon && <Icon as={icon} size={18} tone="accent" />}
-      <Text variant="lead" level={onPress ? undefined : 2} className="flex-1">
-        {title}
-      </Text>
-      {action ? <View className="-my-2.5 max-w-[50%]">{action}</View> : null}
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3">
+      <View className="shrink grow basis-[7rem] flex-row items-center gap-2">
+        {icon && <Icon as={icon} size={18} tone="accent" />}
+        <Text variant="lead" level={onPress ? undefined : 2} className="min-w-0 flex-1">
+          {title}
+        </Text>
+      </View>
+      {action ? <View className="-my-2.5 max-w-full">{action}</View> : null}
     </View>
   );
   return onPress ? (

@@ -26,7 +26,7 @@ interface FigureProps {
 export function Figure({ value, unit, label, size = "heading", tone, className }: FigureProps) {
   return (
     <View className={cn("max-w-full", className)}>
-      <Text variant={size} tone={tone} tabular growsLess={size === "display"}>
+      <Text variant={size} tone={tone} tabular>
         {value}
         {unit ? (
           <Text variant={UNIT_VARIANTS[size]} tone="muted" className="tracking-[0px]">

@@ -4,7 +4,7 @@ import { TextInput, View, type TextInputProps } from "react-native";
 import { useTheme } from "@/hooks/use-theme";
 import { cn } from "@/lib/cn";
 import { Icon } from "./icon";
-import { MAX_FONT_SCALE, Text } from "./text";
+import { mostGrowth, Text } from "./text";
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -40,7 +40,7 @@ export function Input({
       {icon && <Icon as={icon} size={18} tone="muted" />}
       <TextInput
         aria-invalid={invalid}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={mostGrowth("lead")}
         keyboardAppearance={scheme}
         // iOS's number pads have no key to put them away, and get one from this.
         enterKeyHint={props.multiline ? undefined : "done"}
@@ -56,7 +56,7 @@ export function Input({
         }}
         className={cn(
           // A size without a line height, which would push the text off centre on iOS.
-          "min-h-12 w-0 grow px-3.5 py-2.5 font-medium text-[1.0625rem] text-ink web:outline-none",
+          "min-h-12 w-0 grow px-3.5 py-2.5 font-medium text-[1.0625rem] text-ink web:scroll-my-10 web:outline-none",
           icon && "pl-2.5",
           suffix ? "pr-1.5" : null,
           props.multiline && "min-h-24 align-top",

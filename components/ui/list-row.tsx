@@ -9,7 +9,7 @@ import { Text } from "./text";
 
 export const ROW_LAYOUT = "min-h-14 flex-row items-center gap-3 py-2";
 /** With less room than this, the trailing controls drop to a line of their own. */
-const BESIDE_TRAILING = "shrink grow basis-[7rem]";
+const BESIDE_TRAILING = "shrink grow basis-[6rem]";
 
 export interface RowContentProps {
   title: string;

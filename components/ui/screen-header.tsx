@@ -1,9 +1,17 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Text } from "./text";
 
-/** A longer title, such as a name, is set smaller so that it fits two lines. */
-const LONGEST_LARGE_TITLE = 18;
+const MARGINS = 40;
+const BUTTON_WITH_GAP = 56;
+/** On average, in the `title` size. */
+const LETTER_WIDTH = 15.5;
+
+/** A title that would not fit on one line, beside `reservedPx` of buttons, is set smaller. */
+export function useTitleVariant(title: string, reservedPx: number) {
+  const room = useWindowDimensions().width - MARGINS - reservedPx;
+  return title.length * LETTER_WIDTH > room ? "heading" : "title";
+}
 
 interface ScreenHeaderProps {
   title: string;
@@ -13,13 +21,14 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, backButton, action }: ScreenHeaderProps) {
   const [firstWord = ""] = title.split(" ");
-  const isLong = title.length > LONGEST_LARGE_TITLE;
+  const buttons = [backButton, action].filter(Boolean).length;
+  const variant = useTitleVariant(title, buttons * BUTTON_WITH_GAP);
   return (
     <View className="min-h-[68px] flex-row items-center gap-3 px-5 pb-2 pt-4">
       {backButton}
       <Text
         level={title ? 1 : undefined}
-        variant={isLong ? "heading" : "title"}
+        variant={variant}
         numberOfLines={3}
         growsLess
         className="min-w-0 flex-1 font-extrabold"

@@ -1,4 +1,4 @@
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { cn } from "@/lib/cn";
 import { Field, type FieldProps, type Option } from "./field";
 import { Text } from "./text";
@@ -9,6 +9,9 @@ interface SegmentedProps<Value> extends FieldProps {
   onChange: (value: NoInfer<Value>) => void;
 }
 
+/** Past this many letters in all, the labels need a smaller size to share a narrow phone's track. */
+const NARROW = { width: 360, letters: 24 };
+
 /** Two to four short choices on one track. */
 export function Segmented<Value extends string | number>({
   options,
@@ -16,6 +19,8 @@ export function Segmented<Value extends string | number>({
   onChange,
   ...field
 }: SegmentedProps<Value>) {
+  const letters = options.reduce((sum, { label }) => sum + label.length, 0);
+  const isTight = useWindowDimensions().width <= NARROW.width && letters > NARROW.letters;
   return (
     <Field {...field}>
       <View
@@ -37,14 +42,15 @@ export function Segmented<Value extends string | number>({
           >
             <View
               className={cn(
-                "grow justify-center rounded-[9px] border px-2 py-1",
+                "grow justify-center rounded-[9px] border py-1",
+                isTight ? "px-1" : "px-2",
                 value === chosen ? "border-accent bg-accent/15" : "border-accent/0 bg-accent/0",
               )}
             >
               <Text
-                variant="label"
+                variant={isTight ? "caption" : "label"}
                 tone={value === chosen ? "ink" : "muted"}
-                className="text-center"
+                className="text-center font-semibold"
               >
                 {label}
               </Text>

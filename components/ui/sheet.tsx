@@ -59,8 +59,8 @@ function OpenSheet({
   );
 
   const header = (
-    <View className="flex-row items-center gap-2 pl-5 pr-2">
-      <Text level={2} variant="subheading" numberOfLines={3} growsLess className="min-w-0 flex-1">
+    <View className="flex-row items-start gap-2 pl-5 pr-2">
+      <Text level={2} variant="subheading" numberOfLines={4} className="min-w-0 flex-1 py-[9px]">
         {title}
       </Text>
       <IconButton icon={X} label="Close" tone="muted" onPress={dismiss} />

@@ -1,19 +1,20 @@
-import { createContext, use } from "react";
+import { createContext, use, type ReactNode } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
+import { TYPE } from "@/constants/theme";
 import { cn } from "@/lib/cn";
 import { TEXT_TONES, type Tone } from "./tone";
 
 const VARIANTS = {
-  hero: "text-hero font-extrabold tracking-[-1px]",
-  display: "text-display font-extrabold tracking-[-0.6px]",
-  title: "text-title font-extrabold tracking-[-0.5px]",
-  heading: "text-heading font-bold tracking-[-0.3px]",
-  subheading: "text-subheading font-bold tracking-[-0.2px]",
-  lead: "text-lead font-semibold",
-  label: "text-body font-semibold",
-  body: "text-body font-normal",
-  caption: "text-caption font-medium",
-  overline: "text-caption font-semibold uppercase tracking-[0.6px]",
+  hero: { ...TYPE.hero, look: "text-hero font-extrabold tracking-[-1px]" },
+  display: { ...TYPE.display, look: "text-display font-extrabold tracking-[-0.6px]" },
+  title: { ...TYPE.title, look: "text-title font-extrabold tracking-[-0.5px]" },
+  heading: { ...TYPE.heading, look: "text-heading font-bold tracking-[-0.3px]" },
+  subheading: { ...TYPE.subheading, look: "text-subheading font-bold tracking-[-0.2px]" },
+  lead: { ...TYPE.lead, look: "text-lead font-semibold" },
+  label: { ...TYPE.body, look: "text-body font-semibold" },
+  body: { ...TYPE.body, look: "text-body font-normal" },
+  caption: { ...TYPE.caption, look: "text-caption font-medium" },
+  overline: { ...TYPE.caption, look: "text-caption font-semibold uppercase tracking-[0.6px]" },
 };
 
 export type TextVariant = keyof typeof VARIANTS;
@@ -23,32 +24,34 @@ export interface TextProps extends NativeTextProps {
   tone?: Tone;
   /** Digits of equal width, for numbers that change or line up. */
   tabular?: boolean;
-  /** Large text grows less with the system's text size, where it would crowd out the rest. */
+  /** Follows the system's text size only a little, where it would crowd out the rest. */
   growsLess?: boolean;
   /** Makes it a heading of this level. */
   level?: 1 | 2 | 3;
 }
 
-export const MAX_FONT_SCALE = 2;
-const LESSER_FONT_SCALE = 1.25;
+const LESSER_GROWTH = { onPhone: 1.25, inBrowser: "web:[--most-growth:1.25]" };
 
-/** The same limit for a browser, which ignores `maxFontSizeMultiplier`. */
-const LESSER_SIZES: Partial<Record<TextVariant, string>> = {
-  display: "web:text-[length:min(2rem,40px)]",
-  title: "web:text-[length:min(1.75rem,35px)]",
-  heading: "web:text-[length:min(1.375rem,27px)]",
-  subheading: "web:text-[length:min(1.25rem,25px)]",
-};
+export function mostGrowth(variant: TextVariant, growsLess = false): number {
+  const { size, largest } = VARIANTS[variant];
+  return Math.min(largest / size, growsLess ? LESSER_GROWTH.onPhone : Infinity);
+}
 
 const InsideText = createContext(false);
+const GrowsLess = createContext(false);
 const styles = StyleSheet.create({ tabular: { fontVariant: ["tabular-nums"] } });
+
+/** Every Text inside it `growsLess`. */
+export function CompactText({ children }: { children: ReactNode }) {
+  return <GrowsLess value>{children}</GrowsLess>;
+}
 
 /** Body text in ink by default. Inside another Text it inherits whatever it does not set. */
 export function Text({
-  variant,
-  tone,
+  variant: ownVariant,
+  tone: ownTone,
   tabular,
-  growsLess,
+  growsLess: ownGrowsLess,
   level,
   className,
   style,
@@ -56,13 +59,15 @@ export function Text({
   ...props
 }: TextProps) {
   const inherits = use(InsideText);
+  const variant = ownVariant ?? (inherits ? undefined : "body");
+  const tone = ownTone ?? (inherits ? undefined : "ink");
+  const growsLess = ownGrowsLess ?? use(GrowsLess);
   return (
     <NativeText
-      maxFontSizeMultiplier={growsLess ? LESSER_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant && mostGrowth(variant, growsLess)}
       className={cn(
-        !inherits && [VARIANTS.body, TEXT_TONES.ink],
-        variant && VARIANTS[variant],
-        variant && growsLess && [LESSER_SIZES[variant], "web:leading-tight"],
+        variant && VARIANTS[variant].look,
+        growsLess && LESSER_GROWTH.inBrowser,
         tone && TEXT_TONES[tone],
         className,
       )}

@@ -24,7 +24,7 @@ export const SessionCard = memo(function SessionCard({ session, unit, now }: Ses
   return (
     <Card
       testID="history-entry"
-      className="mb-3"
+      className="mb-3 pb-3"
       onPress={() => router.navigate(`/history/${session.id}`)}
     >
       <View>

@@ -54,7 +54,7 @@ export function TrendChart({ name, trend, unit }: TrendChartProps) {
             {latest !== first && (
               <Figure
                 size="lead"
-                className="grow items-end"
+                className="items-end"
                 value={formatChange(latest.valueKg - first.valueKg, unit)}
                 label={`since ${formatDate(first.at)}`}
               />

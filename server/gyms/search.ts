@@ -1,65 +1,60 @@
-import type { Area } from "@samebar/core/gyms/area";
 import type { GymList, GymSearch } from "@samebar/core/gyms/contract";
 import { gymNameKey } from "@samebar/core/gyms/lookalike";
-import { sql } from "drizzle-orm";
-import { getBoundsOfDistance, getDistance } from "geolib";
+import { sql, type SQL } from "drizzle-orm";
+import { getDistance } from "geolib";
 import type { Db } from "../db/database";
 import { prepared } from "../db/prepared";
-import { gyms } from "../db/tables/gyms";
+import { bandOf, gyms } from "../db/tables/gyms";
+import { boxesAround } from "./boxes";
 import { gymColumns } from "./columns";
 
-const point = (lon: string, lat: string) =>
-  sql`point(${sql.placeholder(lon)}, ${sql.placeholder(lat)})`;
+const given = (name: string) => sql`${sql.placeholder(name)}::float8`;
+const [south, west, north, east] = [given("south"), given("west"), given("north"), given("east")];
+const center = sql`point(${given("lon")}, ${given("lat")})`;
+// A subquery hides the number from the planner, which would otherwise plan anew for every search.
+const pageSize = sql`(select ${sql.placeholder("limit")}::int)`;
 
-const gymsInBox = prepared("gyms-in-box", (db) =>
-  db
-    .select(gymColumns)
-    .from(gyms)
-    .where(
-      sql`point(lon, lat) <@ box(${point("west", "south")}, ${point("east", "north")})
-        and strpos(${gyms.nameKey}, ${sql.placeholder("nameKey")}) > 0`,
-    )
-    .orderBy(sql`point(lon, lat) <-> ${point("lon", "lat")}`)
-    .limit(sql.placeholder("most")),
+const inBox = sql`point(lon, lat) <@ box(point(${west}, ${south}), point(${east}, ${north}))`;
+
+/** The cosine of the arc to the centre, which ranks gyms as geolib does. */
+const closeness = sql`(select sind(${given("lat")})) * sin(radians(lat))
+  + (select cosd(${given("lat")})) * cos(radians(lat)) * cos(radians(lon - ${given("lon")}))`;
+
+/** A page and one more, which tells whether there are more. */
+const nearestAmong = (name: string, candidates: SQL) =>
+  prepared(name, (db) =>
+    db.select(gymColumns).from(gyms).where(sql`id = any(array(
+      select id from gyms where ${candidates} order by ${closeness} desc, id limit ${pageSize} + 1))`),
+  );
+
+// The index ranks by degrees, and a degree of longitude is shorter by the cosine of the latitude.
+// So the truly nearest lie within the degrees that a page reaches, divided by that cosine.
+const nearestOfAll = nearestAmong(
+  "nearest-gyms",
+  sql`${inBox} and point(lon, lat) <@ circle(${center}, coalesce(
+    (select point(lon, lat) <-> ${center} from gyms where ${inBox} order by 1 offset ${pageSize} limit 1)
+      / nullif(least(cosd(${south}), cosd(${north})), 0),
+    360))`,
 );
 
-/** One box that covers the area, or two where it crosses the 180th meridian. */
-function boxesAround({ center, radiusMeters }: Area) {
-  // A metre more, because distances are rounded.
-  const corners = getBoundsOfDistance(center, radiusMeters + 1);
-  const [south, north] = corners.map(({ latitude }) => latitude);
-  const [west = -180, east = 180] = corners.map(({ longitude }) => longitude);
-  const box = { south, west, north, east };
-  if (west <= east) return [box];
-  return [
-    { ...box, east: 180 },
-    { ...box, west: -180 },
-  ];
-}
+// A rare name fills no page, so every name in the area is tried, in an index that holds them.
+const nearestByName = nearestAmong(
+  "nearest-gyms-by-name",
+  sql`${bandOf(sql`lat`)} = any(array(select generate_series(${bandOf(south)}, ${bandOf(north)})))
+    and lon between ${west} and ${east} and strpos(name_key, ${sql.placeholder("nameKey")}) > 0`,
+);
 
 export async function searchGyms(db: Db, viewerId: string, search: GymSearch): Promise<GymList> {
-  const { center, limit } = search;
-  const values = { ...center, viewerId, nameKey: gymNameKey(search.name) };
-
-  async function nearestFirst(radiusMeters: number, most: number | null) {
-    const found = await Promise.all(
-      boxesAround({ center, radiusMeters }).map((box) =>
-        gymsInBox(db, { ...values, ...box, most }),
-      ),
-    );
-    return found
-      .flat()
-      .map((gym) => ({ ...gym, distanceMeters: getDistance(center, gym) }))
-      .sort((a, b) => a.distanceMeters - b.distanceMeters || (a.id < b.id ? -1 : 1));
-  }
-
-  // The index ranks by degrees, which is only roughly by distance. Yet none of the truly nearest
-  // lies beyond the last of its picks, so a crowded area is read again only that far.
-  const picks = await nearestFirst(search.radiusMeters, limit + 1);
-  const last = picks[limit];
-  const candidates = last
-    ? await nearestFirst(Math.min(last.distanceMeters, search.radiusMeters), null)
-    : picks;
-  const inside = candidates.filter(({ distanceMeters }) => distanceMeters <= search.radiusMeters);
+  const { limit, radiusMeters } = search;
+  const nameKey = gymNameKey(search.name);
+  const nearest = nameKey ? nearestByName : nearestOfAll;
+  const found = await Promise.all(
+    boxesAround(search).map((box) => nearest(db, { ...box, viewerId, nameKey, limit })),
+  );
+  const inside = found
+    .flat()
+    .map((gym) => ({ ...gym, distanceMeters: getDistance(search.center, gym) }))
+    .filter(({ distanceMeters }) => distanceMeters <= radiusMeters)
+    .sort((a, b) => a.distanceMeters - b.distanceMeters || (a.id < b.id ? -1 : 1));
   return { gyms: inside.slice(0, limit), hasMore: inside.length > limit };
 }

@@ -1,9 +1,12 @@
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant, primaryId } from "../columns";
 import { mentionsUser, ownedByUser } from "../references";
 
 const position = () => ({ lat: doublePrecision().notNull(), lon: doublePrecision().notNull() });
+
+/** Numbers the strips of the globe, each a tenth of a degree from south to north. */
+export const bandOf = (latitude: SQL) => sql`(floor(${latitude} * 10)::int)`;
 
 export const gyms = pgTable(
   "gyms",
@@ -23,6 +26,7 @@ export const gyms = pgTable(
   },
   (gym) => [
     index("gyms_by_position").using("gist", sql`point(lon, lat)`),
+    index("gym_names_by_band").on(bandOf(sql`lat`), gym.lon, gym.lat, gym.id, gym.nameKey),
     index()
       .on(gym.addedBy)
       .where(sql`${gym.addedBy} is not null`),

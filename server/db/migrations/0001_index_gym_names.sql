@@ -1,0 +1,1 @@
+CREATE INDEX "gym_names_by_band" ON "gyms" USING btree ((floor(lat * 10)::int),"lon","lat","id","name_key");

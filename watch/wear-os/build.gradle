@@ -49,6 +49,7 @@ dependencies {
   implementation 'androidx.wear.compose:compose-foundation:1.4.1'
   implementation 'androidx.wear.compose:compose-material:1.4.1'
   implementation 'androidx.wear:wear-ongoing:1.0.0'
+  implementation 'androidx.wear:wear-phone-interactions:1.1.0'
   implementation 'com.google.android.gms:play-services-wearable:19.0.0'
   implementation 'com.google.guava:guava:33.1.0-android'
   implementation 'org.jetbrains.kotlinx:kotlinx-coroutines-android:1.10.2'

@@ -1,6 +1,6 @@
 import { changeText, type PlateChange } from "../one-bar/change";
 import { restMsAfter } from "../rest/rest";
-import { findRow } from "../session/focus";
+import { findExercise, findRow } from "../session/focus";
 import type { PlannedSet } from "../session/next-set";
 import { setKey } from "../session/set";
 import { setPlace } from "../session/set-names";
@@ -48,19 +48,19 @@ function describeLoad(turn: Turn, sessionId: string, change: PlateChange | undef
   };
 }
 
-function whoIsUp({ exercise, row }: Turn) {
-  const up = findRow(exercise, exercise.nextUpId ?? "");
+/** Until the member begins their next exercise, crewmates who are finishing the last come first. */
+function whoIsUp({ exercise, row }: Turn, shown: ExerciseView | undefined) {
+  const underWay = shown?.nextUpId && row.sets.length === 0 ? shown : exercise;
+  const up = findRow(underWay, underWay.nextUpId ?? "");
   if (up === row) return { turn: "Your turn", isMyTurn: true };
   return { turn: up ? `${up.name} is up` : null, isMyTurn: false };
 }
 
 /** All that the member has still to lift, beginning with the exercise that their phone shows. */
 export function watchSets({ state, view, viewer, shownItemId, changeFor }: Mirrored): WatchSet[] {
-  const isShown = ({ item }: ExerciseView) => item.id === shownItemId;
-  const turns = [
-    ...view.exercises.filter(isShown),
-    ...view.exercises.filter((exercise) => !isShown(exercise)),
-  ].flatMap((exercise) => {
+  const shown = findExercise(view, shownItemId);
+  const others = view.exercises.filter((exercise) => exercise !== shown);
+  const turns = (shown ? [shown, ...others] : others).flatMap((exercise) => {
     const row = findRow(exercise, viewer.userId);
     return row?.toCome.map((set) => ({ exercise, row, set })) ?? [];
   });
@@ -74,7 +74,7 @@ export function watchSets({ state, view, viewer, shownItemId, changeFor }: Mirro
       exercise: exercise.item.exercise.name,
       place: setPlace(set, row),
       ...describeLoad(turn, state.id, isNext && state.oneBar ? changeFor(exercise) : undefined),
-      ...(isNext ? whoIsUp(turn) : { turn: null, isMyTurn: false }),
+      ...(isNext ? whoIsUp(turn, shown) : { turn: null, isMyTurn: false }),
       restMs: index < turns.length - 1 ? restMsAfter(set, exercise.item) : 0,
     };
   });

@@ -110,6 +110,16 @@ test("watch: it shows my set, plates and who is up, in my unit and for the exerc
     .toMatchObject({ hint: "Enter a weight on your phone", ticket: null });
 });
 
+test("watch: my next exercise waits for a crewmate's last set, as the phone does", async () => {
+  const { session, ada, ben, bridge, face } = await training([{ ...ITEMS[0], sets: 1 }, ITEMS[1]]);
+  bridge().shownItemId.setState((await session.state()).items[0].id);
+  await session.log(ben, { item: 1, actualKg: 40 });
+  await session.log(ada);
+  await expect.poll(() => face().set).toMatchObject({ exercise: "Barbell row", turn: "Ben is up" });
+  await session.log(ben);
+  await expect.poll(() => face().set.turn).toBe("Your turn");
+});
+
 test("watch: sets done out of reach keep their times through a swap, the end and a restart", async () => {
   const { session, phone, ben, radio, bridge, face, pressDone, comeBack, stored } =
     await training();

@@ -12,6 +12,7 @@ const ORANGE = "#FF6B2C";
 const COLLECTED_DATA = [
   "Name",
   "EmailAddress",
+  "UserID",
   "Fitness",
   "Health",
   "PreciseLocation",
@@ -102,6 +103,7 @@ export default {
     ["react-native-maps", { androidGoogleMapsApiKey }],
     ["./config/with-app-links", { paths: ["/join/", "/refer/"] }],
     ["./config/with-storage-size", { megabytes: 64 }],
+    "./config/with-left-to-right",
     // Health Connect's library needs Android 8.
     ["expo-build-properties", { android: { minSdkVersion: 26 } }],
     ["@bacons/apple-targets", { root: "./watch" }],

@@ -54,9 +54,10 @@ describe("Android", async () => {
     ]);
   });
 
-  test("has its maps key, and allows neither backups nor plain HTTP", () => {
+  test("has its maps key, and allows no backups, plain HTTP or mirrored layout", () => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(xml).$;
     expect(application["android:allowBackup"]).toBe("false");
+    expect(application["android:supportsRtl"]).toBe("false");
     expect(application["android:usesCleartextTraffic"]).toBeUndefined();
     expect(
       AndroidConfig.Manifest.getMainApplicationMetaDataValue(xml, "com.google.android.geo.API_KEY"),

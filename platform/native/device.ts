@@ -20,7 +20,9 @@ export const device: Device = {
     const activated = activateKeepAwakeAsync(tag);
     return () => void activated.then(() => deactivateKeepAwake(tag));
   },
-  announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+  // Unless it is queued, VoiceOver cuts off whatever it is saying, such as a new record.
+  announce: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
   openSettings: () => void Linking.openSettings(),
   onForeground(listener) {
     // A glance at iOS's Control Centre makes the app only inactive, and breaks no connection.

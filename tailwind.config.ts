@@ -2,11 +2,9 @@
 import nativewind from "nativewind/preset";
 import type { Config } from "tailwindcss";
 import defaults from "tailwindcss/defaultTheme";
-import { FONTS, PALETTES, TYPE } from "./constants/theme";
+import { FONTS, PALETTES, REM, TYPE } from "./constants/theme";
 
-const REM = 16;
-
-/** Only type is in rem, so that larger text does not also enlarge the space around it. */
+/** A rem grows with the text, which the space around the text should not. */
 const inPixels = (scale: Record<string, string>) =>
   Object.fromEntries(
     Object.entries(scale).map(([name, size]) => [
@@ -17,12 +15,12 @@ const inPixels = (scale: Record<string, string>) =>
 
 const isBrowser = (process.env.NATIVEWIND_OS ?? "web") === "web";
 
-/** A browser ignores `maxFontSizeMultiplier`, so there the limits of growth are part of the size. */
+/** A phone enlarges type by itself, up to `maxFontSizeMultiplier`. For a browser, the size says how. */
 function fontSize({ size, lineHeight, largest }: (typeof TYPE)["body"]): [string, string] {
   const length = (px: number) =>
     isBrowser
       ? `min(${px / REM}rem, ${px}px * min(${largest / size}, var(--most-growth, 2)))`
-      : `${px / REM}rem`;
+      : `${px}px`;
   return [length(size), length(lineHeight)];
 }
 

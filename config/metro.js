@@ -15,7 +15,7 @@ exports.metroConfigFor = (projectRoot) => {
   return withNativeWind(config, {
     input: path.join(ROOT, "global.css"),
     configPath: path.join(ROOT, "tailwind.config.ts"),
-    inlineRem: 16,
+    inlineRem: false,
     disableTypeScriptGeneration: true,
   });
 };

@@ -59,4 +59,6 @@ export const TYPE = {
   caption: { size: 12, lineHeight: 16, largest: 24 },
 };
 
+export const REM = 16;
+
 export const SPRING = { damping: 20, stiffness: 300, mass: 0.8 };

@@ -7,6 +7,7 @@ import { startSession } from "@samebar/dev/testing/sessions";
 import { openAccount } from "@samebar/server/account/open-account";
 import { admitDevice } from "@samebar/server/auth/devices";
 import { field, openTab, tap } from "./support/controls";
+import { addAuthenticator } from "./support/phone";
 import { signIn, signUp } from "./support/sign-up";
 import { expect, test } from "./support/test";
 
@@ -83,17 +84,7 @@ test("passkey: it is offered on Home, signs in without an address, and can be re
 }) => {
   const ada = await world.member("Ada");
   const phone = await openPhone(null);
-  const devTools = await phone.context().newCDPSession(phone);
-  await devTools.send("WebAuthn.enable");
-  await devTools.send("WebAuthn.addVirtualAuthenticator", {
-    options: {
-      protocol: "ctap2",
-      transport: "internal",
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
+  await addAuthenticator(phone);
   await signIn(phone, world, ada.email);
   await tap(phone, "Add a passkey");
   await expect(phone.getByText("Skip the code next time")).toBeHidden();

@@ -1,11 +1,12 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { colorScheme } from "nativewind";
+import { colorScheme, rem } from "nativewind";
 import { useEffect, useMemo, useState, type ReactNode } from "react";
-import { useColorScheme } from "react-native";
+import { Platform, useColorScheme, useWindowDimensions } from "react-native";
+import { mostGrowth } from "@/components/ui/text";
 import { ThemedView } from "@/components/ui/themed-view";
 import { toast } from "@/components/ui/toast";
-import { PALETTES, type Scheme } from "@/constants/theme";
+import { PALETTES, REM, type Scheme } from "@/constants/theme";
 import { useServices } from "@/hooks/use-services";
 import { ThemeContext, type ThemePreference } from "@/hooks/use-theme";
 
@@ -27,6 +28,12 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   // The system's own pickers, share sheet and window follow the choice too.
   useEffect(() => preference && colorScheme.set(preference), [preference]);
   useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].page), [scheme]);
+
+  // What is sized in rem makes room for larger text, as it does by itself in a browser.
+  const { fontScale } = useWindowDimensions();
+  useEffect(() => {
+    if (Platform.OS !== "web") rem.set(REM * Math.min(fontScale, mostGrowth("body")));
+  }, [fontScale]);
 
   const theme = useMemo(
     () =>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useSpokenAlert } from "@/hooks/use-spoken-alert";
 import { cn } from "@/lib/cn";
 import { Text } from "./text";
 
@@ -28,6 +29,7 @@ export function Field({
   className,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useSpokenAlert(error);
   return (
     <View className={cn("gap-2", className)}>
       {!hideLabel && (

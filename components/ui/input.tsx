@@ -56,7 +56,7 @@ export function Input({
         }}
         className={cn(
           // A size without a line height, which would push the text off centre on iOS.
-          "min-h-12 w-0 grow px-3.5 py-2.5 font-medium text-[1.0625rem] text-ink web:scroll-my-10 web:outline-none",
+          "min-h-12 w-0 grow px-3.5 py-2.5 font-medium text-[17px] text-ink web:text-lead web:scroll-my-10 web:outline-none",
           icon && "pl-2.5",
           suffix ? "pr-1.5" : null,
           props.multiline && "min-h-24 align-top",

@@ -5,6 +5,7 @@ import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { useSpokenAlert } from "@/hooks/use-spoken-alert";
 import { cn } from "@/lib/cn";
 import { Icon } from "./icon";
 import { Text } from "./text";
@@ -30,6 +31,7 @@ interface NoticeProps {
 
 /** A message that stays in the page. */
 export function Notice({ message, title, tone = "muted", icon, action, className }: NoticeProps) {
+  useSpokenAlert(tone === "danger" ? message : undefined);
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}

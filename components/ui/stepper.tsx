@@ -1,6 +1,6 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 import { cn } from "@/lib/cn";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
@@ -29,9 +29,13 @@ export function Stepper({
   format = String,
   className,
 }: StepperProps) {
-  // Rounded, because steps such as 0.05 do not add up exactly.
-  const moveBy = (change: number) =>
-    onChange(Math.min(max, Math.max(min, Number((value + change).toFixed(6)))));
+  function moveBy(change: number) {
+    // Rounded, because steps such as 0.05 do not add up exactly.
+    const next = Math.min(max, Math.max(min, Number((value + change).toFixed(6))));
+    AccessibilityInfo.announceForAccessibility(format(next));
+    onChange(next);
+  }
+
   return (
     <View
       role="group"

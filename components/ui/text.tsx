@@ -39,7 +39,11 @@ export function mostGrowth(variant: TextVariant, growsLess = false): number {
 
 const InsideText = createContext(false);
 const GrowsLess = createContext(false);
-const styles = StyleSheet.create({ tabular: { fontVariant: ["tabular-nums"] } });
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ["tabular-nums"] },
+  // Android gives a whole line the height of its last part, which would clip a figure before its unit.
+  inner: { lineHeight: undefined },
+});
 
 /** Every Text inside it `growsLess`. */
 export function CompactText({ children }: { children: ReactNode }) {
@@ -71,7 +75,7 @@ export function Text({
         tone && TEXT_TONES[tone],
         className,
       )}
-      style={tabular ? [styles.tabular, style] : style}
+      style={[tabular && styles.tabular, inherits && styles.inner, style]}
       {...(level && { role: "heading", "aria-level": level })}
       {...props}
     >

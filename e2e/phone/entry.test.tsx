@@ -74,6 +74,10 @@ test("the production entry signs in, logs a set, schedules its alert and follows
 
   await press("Settings", "tab");
   await heading("Settings");
+  // This phone has its text at twice the usual size.
+  expect(screen.getByText("Refer a friend")).toHaveStyle({ fontSize: 15, lineHeight: 21 });
+  expect(screen.root.findAll(({ props }) => props.style?.flexBasis === 2 * 96)).not.toEqual([]);
+  expect(screen.getAllByText("kg")[0].props.style.lineHeight).toBeUndefined();
   await press("History", "tab");
   await heading("History");
   await press("Records", "tab");

@@ -7,7 +7,12 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
+jest.mock("react-native-maps", () => ({
+  __esModule: true,
+  default: "MapView",
+  Marker: "Marker",
+  Circle: "Circle",
+}));
 
 NativeModulesProxy.ReactNativePasskeys = {
   isSupported: () => true,

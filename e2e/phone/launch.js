@@ -22,7 +22,7 @@ function standInForMetro() {
     stdio: "pipe",
   });
   setupAllComponents();
-  registerCSS(css, { inlineRem: 16 });
+  registerCSS(css, { inlineRem: false });
 }
 
 /** A new install on a phone that is online and allows notifications. */

@@ -1,7 +1,8 @@
 import { serveApp } from "./serve-app";
 
 export default async function globalSetup() {
-  const app = await serveApp();
+  // Minifying would be a third of the time that the export takes.
+  const app = await serveApp("--no-minify");
   process.env.E2E_APP_URL = app.url;
   return app.close;
 }

@@ -29,3 +29,18 @@ export async function newPhone(
   await context.addInitScript({ content: `window.samebarApiUrl = ${JSON.stringify(apiUrl)}` });
   return context.newPage();
 }
+
+/** Lets the phone make and use passkeys, as if its owner passed the screen lock each time. */
+export async function addAuthenticator(phone: Page): Promise<void> {
+  const devTools = await phone.context().newCDPSession(phone);
+  await devTools.send("WebAuthn.enable");
+  await devTools.send("WebAuthn.addVirtualAuthenticator", {
+    options: {
+      protocol: "ctap2",
+      transport: "internal",
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+}

@@ -9,14 +9,13 @@ import sirv from "sirv";
 const PROJECT = resolve(import.meta.dirname, "../../dev/browser");
 
 /** Exports the browser entry and serves it, unless `E2E_APP_URL` names a running one. */
-export async function serveApp({ sourceMaps = false } = {}): Promise<{
+export async function serveApp(...flags: ("--source-maps" | "--no-minify")[]): Promise<{
   url: string;
   close: () => void;
 }> {
   if (process.env.E2E_APP_URL) return { url: process.env.E2E_APP_URL, close: () => undefined };
 
-  const args = ["export", "--platform", "web", ...(sourceMaps ? ["--source-maps"] : [])];
-  await promisify(execFile)(process.execPath, [EXPO_CLI, ...args], {
+  await promisify(execFile)(process.execPath, [EXPO_CLI, "export", "--platform", "web", ...flags], {
     cwd: PROJECT,
     env: { ...process.env, ...QUIET_EXPO },
   });

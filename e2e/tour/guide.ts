@@ -41,6 +41,8 @@ export function createGuide(phone: Phone, atStop: AtStop) {
     stop,
     openSheet,
     closeSheet,
+    /** Opens a sheet at which the tour has already stopped. */
+    reopen: (opener: Words) => press(opener).then(() => dialog.waitFor()),
     stopAsItIs: (name: string) => atStop(name, phone),
     choose: (name: Words) => phone.getByRole("radio", { name, exact: true }).click(),
     /** Opens a sheet, stops there and closes it. */

@@ -3,6 +3,7 @@ import { expect, test, type Fixtures } from "../support/test";
 import { createGuide, type AtStop } from "./guide";
 import type { Leg } from "./leg";
 import { crew } from "./legs/crew";
+import { guest } from "./legs/guest";
 import { gymsAndImport } from "./legs/gyms-and-import";
 import { historyAndRecords } from "./legs/history-and-records";
 import { newcomer } from "./legs/newcomer";
@@ -13,7 +14,16 @@ import { showAs } from "./looks";
 import { routeAt } from "./routes";
 
 /** Every screen and sheet of the app, in the order in which a member meets them. */
-export const LEGS = [newcomer, crew, session, historyAndRecords, gymsAndImport, settings, trouble];
+export const LEGS = [
+  newcomer,
+  crew,
+  session,
+  guest,
+  historyAndRecords,
+  gymsAndImport,
+  settings,
+  trouble,
+];
 
 /** Late in a week and in a month, when the leaderboard and the heatmap are full. */
 const TODAY = "2027-03-26T18:00:00Z";

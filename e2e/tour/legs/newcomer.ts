@@ -56,11 +56,14 @@ export const newcomer: Leg = {
     await press("Create a crew");
     await stop("new-crew", "Crew name");
     await field(phone, "Crew name").fill("Wednesday Morning Barbell Club");
+    await sheet("back-question", "Back", "Discard what you typed?");
     await press("Create crew");
     await stop("crew-alone", "It takes two");
 
     await phone.goto(`/join/${invite.code}`);
     await stop("invite-link", "invites you to");
+    await phone.goto("/join/ABCD2345");
+    await stop("invite-link-dead", "This link doesn't work");
     await phone.goto("/nowhere");
     await stop("not-found", "This link leads nowhere");
   },

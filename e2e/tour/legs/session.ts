@@ -20,7 +20,7 @@ export const session: Leg = {
     const { maya, crewmates, crewId } = await sampleCrew(outset);
     const lobby = await openLobby(world, crewId, [maya, ...crewmates], PROGRAMME[0]?.slots);
     for (const crewmate of crewmates.slice(1)) await lobby.join(crewmate);
-    const { phone, press, stop, sheet, openSheet, closeSheet } = await open(
+    const { phone, press, stop, sheet, openSheet, reopen, closeSheet } = await open(
       maya,
       `/session/${lobby.id}`,
     );
@@ -74,8 +74,7 @@ export const session: Leg = {
     for (let setNo = 2; setNo <= 4; setNo++) await lobby.log(maya);
     await stop("live-finished", "You finished this one");
 
-    await press("Session menu");
-    await phone.getByRole("dialog").waitFor();
+    await reopen("Session menu");
     await openSheet("end-session", "End session", "End the session?");
     await press("Leave and pass on hosting");
     await stop("left", "Rejoin");

@@ -3,6 +3,7 @@ import { peopleApi } from "@samebar/core/people/contract";
 import { referralsApi } from "@samebar/core/referrals/contract";
 import { issueToken } from "@samebar/server/auth/devices";
 import { field } from "../../support/controls";
+import { addAuthenticator } from "../../support/phone";
 import type { Leg } from "../leg";
 import { LONG_NAME, sampleCrew } from "../sample-crew";
 
@@ -44,8 +45,17 @@ export const settings: Leg = {
     await screen("blocked", "Blocked people", "Unblock");
     await screen("privacy", /^What we store/, "Only you see");
     await screen("export", "Export your data", "Sets for a spreadsheet");
-    await screen("passkeys", "Passkeys", "No passkeys yet");
-    await screen("devices", "Signed-in devices", "This device");
+    await press("Passkeys");
+    await stop("passkeys-empty", "No passkeys yet");
+    await addAuthenticator(phone);
+    await press("Add a passkey");
+    await stop("passkeys", "not used yet");
+    await sheet("remove-passkey", /^Remove the passkey/, "Remove this passkey?");
+    await press("Back");
+    await press("Signed-in devices");
+    await stop("devices", "This device");
+    await sheet("sign-out-everywhere", "Sign out everywhere", "Sign out everywhere?");
+    await press("Back");
     await screen("credits", "Credits and licences", "Typeface");
     await sheet("sign-out", "Sign out", "Sign out?");
     await press("Delete account");

@@ -27,6 +27,10 @@ export const trouble: Leg = {
     await screen("upgrade-at-limit", "Generate", "Yearly");
     await press("Back");
 
+    await phone.route(/leaderboard/, (request) => request.fulfill({ status: 502 }));
+    await screen("crew-failed", /^Sample Crew/, "Try again");
+    await phone.unrouteAll();
+
     const held: Route[] = [];
     await phone.route(/leaderboard/, (request) => void held.push(request));
     await press(/^Sample Crew/);

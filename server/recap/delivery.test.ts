@@ -1,11 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { accountApi } from "@samebar/core/account/contract";
-import { DAY, SECOND } from "@samebar/core/time/durations";
+import { DAY, HOUR, SECOND } from "@samebar/core/time/durations";
 import { useWorld } from "@samebar/dev/testing/use-world";
 import type { Member } from "@samebar/dev/testing/world";
 import { beforeEach, describe, expect, test } from "vitest";
 import { users } from "../db/tables/account";
-import { queueDueRecaps } from "./schedule";
+import { recaps } from "../db/tables/recap";
+import { MEMBERS_PER_STATEMENT, queueDueRecaps } from "./schedule";
+import { sendRecap } from "./send";
 
 const world = useWorld();
 beforeEach(async () => {
@@ -87,6 +89,27 @@ test("a refused address holds up nobody else's, is tried again and is not logged
   world.inbox.refusedAddresses.clear();
   expect(await receivedBy(MONDAY_MORNING + DAY, ada, ben)).toEqual([1, 1]);
   expect(world.logLines.join("")).not.toContain(ada.email);
+});
+
+test("members are queued a statement at a time, and none is passed over", async () => {
+  const count = 2 * MEMBERS_PER_STATEMENT;
+  await world.ctx.pool.query(
+    "insert into users (email, created_at) select n, '2027-01-01' from generate_series(1, $1) as n",
+    [count],
+  );
+  expect(await receivedBy(MONDAY_MORNING, await reader("Ada", "Asia/Kolkata"))).toEqual([1]);
+  expect(await world.db.$count(recaps)).toBe(count + 1);
+});
+
+test("a recap that is sent again after a crash is the same message, unlike any other", async () => {
+  const [ada, ben] = [await reader("Ada"), await reader("Ben")];
+  await receivedBy(MONDAY_MORNING);
+  const weekEnd = MONDAY_MORNING - 8 * HOUR;
+  await sendRecap.run(world.ctx, { userId: ada.id, timeZone: "UTC", weekEnd });
+  await receivedBy(MONDAY_MORNING + 7 * DAY);
+
+  const ids = [ada, ben].flatMap(mailsTo).map(({ messageId }) => messageId);
+  expect(ids.map((id) => ids.indexOf(id))).toEqual([0, 0, 2, 3, 4]);
 });
 
 describe("unsubscribing", () => {

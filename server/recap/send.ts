@@ -3,6 +3,7 @@ import { users } from "../db/tables/account";
 import { recaps } from "../db/tables/recap";
 import { job } from "../jobs/job";
 import { weekOf } from "../leaderboards/weeks";
+import { sha256 } from "../secrets";
 import { readRecap } from "./recap";
 import { recapMail } from "./recap-mail";
 import { unsubscribePath } from "./unsubscribe";
@@ -31,11 +32,14 @@ export const sendRecap = job<DueRecap>("send-recap", async (ctx, { userId, timeZ
 
   const week = weekOf(weekEnd, timeZone, 1);
   const recap = await readRecap(ctx.db, userId, week, weekOf(weekEnd, timeZone, 2));
-  const unsubscribeUrl = ctx.settings.publicUrl + unsubscribePath(member.token);
-  await ctx.mailer.sendInBulk(
-    recapMail(
-      { ...member, unsubscribeUrl },
+  const { publicUrl } = ctx.settings;
+  await ctx.mailer.sendInBulk({
+    ...recapMail(
+      { ...member, unsubscribeUrl: publicUrl + unsubscribePath(member.token) },
       wordRecap(recap, { unit: member.unit, week, timeZone }),
     ),
-  );
+    // A server that dies just after sending leaves the job to run again. By this id a mailbox
+    // can tell that it already has the message.
+    messageId: `<${sha256(`${userId} ${weekEnd}`)}@${new URL(publicUrl).hostname}>`,
+  });
 });

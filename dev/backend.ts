@@ -10,9 +10,9 @@ import { createStore } from "./stand-ins/store/store";
 export type Variables = Record<string, string | undefined>;
 export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
 
-export async function startStandIns(ports: { smtp?: number; model?: number } = {}) {
-  const inbox = await startInbox({ port: ports.smtp });
-  const model = await startModel({ port: ports.model });
+export async function startStandIns() {
+  const inbox = await startInbox();
+  const model = await startModel();
   const clock = createMovableClock();
   return {
     inbox,
@@ -36,14 +36,14 @@ export async function startStandIns(ports: { smtp?: number; model?: number } = {
 export async function startDevServer(
   standIns: StandIns,
   variables: Variables,
-  { logTo, extraFeatures = [] }: Pick<ServerParts, "logTo" | "extraFeatures"> = {},
+  { extraFeatures = [], ...parts }: Pick<ServerParts, "logTo" | "timetable" | "extraFeatures"> = {},
 ) {
   const { clock, notifier, store } = standIns;
   const settings = readSettings({ ...standIns.variables, ...variables });
   const starting: Promise<RunningServer> = startServer({
+    ...parts,
     settings,
     clock,
-    logTo,
     notifier: notifier.through(() => starting),
     extraFeatures: [store.feature, ...extraFeatures],
   });

@@ -1,18 +1,20 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { pino, type DestinationStream, type Logger } from "pino";
+import { unwrapped } from "./db/errors";
 import type { Settings } from "./settings";
 
 const EMAIL_ADDRESS = /[^\s<>"'(/]+@[^\s<>"')/]+/g;
 
 /** Drizzle's errors quote a query's parameters and a mail server's quote the address. */
-function withoutPersonalData(thrown: unknown) {
-  const error = thrown instanceof DrizzleQueryError ? thrown.cause : thrown;
+function withoutPersonalData(thrown: unknown): object {
+  const error = unwrapped(thrown);
   if (!(error instanceof Error)) return { type: typeof error };
   return {
     type: error.name,
     code: "code" in error ? error.code : undefined,
     query: thrown instanceof DrizzleQueryError ? thrown.query.slice(0, 500) : undefined,
     stack: error.stack?.replace(EMAIL_ADDRESS, "[address]"),
+    cause: error.cause ? withoutPersonalData(error.cause) : undefined,
   };
 }
 

@@ -7,7 +7,7 @@ import { migrateDatabase } from "./db/migrate";
 import type { Feature } from "./feature";
 import { features as productFeatures } from "./features";
 import { createHttpApp } from "./http/app";
-import { startWorker } from "./jobs/worker";
+import { startWorker, type Timetable } from "./jobs/worker";
 import { createLog } from "./log";
 import { createMailer } from "./mail/mailer";
 import { createMetrics, serveMetrics } from "./operations/metrics";
@@ -19,6 +19,7 @@ import { serveEvents } from "./realtime/serve-events";
 export interface ServerParts extends Pick<Context, "settings" | "clock" | "notifier"> {
   extraFeatures?: Feature[];
   logTo?: DestinationStream;
+  timetable?: Timetable;
 }
 
 /** When a server stops, all its phones arrive at the next together. */
@@ -32,6 +33,7 @@ export async function startServer({
   notifier,
   extraFeatures = [],
   logTo,
+  timetable,
 }: ServerParts) {
   const log = createLog(settings.logLevel, logTo);
   const { url, poolSize, timeoutMs } = settings.database;
@@ -63,17 +65,9 @@ export async function startServer({
   );
   ctx.realtime.io.attach(app.server);
   const metrics = settings.metrics && (await serveMetrics(ctx, settings.metrics));
-  const worker = await startWorker(
-    ctx,
-    features.flatMap((feature) => feature.jobs ?? []),
-    features.flatMap((feature) => feature.sweeps ?? []),
-  );
-  const address = { host: settings.host, port: settings.port, backlog: PHONES_AT_ONCE };
-  await app.listen(address).catch(async (error: unknown) => {
-    // Or the jobs that it has just taken would stay locked.
-    await worker.stop();
-    throw error;
-  });
+  await app.listen({ host: settings.host, port: settings.port, backlog: PHONES_AT_ONCE });
+  // Last, so that a server that fails to start has taken no job.
+  const worker = await startWorker(ctx, features, timetable);
 
   return {
     ctx,

@@ -41,18 +41,18 @@ export async function runBuild({ folder }: Build, variables: Variables) {
   const complaint = text(child.stderr);
   const exitCode = once(child, "exit").then(() => child.exitCode);
   const logLines: string[] = [];
-  const url = await new Promise<string>((resolve, reject) => {
+  const port = await new Promise<number>((resolve, reject) => {
     void complaint.then((printed) => reject(new Error(printed.trim())));
     createInterface(child.stdout).on("line", (line) => {
       logLines.push(line);
-      const address = /listening at (http:[^"]+)/.exec(line)?.[1];
-      if (address) resolve(address);
+      const logged = JSON.parse(line) as { msg: string; port: number };
+      if (logged.msg === "started") resolve(logged.port);
     });
   });
   return {
-    url,
+    url: `http://${LOOPBACK}:${port}`,
     logLines,
-    port: Number(new URL(url).port),
+    port,
     isRunning: () => !child.killed && child.exitCode === null && child.signalCode === null,
     /** Resolves to the exit code. */
     stop(signal: "SIGTERM" | "SIGKILL" = "SIGKILL") {

@@ -13,6 +13,8 @@ export type World = Awaited<ReturnType<typeof startWorld>>;
 export type Member = Awaited<ReturnType<World["member"]>>;
 
 const PINO_ERROR = '"level":50';
+/** Sweeps run when a server starts and at `runTimedWork`, never because a real minute has ended. */
+const NO_ROUNDS = { minute: () => false, hour: () => false };
 
 /** The real server on a throw-away database, with the stand-ins around it. */
 export async function startWorld(variables: Variables = {}, startsAt?: number) {
@@ -23,7 +25,7 @@ export async function startWorld(variables: Variables = {}, startsAt?: number) {
   const sockets: LiveSocket[] = [];
   const stops: (() => Promise<void>)[] = [];
 
-  /** Starts one more server on the same database. */
+  /** Starts one more server on the same database, and waits for its first sweeps. */
   async function addServer(overrides: Variables = {}) {
     const defaults = {
       DATABASE_URL: database.url,
@@ -38,6 +40,7 @@ export async function startWorld(variables: Variables = {}, startsAt?: number) {
       standIns,
       { ...defaults, ...variables, ...overrides },
       {
+        timetable: NO_ROUNDS,
         logTo: {
           write(line) {
             logLines.push(line);
@@ -49,6 +52,7 @@ export async function startWorld(variables: Variables = {}, startsAt?: number) {
     let stopping: Promise<void> | undefined;
     const stop = () => (stopping ??= started.stop());
     stops.push(stop);
+    await finishPendingWork(started);
     return { ...started, stop };
   }
 

@@ -3,6 +3,7 @@ import { isRefusal } from "@samebar/core/contract/refusal";
 import { countOf } from "@samebar/core/text/count";
 import * as z from "zod";
 import { openDatabase } from "../db/database";
+import { adviceOn } from "../operations/advice";
 import { grantProDays } from "../plans/grant";
 import { environment } from "../settings";
 
@@ -32,7 +33,7 @@ try {
       : `Pro until ${new Date(Number(periodEnd)).toISOString()}`;
   console.log(`Granted ${countOf(days, "day")}. ${outcome}.`);
 } catch (thrown) {
-  console.error(isRefusal(thrown) ? thrown.message : thrown);
+  console.error(isRefusal(thrown) ? thrown.message : (adviceOn(thrown) ?? thrown));
   process.exitCode = 1;
 } finally {
   await pool.end();

@@ -1,6 +1,4 @@
-import { sql } from "drizzle-orm";
 import type { Context } from "../context";
-import type { Db } from "../db/database";
 
 export interface Job<Payload> {
   name: string;
@@ -10,19 +8,6 @@ export interface Job<Payload> {
 /** Work that is stored until it has succeeded, and retried with backoff if it throws. */
 export function job<Payload>(name: string, run: Job<Payload>["run"]): Job<Payload> {
   return { name, run };
-}
-
-/** Queues a job, as part of `db`'s transaction if it is one. A `key` keeps it from waiting twice. */
-export async function enqueue<Payload>(
-  db: Db,
-  { name }: Job<Payload>,
-  payload: NoInfer<Payload>,
-  key?: string,
-): Promise<void> {
-  const jobKey = key === undefined ? null : `${name}:${key}`;
-  await db.execute(
-    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json, job_key => ${jobKey})`,
-  );
 }
 
 export interface Sweep {

@@ -1,15 +1,28 @@
-import { Logger, parseCronItems, run, type Runner, type TaskList } from "graphile-worker";
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type CronItem,
+  type Runner,
+  type TaskList,
+} from "graphile-worker";
 import type { Context } from "../context";
-import { enqueue, type Job, type Sweep } from "./job";
+import type { Feature } from "../feature";
+import type { Sweep } from "./job";
 
-const CRON_PATTERN = { minute: "* * * * *", hour: "0 * * * *" };
+/** When each kind of sweep comes round, by the queue's own clock. */
+export type Timetable = Record<Sweep["every"], CronItem["match"]>;
+
+const USUAL_TIMETABLE: Timetable = { minute: "* * * * *", hour: "0 * * * *" };
 
 /** Runs queued jobs and sweeps inside this process. The queue gives each to one server only. */
 export async function startWorker(
   ctx: Context,
-  jobs: Job<never>[],
-  sweeps: Sweep[],
+  features: Feature[],
+  timetable = USUAL_TIMETABLE,
 ): Promise<Runner> {
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const sweeps = features.flatMap((feature) => feature.sweeps ?? []);
   const taskList: TaskList = {};
   for (const task of [...jobs, ...sweeps]) {
     taskList[task.name] = async (payload) => {
@@ -23,8 +36,9 @@ export async function startWorker(
     };
   }
 
-  // A server that was down at the hour need not wait for the next.
-  for (const sweep of sweeps) await enqueue(ctx.db, sweep, {}, "due");
+  // A server that was down at the hour need not wait for the next. A key waits only once.
+  for (const { name } of sweeps)
+    await ctx.pool.query("select graphile_worker.add_job($1, job_key => $1)", [name]);
 
   return run({
     pgPool: ctx.pool,
@@ -36,16 +50,9 @@ export async function startWorker(
     parsedCronItems: parseCronItems(
       sweeps.map(({ name, every }) => ({
         task: name,
-        match: CRON_PATTERN[every],
-        options: { backfillPeriod: 0, jobKey: `${name}:due` },
+        match: timetable[every],
+        options: { backfillPeriod: 0, jobKey: name },
       })),
     ),
   });
-}
-
-/** No job runs this long, so its server has died. The queue, which keeps its own time, would wait four hours. */
-export async function freeOrphanedJobs({ pool }: Context): Promise<void> {
-  await pool.query(`
-    select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
-    from graphile_worker.jobs where locked_at < now() - interval '5 minutes'`);
 }

@@ -2,7 +2,7 @@ import { lt, sql } from "drizzle-orm";
 import { rateLimits } from "../db/tables/plumbing";
 import type { Feature } from "../feature";
 import { sweep } from "../jobs/job";
-import { freeOrphanedJobs } from "../jobs/worker";
+import { forgetFailedJobs, freeOrphanedJobs } from "../jobs/upkeep";
 
 export const operationsFeature: Feature = {
   pages(app, ctx) {
@@ -15,6 +15,7 @@ export const operationsFeature: Feature = {
   },
   sweeps: [
     sweep("free-orphaned-jobs", "minute", freeOrphanedJobs),
+    sweep("forget-failed-jobs", "hour", forgetFailedJobs),
     // The limiter's library keeps real time, not the handed-in clock's.
     sweep("forget-spent-rate-limits", "hour", (ctx) =>
       ctx.db.delete(rateLimits).where(lt(rateLimits.expire, Date.now())),

@@ -2,9 +2,12 @@ import { readFileSync } from "node:fs";
 import { parseEnv } from "node:util";
 import { crewsApi } from "@samebar/core/crews/contract";
 import { throwawayDatabase } from "@samebar/dev/database";
+import { gazetteerOfOneTown } from "@samebar/dev/testing/gazetteer";
 import { startDatabaseLink } from "@samebar/dev/testing/link";
 import { productionSettings, runBuild, throwawayBuild } from "@samebar/dev/testing/production";
 import { useWorld } from "@samebar/dev/testing/use-world";
+import { startWorld } from "@samebar/dev/testing/world";
+import pg from "pg";
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 import { createApi } from "@/data/api";
 import { environment, readSettings } from "../settings";
@@ -18,6 +21,19 @@ async function run(variables = {}) {
   const server = await runBuild(build, { ...(await productionSettings(world)), ...variables });
   onTestFinished(() => server.stop());
   return server;
+}
+
+async function lockTable({ databaseUrl }, name) {
+  const holder = new pg.Client(databaseUrl);
+  await holder.connect();
+  onTestFinished(() => holder.end());
+  await holder.query(`begin; lock table ${name}`);
+  const waiting =
+    "select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))";
+  return {
+    isWaitedFor: () => expect.poll(async () => (await holder.query(waiting)).rowCount).toBe(1),
+    unlock: () => holder.query("rollback"),
+  };
 }
 
 test("the build holds the server and core, and no package or dev code", () => {
@@ -62,20 +78,38 @@ test("two servers can start at once on an empty database", async () => {
   }
 });
 
+test("a server outlives losing its database in the middle of a job", async () => {
+  // With no other server to take the job.
+  const deserted = await startWorld();
+  onTestFinished(deserted.close);
+  await gazetteerOfOneTown(deserted.ctx);
+  await deserted.server.stop();
+  const link = await startDatabaseLink(deserted.databaseUrl);
+  onTestFinished(link.close);
+  const swept = await lockTable(deserted, "email_codes");
+  const server = await run({ DATABASE_URL: link.url });
+  await swept.isWaitedFor();
+
+  link.cut();
+  await expect.poll(() => server.logLines.join()).toContain("a promise was left rejected");
+  await swept.unlock();
+  link.restore();
+
+  await expect.poll(async () => (await fetch(`${server.url}/ready`)).status).toBe(200);
+});
+
 test("SIGTERM drops phones' links, finishes the requests under way, and exits", async () => {
   const [server, ada] = [await run(), await world.member("Ada")];
   const params = { crewId: await world.crew(ada) };
   const api = createApi({ apiUrl: server.url, token: ada.token, isOnline: () => true });
   const socket = await ada.connect(server.url);
-  const holder = await world.ctx.pool.connect();
-  await holder.query("begin; lock table crews");
+  const crews = await lockTable(world, "crews");
   const renamed = api(crewsApi.rename, { params, body: { name: "Night Shift" } });
-  const waiting = "select from pg_locks where relation = 'crews'::regclass and not granted";
-  await expect.poll(async () => (await holder.query(waiting)).rowCount).toBe(1);
+  await crews.isWaitedFor();
 
   const exitCode = server.stop("SIGTERM");
   await expect.poll(() => socket.connected.getState()).toBe(false);
-  holder.release(true);
+  await crews.unlock();
 
   await renamed;
   expect(await exitCode).toBe(0);

@@ -11,8 +11,13 @@ const note = serverEvent<string>("note");
 async function serverBehindLink() {
   const link = await startDatabaseLink(world.databaseUrl);
   const server = await world.addServer({ DATABASE_URL: link.url, DATABASE_TIMEOUT_SECONDS: "2" });
-  await world.finishPendingWork();
-  onTestFinished(() => server.stop().then(link.close));
+  onTestFinished(async () => {
+    // Or stopping would wait for each silenced connection to time out.
+    link.cut();
+    link.restore();
+    await expect.poll(async () => (await fetch(`${server.url}/ready`)).status).toBe(200);
+    await server.stop().then(link.close);
+  });
   return { link, server };
 }
 

@@ -9,7 +9,7 @@ export type Inbox = Awaited<ReturnType<typeof startInbox>>;
 const MAILS_KEPT = 500;
 
 /** A real SMTP server on loopback that keeps what it is sent. */
-export async function startInbox({ port = 0 } = {}) {
+export async function startInbox() {
   const mails: ReceivedMail[] = [];
   const refusedAddresses = new Set<string>();
   const events = new EventEmitter<{ mail: [ReceivedMail] }>();
@@ -36,11 +36,11 @@ export async function startInbox({ port = 0 } = {}) {
       }, done);
     },
   });
-  // A sender that hangs up is no reason to stop, and a taken port rejects below.
+  // A sender that hangs up is no reason to stop.
   smtp.on("error", () => undefined);
 
   return {
-    url: `smtp://${LOOPBACK}:${await listenOnLoopback(smtp.server, port)}`,
+    url: `smtp://${LOOPBACK}:${await listenOnLoopback(smtp.server)}`,
     /** Oldest first. */
     mails,
     events,

@@ -1,8 +1,8 @@
 import { once } from "node:events";
 import { createServer, type IncomingMessage, type ServerResponse } from "node:http";
-import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
 import type { Brief } from "@samebar/core/workouts/brief";
+import { listenOnLoopback, LOOPBACK } from "../../loopback";
 import { answer } from "./coach";
 
 interface ChatRequest {
@@ -34,7 +34,7 @@ function perform(reply: ScriptedReply, model: string, response: ServerResponse) 
 }
 
 /** A Chat Completions server on loopback that plans workouts by rules. */
-export async function startModel({ port = 0 } = {}) {
+export async function startModel() {
   const requests: ChatRequest[] = [];
   const script: ScriptedReply[] = [];
 
@@ -50,10 +50,9 @@ export async function startModel({ port = 0 } = {}) {
     if (incoming.url !== "/v1/chat/completions") response.writeHead(404).end();
     else complete(incoming, response).catch(() => response.writeHead(400).end());
   });
-  await once(server.listen(port, "127.0.0.1"), "listening");
 
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+    url: `http://${LOOPBACK}:${await listenOnLoopback(server)}/v1`,
     /** The body of every request so far, oldest first. */
     requests,
     /** Each reply is used once, in order. After that the rules answer again. */

@@ -1,9 +1,8 @@
 import { FORMER_MEMBER } from "@samebar/core/people/person";
 import { eq, inArray } from "drizzle-orm";
-import { signOutEverywhere } from "../auth/devices";
 import type { Context } from "../context";
 import { users } from "../db/tables/account";
-import { emailCodes } from "../db/tables/auth";
+import { devices, emailCodes } from "../db/tables/auth";
 import { passkeys } from "../db/tables/passkeys";
 import { startErasing } from "./erase-account";
 
@@ -13,7 +12,7 @@ import { startErasing } from "./erase-account";
  */
 export async function closeAccount(ctx: Context, userId: string): Promise<void> {
   const theirs = eq(users.id, userId);
-  await ctx.db.transaction(async (tx) => {
+  const revoked = await ctx.db.transaction(async (tx) => {
     const address = tx.select({ email: users.email }).from(users).where(theirs);
     await tx.delete(emailCodes).where(inArray(emailCodes.email, address));
     await tx.delete(passkeys).where(eq(passkeys.userId, userId));
@@ -29,7 +28,8 @@ export async function closeAccount(ctx: Context, userId: string): Promise<void> 
         recapOptIn: false,
       })
       .where(theirs);
-    await signOutEverywhere({ ...ctx, db: tx }, userId);
+    return tx.delete(devices).where(eq(devices.userId, userId)).returning({ id: devices.id });
   });
+  ctx.realtime.disconnectDevices(revoked.map(({ id }) => id));
   startErasing(ctx, userId);
 }

@@ -10,14 +10,15 @@ import { notificationsApi } from "@samebar/core/notifications/contract";
 import { peopleApi } from "@samebar/core/people/contract";
 import { referralsApi } from "@samebar/core/referrals/contract";
 import { sessionEvents } from "@samebar/core/session/events";
-import { MINUTE } from "@samebar/core/time/durations";
+import { DAY, MINUTE } from "@samebar/core/time/durations";
 import { castMembers, privateFactsIn, setScene } from "@samebar/dev/testing/access/scene";
 import { importHistory } from "@samebar/dev/testing/imports";
 import { startSession } from "@samebar/dev/testing/sessions";
 import { dumpTables, listTables } from "@samebar/dev/testing/tables";
 import { useWorld } from "@samebar/dev/testing/use-world";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { closeAccount } from "./close-account";
+import { SESSIONS_PER_STATEMENT } from "./erase-account";
 
 const world = useWorld();
 
@@ -59,12 +60,14 @@ test("deleting in mid-session leaves no trace in any table, and crewmates lose n
     (await lifter.api(exportApi.sessions, { query: {} })).sessions.flatMap(({ sets }) => sets);
   const kept = [await setsOf(member), await setsOf(latecomer)];
   expect((await tablesNaming(owner)).length).toBeGreaterThan(20);
+  const socket = await owner.connect();
 
   await owner.api(deletionApi.deleteAccount);
 
   expect(await tablesNaming(owner)).toEqual([]);
   expect(await tablesWhere((rows) => privateFactsIn(rows).length > 0)).toEqual([]);
   await expect(owner.api(accountApi.me)).rejects.toMatchObject({ code: "signed_out" });
+  await expect.poll(() => socket.connected.getState()).toBe(false);
   expect([await setsOf(member), await setsOf(latecomer)]).toEqual(kept);
   expect(await member.api(crewsApi.mine)).toMatchObject([{ ownerId: member.id }]);
   expect(await live.state(member)).toMatchObject({ status: "live", hostId: member.id });
@@ -90,6 +93,36 @@ test("a session and its crew go with the last of their members", async () => {
   ).toEqual([]);
 });
 
+test("a history that takes several statements goes to its last session", async () => {
+  const veteran = await world.member("Vera Veteran");
+  await world.ctx.pool.query(
+    `with planned as (
+       insert into workouts (kind, split, muscle_groups, equipment, created_at)
+       select 'session', 'push', '{}', '{}', $3 from generate_series(0, $2) returning id
+     ), held as (
+       insert into sessions (workout_id, status, started_at)
+       select id, 'ended', $3 from planned returning id
+     ) insert into session_members (session_id, user_id, presence) select id, $1, 'left' from held`,
+    [veteran.id, 2 * SESSIONS_PER_STATEMENT, "2011-11-11"],
+  );
+  await veteran.api(deletionApi.deleteAccount);
+  expect(await tablesWhere((rows) => rows.includes("2011-11-11"))).toEqual([]);
+  expect(await tablesNaming(veteran)).toEqual([]);
+});
+
+test("a recap that waits for another try goes too", async () => {
+  const reader = await world.member("Rita Reader", { recapOptIn: true });
+  world.inbox.refusedAddresses.add(reader.email);
+  world.clock.advance(8 * DAY);
+  onTestFinished(world.clock.reset);
+  await world.runTimedWork();
+  expect(await tablesNaming(reader)).toContainEqual(expect.stringMatching(/^graphile_worker/));
+
+  await reader.api(deletionApi.deleteAccount);
+
+  expect(await tablesNaming(reader)).toEqual([]);
+});
+
 test("a deletion that a stopping server left unfinished is finished by the next", async () => {
   const leaver = await world.member("Ingrid Interrupted");
   await world.crew(leaver, await world.member("Bo"));
@@ -99,7 +132,7 @@ test("a deletion that a stopping server left unfinished is finished by the next"
 
   world.clock.advance(MINUTE);
   const restarted = await world.addServer();
-  await expect.poll(() => tablesNaming(leaver), { timeout: 10_000 }).toEqual([]);
+  expect(await tablesNaming(leaver)).toEqual([]);
   await restarted.stop();
 });
 

@@ -9,12 +9,19 @@ import { users } from "../db/tables/account";
 import { sessionMembers, sessions } from "../db/tables/session";
 import { workouts } from "../db/tables/workouts";
 import { eraseOrphanedExercises } from "../exercises/own-exercises";
+import { dropWaitingRecap } from "../recap/schedule";
 import { lockMember } from "../records/standings";
 import { eraseFromSessions } from "../session/crew-changes";
 import { deleteStaleWorkouts } from "../workouts/drafts";
 
-/** Imported ones, and those whose other members are all gone: nobody could open them again. */
-async function deleteLoneSessions(db: Db, userId: string): Promise<void> {
+/** Years of imported history at once could outlast the database's time limit. */
+export const SESSIONS_PER_STATEMENT = 200;
+
+/**
+ * Imported ones, and those whose other members are all gone: nobody could open them again.
+ * Resolves to whether there were any.
+ */
+async function deleteSomeLoneSessions(db: Db, userId: string): Promise<boolean> {
   const other = alias(sessionMembers, "other");
   const company = db
     .select()
@@ -23,31 +30,40 @@ async function deleteLoneSessions(db: Db, userId: string): Promise<void> {
   const lone = db
     .select({ id: sessionMembers.sessionId })
     .from(sessionMembers)
-    .where(and(eq(sessionMembers.userId, userId), notExists(company)));
+    .where(and(eq(sessionMembers.userId, userId), notExists(company)))
+    .limit(SESSIONS_PER_STATEMENT);
   const deleted = db
     .$with("deleted")
     .as(
       db.delete(sessions).where(inArray(sessions.id, lone)).returning({ id: sessions.workoutId }),
     );
-  await db
+  const { rowCount } = await db
     .with(deleted)
     .delete(workouts)
     .where(inArray(workouts.id, db.select().from(deleted)));
+  return Boolean(rowCount);
 }
 
-/** Every step is safe to repeat. Whatever the member owns goes with their row. */
+/** Resolves to false while there is more. Whatever the member owns goes with their row. */
+async function eraseRows(tx: Db, userId: string, now: number): Promise<boolean> {
+  // As settling sets does, or the two could deadlock.
+  await lockMember(tx, userId);
+  if (await deleteSomeLoneSessions(tx, userId)) return false;
+  await tx.delete(users).where(eq(users.id, userId));
+  await dropWaitingRecap(tx, userId);
+  await deleteStaleWorkouts(tx, now);
+  await eraseOrphanedExercises(tx);
+  return true;
+}
+
+/** Every step is safe to repeat. */
 async function eraseAccount(ctx: Context, userId: string): Promise<void> {
   const affected = await withCrewmates(ctx.db, userId);
   await leaveAllCrews(ctx, userId);
   await eraseFromSessions(ctx, userId);
-  await ctx.db.transaction(async (tx) => {
-    // As settling sets does, or the two could deadlock.
-    await lockMember(tx, userId);
-    await deleteLoneSessions(tx, userId);
-    await tx.delete(users).where(eq(users.id, userId));
-    await deleteStaleWorkouts(tx, ctx.clock.now());
-    await eraseOrphanedExercises(tx);
-  });
+  let isErased = false;
+  while (!isErased)
+    isErased = await ctx.db.transaction((tx) => eraseRows(tx, userId, ctx.clock.now()));
   ctx.realtime.refresh(affected, ["history", "workouts"]);
 }
 

@@ -22,22 +22,34 @@ test("a member's requests count over all servers, and against nobody else", asyn
   await other.stop();
 });
 
+/** How many networks a server takes these `X-Forwarded-For` headers to come from. */
+async function networksAmong(forwarded, TRUSTED_PROXIES) {
+  const server = await world.addServer({ TRUSTED_PROXIES });
+  await world.db.delete(rateLimits);
+  for (const addresses of forwarded) {
+    await fetch(`${server.url}/v1/auth/passkey/options`, {
+      method: "POST",
+      headers: { "x-forwarded-for": addresses },
+    });
+  }
+  await server.stop();
+  return world.db.$count(rateLimits);
+}
+
 test.each([
   ["a trusted proxy's", "loopback", 2],
   ["nobody else's", "", 1],
-])("networks are told apart by %s word", async (_, TRUSTED_PROXIES, networks) => {
-  const server = await world.addServer({ TRUSTED_PROXIES });
-  await world.db.delete(rateLimits);
+])("networks are told apart by %s word", async (_, proxies, networks) => {
   // The first address is the client's own claim, and the last is what the proxy saw.
-  for (const forwarded of ["192.0.2.1", "192.0.2.7, 192.0.2.1", "192.0.2.2"]) {
-    await fetch(`${server.url}/v1/auth/code`, {
-      method: "POST",
-      headers: { "content-type": "application/json", "x-forwarded-for": forwarded },
-      body: JSON.stringify({ email: "ada@example.com" }),
-    });
-  }
-  expect(await world.db.$count(rateLimits, like(rateLimits.key, "code-network%"))).toBe(networks);
-  await server.stop();
+  const forwarded = ["192.0.2.1", "192.0.2.7, 192.0.2.1", "192.0.2.2"];
+  expect(await networksAmong(forwarded, proxies)).toBe(networks);
+});
+
+test.each([
+  [["2001:db8::1", "2001:db8::a:b:c:d", "2001:db8:0:0:1::"], 1],
+  [["2001:db8::1", "2001:db8:0:1::1", "::ffff:192.0.2.1", "::ffff:192.0.2.2"], 4],
+])("an IPv6 network is a /64: %j are %i", async (forwarded, networks) => {
+  expect(await networksAmong(forwarded, "loopback")).toBe(networks);
 });
 
 test("spent limits are cleaned away", async () => {

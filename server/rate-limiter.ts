@@ -3,6 +3,7 @@ import { countOf } from "@samebar/core/text/count";
 import { HOUR, MINUTE, SECOND } from "@samebar/core/time/durations";
 import type { Pool } from "pg";
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
+import { networkOf } from "./http/network";
 import { sha256 } from "./secrets";
 
 export interface RateLimit {
@@ -52,11 +53,11 @@ export function createRateLimiter(pool: Pool, requestsPerMinute: number) {
       duration: limit.perMs / SECOND,
     });
     // Hashed, so that the table holds no address or account id.
-    return counter.consume(sha256(who), turns);
+    return counter.consume(sha256(networkOf(who)), turns);
   }
 
   return {
-    /** Uses up one of `who`'s turns, or refuses and says how long to wait. */
+    /** Uses up one of the turns of an account, e-mail address or IP address, or refuses and says how long to wait. */
     async spend(limit: RateLimit, who: string): Promise<void> {
       await count(limit, who, 1).catch(refusePast(limit));
     },

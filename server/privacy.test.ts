@@ -66,6 +66,12 @@ test("a crewmate receives the crew's sets, and a stranger nothing of its session
   }
 });
 
+test("no answer may be kept by a phone's HTTP cache", () => {
+  const heads = scene.owner.received().match(/HTTP\/1\.1 [2-5]\d\d .*?\r\n\r\n/gs);
+  expect(heads.length).toBeGreaterThan(50);
+  expect(heads.filter((head) => !head.includes("cache-control: no-store"))).toEqual([]);
+});
+
 test("the log holds no code, token, address or name, also when things go wrong", async () => {
   const { email } = scene.owner;
   const requestCode = (address) =>

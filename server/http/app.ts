@@ -39,6 +39,8 @@ export async function createHttpApp(ctx: Context, features: Feature[]): Promise<
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: SLOWEST_UPLOAD,
+    // A request that has reached a stopping server is served like those under way.
+    return503OnClosing: false,
     clientErrorHandler: refuseConnection,
     frameworkErrors: (error, _request, reply) => refuse(reply, error),
   });
@@ -59,7 +61,8 @@ export async function createHttpApp(ctx: Context, features: Feature[]): Promise<
     done();
   });
   app.addHook("onSend", (request, reply, _payload, done) => {
-    void reply.header("x-request-id", request.id);
+    // A phone's own HTTP cache would keep answers on its disk, past a sign-out.
+    void reply.header("x-request-id", request.id).header("cache-control", "no-store");
     // A connection that was kept alive would hold up a server that is stopping.
     if (!app.server.listening) void reply.header("connection", "close");
     done();

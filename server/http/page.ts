@@ -51,8 +51,5 @@ export function sendPage(reply: FastifyReply, title: string, content: Html): Fas
         </main>
       </body>
     </html>`;
-  return reply
-    .type("text/html; charset=utf-8")
-    .header("cache-control", "no-store")
-    .send(page.markup);
+  return reply.type("text/html; charset=utf-8").send(page.markup);
 }

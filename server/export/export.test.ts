@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { crewsApi } from "@samebar/core/crews/contract";
 import { exercisesApi } from "@samebar/core/exercises/contract";
+import { notificationsApi } from "@samebar/core/notifications/contract";
 import { DAY } from "@samebar/core/time/durations";
 import { toKg } from "@samebar/core/weights/units";
 import { castMembers, PRIVATE, setScene } from "@samebar/dev/testing/access/scene";
@@ -23,7 +24,6 @@ const LEFT_OUT = {
   session_totals: "sums of the exported sets",
   exercise_totals: "sums of the exported sets",
   imported_workouts: "marks by which the exported sets are recognised in a later file",
-  push_tokens: "a secret of an exported device",
 };
 
 const csvOf = async (member) =>
@@ -47,6 +47,7 @@ test("every table that refers to members, directly or not, is exported or left o
 test("the JSON is complete on the free plan, and holds no secret and nobody else's sets", async () => {
   world.clock.set("2027-03-01T10:00:00Z");
   const { owner, member } = await setScene(world, await castMembers(world));
+  await owner.api(notificationsApi.register, { body: { token: "push-to-olga" } });
   world.clock.advance(60 * DAY);
   const text = await exportFile(owner, "json");
 
@@ -60,6 +61,7 @@ test("the JSON is complete on the free plan, and holds no secret and nobody else
     },
     plan: { entitlement: { plan: "free" } },
     crews: [{ name: "Iron Circle", owned: true }],
+    pushTokens: [{ token: "push-to-olga" }],
     passkeys: [{ name: "Olga Quist's phone" }],
     exerciseNotes: [{ exerciseId: BENCH, text: PRIVATE.note }],
     weighIns: [{ valueKg: PRIVATE.bodyweightKg }],

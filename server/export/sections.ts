@@ -9,6 +9,7 @@ import { crewMembers, crewRemovals, crews, invites } from "../db/tables/crews";
 import { ownExercises } from "../db/tables/exercises";
 import { gyms, homeGyms } from "../db/tables/gyms";
 import { imports } from "../db/tables/imports";
+import { pushTokens } from "../db/tables/notifications";
 import { passkeys } from "../db/tables/passkeys";
 import { blocks } from "../db/tables/people";
 import { paidPeriods, proGifts, usage } from "../db/tables/plans";
@@ -23,6 +24,7 @@ import {
 import { referralCodes, referrals } from "../db/tables/referrals";
 import { workoutItems, workouts } from "../db/tables/workouts";
 import { readHomeGym } from "../gyms/home-gym";
+import { pushTargets } from "../notifications/push-tokens";
 import { readPlanStanding } from "../plans/standing";
 import type { RateLimit } from "../rate-limiter";
 import { readReferrals } from "../referrals/referrals";
@@ -88,6 +90,7 @@ async function readWorkouts({ db }: Context, userId: string) {
 export const SECTIONS: Record<string, Section> = {
   account: { tables: [users], read: readAccount },
   devices: rowsOf(devices.userId, devices.tokenHash),
+  pushTokens: { tables: [pushTokens], read: ({ db }, userId) => pushTargets(db, userId) },
   passkeys: rowsOf(passkeys.userId),
   crews: { tables: [crews, crewMembers], read: readCrews },
   crewRemovals: rowsOf(crewRemovals.userId),

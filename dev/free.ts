@@ -1,3 +1,4 @@
+import "./env-file";
 import { openDatabase } from "@samebar/server/db/database";
 import { developmentDatabase } from "./database";
 import { makeFree } from "./stand-ins/store/make-free";

@@ -63,6 +63,14 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
     rules: {
       "no-console": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: String.raw`Literal[value=/shrink grow\S* basis-\[/]`,
+          message:
+            "On a phone this never wraps, because Yoga drops the basis. Use max-w-full for shrink.",
+        },
+      ],
       "no-restricted-properties": ["error", ...missingFromHermes],
       "@typescript-eslint/no-restricted-imports": [
         "error",

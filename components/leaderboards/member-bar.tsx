@@ -46,7 +46,7 @@ export function MemberBar({ name, isMe, rank, value, most, figure, suffix = "" }
       <Avatar name={name} highlighted={isMe} />
       <View className="flex-1 gap-1.5">
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="label" numberOfLines={2} className="shrink grow basis-[3.5rem]">
+          <Text variant="label" numberOfLines={2} className="max-w-full grow basis-[3.5rem]">
             {name}
           </Text>
           <Figure size="lead" value={figure} unit={suffix} className="max-w-full" />

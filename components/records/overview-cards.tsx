@@ -54,7 +54,7 @@ interface TileProps {
 
 function Tile({ title, icon, href, children }: TileProps) {
   return (
-    <Card className="shrink grow basis-[8rem] gap-1.5" onPress={() => router.navigate(href)}>
+    <Card className="max-w-full grow basis-[8rem] gap-1.5" onPress={() => router.navigate(href)}>
       <Row className="gap-2">
         <Icon as={icon} size={18} tone="accent" />
         <Text variant="caption" className="shrink font-semibold">

@@ -54,7 +54,7 @@ function OfferRow({ sessionId, offer }: { sessionId: string; offer: Offer }) {
   return (
     <View className="gap-1.5 pb-3 pt-2">
       <Row className="min-h-11 flex-wrap gap-y-1">
-        <View className="shrink grow basis-[7rem] gap-0.5">
+        <View className="max-w-full grow basis-[7rem] gap-0.5">
           <Text variant="label">{exercise.name}</Text>
           <Text variant="caption">{`1RM ${from}${formatEstimate(newKg, me.unit)}`}</Text>
         </View>

@@ -22,7 +22,7 @@ export function ProfileCard() {
       <Row className="gap-1">
         <Row className="flex-1 flex-wrap">
           <Avatar name={me.name} size={48} highlighted />
-          <View className="shrink grow basis-[7rem] gap-0.5">
+          <View className="max-w-full grow basis-[7rem] gap-0.5">
             <Text variant="lead">{me.name}</Text>
             <Text variant="caption" tone="muted" numberOfLines={1} ellipsizeMode="middle">
               {me.email}

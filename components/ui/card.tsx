@@ -19,7 +19,7 @@ const SURFACE = "gap-3 rounded-2xl border border-line bg-card p-4";
 export function Card({ title, icon, action, onPress, className, children, ...props }: CardProps) {
   const header = title !== undefined && (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3">
-      <View className="shrink grow basis-[7rem] flex-row items-center gap-2">
+      <View className="max-w-full grow basis-[5.5rem] flex-row items-center gap-2">
         {icon && <Icon as={icon} size={18} tone="accent" />}
         <Text variant="lead" level={onPress ? undefined : 2} className="min-w-0 flex-1">
           {title}

@@ -1,4 +1,5 @@
 import { isRefusal } from "@samebar/core/contract/refusal";
+import { onlineManager } from "@tanstack/react-query";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { errorMessage } from "@/lib/error-message";
@@ -22,7 +23,7 @@ export function OfflineState({
     <EmptyState
       icon={WifiOff}
       tone="muted"
-      title="You're offline"
+      title={onlineManager.isOnline() ? "Can't reach Samebar" : "You're offline"}
       message={message}
       action={retryButton(onRetry)}
       className={className}

@@ -9,7 +9,7 @@ import { Text } from "./text";
 
 export const ROW_LAYOUT = "min-h-14 flex-row items-center gap-3 py-2";
 /** With less room than this, the trailing controls drop to a line of their own. */
-const BESIDE_TRAILING = "shrink grow basis-[6rem]";
+const BESIDE_TRAILING = "max-w-full grow basis-[6rem]";
 
 export interface RowContentProps {
   title: string;
@@ -28,7 +28,7 @@ export function RowContent({ title, subtitle, icon, leading, value, tone }: RowC
     <>
       {icon ? <IconDisc as={icon} tone={tone} /> : leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-        <View className="shrink grow basis-[6rem] gap-0.5">
+        <View className="max-w-full grow basis-[6rem] gap-0.5">
           <Text variant="label" tone={tone}>
             {title}
           </Text>

@@ -6,10 +6,11 @@ import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
+import { cn } from "@/lib/cn";
 import { errorMessage } from "@/lib/error-message";
 import { Button } from "./button";
 import { Icon } from "./icon";
-import { Text } from "./text";
+import { CompactText, Text } from "./text";
 
 const LOOKS = {
   success: { as: CircleCheck, tone: "success" },
@@ -32,7 +33,7 @@ let showing: Message | undefined;
 
 function show(message: Message): void {
   showing = message;
-  AccessibilityInfo.announceForAccessibility(message.title);
+  AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.detail ?? ""}`);
   Toast.show({
     type: "message",
     props: message,
@@ -57,12 +58,17 @@ function ToastCard({ kind, title, detail, action }: Message) {
     <View className="w-full max-w-page px-3" style={!action && styles.letsTapsThrough}>
       <View
         role="alert"
-        className="min-h-14 flex-row items-center gap-3 rounded-2xl border border-ink/20 bg-inset px-4 py-1.5"
+        className={cn(
+          "min-h-14 flex-row items-center gap-3 rounded-2xl border bg-inset px-4 py-1.5",
+          kind === "record" ? "border-accent" : "border-ink/20",
+        )}
       >
         <Icon {...LOOKS[kind]} />
-        <View className="flex-1 py-1.5">
-          <Text variant="label">{title}</Text>
-          {detail ? <Text tone="muted">{detail}</Text> : null}
+        <View className="flex-1 gap-0.5 py-1.5">
+          <CompactText>
+            <Text variant="label">{title}</Text>
+            {detail ? <Text variant="caption">{detail}</Text> : null}
+          </CompactText>
         </View>
         {action && (
           <Button

@@ -7,6 +7,13 @@ export async function axeViolations(page: Page): Promise<string[]> {
   // Parsing axe takes longer than running it, so a page gets it once.
   if (await page.evaluate(() => !window.axe)) await page.addScriptTag({ content: axe.source });
 
+  // A toast that is still fading in has too little contrast.
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll(":has([role=alert])")].every(
+      (element) => getComputedStyle(element).opacity === "1",
+    ),
+  );
+
   const violations = await page.evaluate(async () => {
     const behindSheet = document.querySelector("[role=dialog]") ? ["#root"] : [];
     const results = await window.axe?.run(

@@ -29,7 +29,7 @@ export const SessionCard = memo(function SessionCard({ session, unit, now }: Ses
     >
       <View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="lead" className="shrink grow basis-[7rem]">
+          <Text variant="lead" className="max-w-full grow basis-[7rem]">
             {session.title}
           </Text>
           {session.volumeKg > 0 && (
@@ -43,7 +43,7 @@ export const SessionCard = memo(function SessionCard({ session, unit, now }: Ses
       <View className="gap-1">
         {session.lifts.map((lift, place) => (
           <View key={place} className="flex-row flex-wrap gap-x-3">
-            <Text numberOfLines={1} className="shrink grow basis-[7rem]">
+            <Text numberOfLines={1} className="max-w-full grow basis-[7rem]">
               {lift.name}
             </Text>
             <Text tone="muted" tabular>
@@ -53,7 +53,7 @@ export const SessionCard = memo(function SessionCard({ session, unit, now }: Ses
         ))}
       </View>
       <View className="min-h-[35px] flex-row flex-wrap items-center gap-2 border-t border-line pt-3">
-        <Text variant="caption" tone="muted" className="shrink grow basis-[7rem]">
+        <Text variant="caption" tone="muted" className="max-w-full grow basis-[7rem]">
           {joinFacts(
             countOf(session.exerciseCount, "exercise"),
             countOf(session.sets, "set"),

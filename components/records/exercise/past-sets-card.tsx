@@ -70,7 +70,7 @@ function SessionSets({ exercise, newestFirst }: SessionSetsProps) {
         <Text variant="caption" tone="muted" className="basis-[4.75rem] pt-0.5">
           {formatDate(doneAt)}
         </Text>
-        <View className="shrink grow basis-[6rem] gap-1">
+        <View className="max-w-full grow basis-[6rem] gap-1">
           {newestFirst.toReversed().map((set) => (
             <Row key={set.id} className="flex-wrap gap-x-2 gap-y-0">
               <Text variant="label" tabular>

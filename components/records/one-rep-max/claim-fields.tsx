@@ -41,7 +41,7 @@ export function ClaimFields({ control, index, exercise }: ClaimFieldsProps) {
           aria-label={`${exercise.name} ${label.toLowerCase()}`}
           suffix={unit}
           inputMode="decimal"
-          className="shrink grow-[2] basis-[8rem]"
+          className="max-w-full grow-[2] basis-[8rem]"
         />
         <FormField
           control={control}
@@ -51,7 +51,7 @@ export function ClaimFields({ control, index, exercise }: ClaimFieldsProps) {
           placeholder="1"
           inputMode="numeric"
           selectTextOnFocus
-          className="shrink grow basis-[5rem]"
+          className="max-w-full grow basis-[5rem]"
         />
       </View>
       {kg && kg !== claim.actualKg ? (

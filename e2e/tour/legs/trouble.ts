@@ -28,7 +28,7 @@ export const trouble: Leg = {
     await press("Back");
 
     await phone.route(/leaderboard/, (request) => request.fulfill({ status: 502 }));
-    await screen("crew-failed", /^Sample Crew/, "Try again");
+    await screen("crew-failed", /^Sample Crew/, "Can't reach Samebar");
     await phone.unrouteAll();
 
     const held: Route[] = [];

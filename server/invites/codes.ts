@@ -4,7 +4,7 @@ import { DAY, HOUR } from "@samebar/core/time/durations";
 import { and, eq, gte, isNull, notExists } from "drizzle-orm";
 import type { Context } from "../context";
 import { refreshCrew } from "../crews/crews";
-import { crewMemberIds, requireOwner, withCrewLocked } from "../crews/membership";
+import { crewMemberIds, requireOwner, requireRoom, withCrewLocked } from "../crews/membership";
 import type { Db } from "../db/database";
 import { users } from "../db/tables/account";
 import { crewRemovals, crews, invites } from "../db/tables/crews";
@@ -83,8 +83,10 @@ async function requireUsableCode(db: Db, now: number, { userId, code }: CodeAtte
   const memberIds = await crewMemberIds(db, found.crewId);
   const isMember = memberIds.includes(userId);
   const removedSince = found.removedAt !== null && found.removedAt >= found.invite.createdAt;
-  if (!isMember)
+  if (!isMember) {
     requirePending(removedSince ? { ...found.invite, status: "revoked" } : found.invite, now);
+    await requireRoom(db, found.crewId);
+  }
   return { ...found, isMember, memberCount: memberIds.length };
 }
 

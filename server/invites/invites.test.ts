@@ -56,7 +56,7 @@ test("an invite expires at seven days, and a new one replaces it", async () => {
 });
 
 test("twelve people on one code at once fill the crew to eight", async () => {
-  const { owner, share } = await ownerAndGuest();
+  const { owner, guest, share } = await ownerAndGuest();
   const typed = ` ${formatShareCode((await share()).code).toLowerCase()} `;
   const people = await Promise.all(Array.from({ length: 12 }, () => world.member("Guest")));
   const results = await Promise.allSettled(people.map((person) => join(person, typed)));
@@ -64,6 +64,8 @@ test("twelve people on one code at once fill the crew to eight", async () => {
     Array(5).fill("This crew is full: it has 8 members."),
   );
   expect((await owner.api(crewsApi.mine))[0].members).toHaveLength(8);
+  const opened = guest.api(invitesApi.lookUpCode, { params: { code: typed } });
+  await expect(opened).rejects.toThrow("This crew is full");
 });
 
 test("a code stops working when revoked or expired", async () => {

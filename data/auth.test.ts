@@ -31,6 +31,7 @@ test("a second account on the same phone sees nothing of the first, offline or o
   phone.link.cut();
   logSet();
   await phone.auth.signOut();
+  expect(phone.auth.state.getState()).toEqual({ status: "signed-out" });
 
   const { token, me } = await world.member("Cleo");
   await phone.auth.signIn({ token, me });
@@ -65,5 +66,7 @@ test("deleting the account clears the phone, and offline it changes nothing", as
 test("a phone that is signed out from elsewhere notices by itself", async () => {
   const { phone, ada } = await usedPhone();
   await ada.api(authApi.signOutEverywhere);
-  await expect.poll(() => phone.auth.state.getState().status).toBe("signed-out");
+  await expect
+    .poll(phone.auth.state.getState)
+    .toEqual({ status: "signed-out", tokenRefused: true });
 });

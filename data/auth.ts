@@ -5,8 +5,8 @@ import { connectAccount, type Account, type DataServices } from "./account";
 import { createApi } from "./api";
 
 type AuthState =
-  | { status: "loading" | "signed-out"; account?: undefined }
-  | { status: "signed-in"; account: Account };
+  | { status: "loading" | "signed-out"; account?: undefined; tokenRefused?: boolean }
+  | { status: "signed-in"; account: Account; tokenRefused?: undefined };
 
 export type Auth = ReturnType<typeof createAuth>;
 
@@ -18,7 +18,11 @@ export function createAuth(services: DataServices) {
 
   function enter(signedIn: SignedIn): void {
     state.getState().account?.close();
-    const account = connectAccount(services, signedIn, () => void leave(account));
+    const account = connectAccount(
+      services,
+      signedIn,
+      () => void leave(account, { tokenRefused: true }),
+    );
     // If this write fails, the next start shows the older profile until the server answers.
     account.onClose(
       account.me.subscribe((me) => void remember({ ...signedIn, me }).catch(() => undefined)),
@@ -28,9 +32,9 @@ export function createAuth(services: DataServices) {
   }
 
   /** Queued sets stay on the phone, for when this account signs in again. */
-  async function leave(account: Account): Promise<void> {
+  async function leave(account: Account, why?: { tokenRefused: true }): Promise<void> {
     if (state.getState().account !== account) return;
-    state.setState({ status: "signed-out" }, true);
+    state.setState({ status: "signed-out", ...why }, true);
     account.close();
     await Promise.all([tokenStore.clear(), account.cache.dropStored()]);
   }

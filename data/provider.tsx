@@ -1,14 +1,6 @@
 import type { Me } from "@samebar/core/account/profile";
 import { QueryClientProvider } from "@tanstack/react-query";
-import {
-  createContext,
-  use,
-  useEffect,
-  useMemo,
-  useState,
-  useSyncExternalStore,
-  type ReactNode,
-} from "react";
+import { createContext, use, useMemo, useState, useSyncExternalStore, type ReactNode } from "react";
 import { useStore } from "zustand";
 import type { Account, DataServices } from "./account";
 import { createAuth, type Auth } from "./auth";
@@ -21,6 +13,18 @@ const AuthContext = createContext<AuthView | null>(null);
 
 const noChanges = () => () => undefined;
 
+const auths = new WeakMap<DataServices, Auth>();
+
+/** Android mounts the app anew in the same runtime, which must not start a second set queue. */
+function authOf(services: DataServices): Auth {
+  const running = auths.get(services);
+  if (running) return running;
+  const auth = createAuth(services);
+  auths.set(services, auth);
+  void auth.restore();
+  return auth;
+}
+
 export function DataProvider({
   services,
   children,
@@ -28,9 +32,8 @@ export function DataProvider({
   services: DataServices;
   children: ReactNode;
 }) {
-  const [auth] = useState(() => createAuth(services));
+  const auth = authOf(services);
   const [signedOutClient] = useState(createQueryClient);
-  useEffect(() => void auth.restore(), [auth]);
 
   const state = useStore(auth.state);
   const me = state.account?.me;

@@ -62,6 +62,7 @@ test("last performance, a note and a record all work offline", async ({ world, o
   const session = await train(BENCH);
   const phone = await openPhone(ada, `/session/${session.id}`);
   await expect(phone.getByText("Last time 75 kg × 5, 4")).toBeVisible();
+  await expect.poll(() => phone.evaluate("Object.keys(localStorage).join()")).toContain("/history");
 
   await phone.goOffline();
   await button(phone, "Add a note").click();
@@ -74,6 +75,9 @@ test("last performance, a note and a record all work offline", async ({ world, o
   await logSet(phone, { weight: "102,5" });
   await expect(recordToast(phone)).toContainText("102.5 kg × 5");
 
+  // History has never been opened, and shows no note.
+  await phone.goto("/history");
+  await expect(phone.getByTestId("history-list")).toContainText("75 kg × 5");
   await phone.goOnline();
   await expect.poll(() => ada.api(recordsApi.listNotes)).toMatchObject([{ text: "Hooks at 4" }]);
   await expect.poll(() => recordPushes(world)).toHaveLength(1);

@@ -1,13 +1,15 @@
 import { router, usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
 import { useWatch } from "@/components/watch/use-watch";
+import { useBackgroundSync } from "@/data/background";
 import { useMySessionId } from "@/data/session/hooks";
 import { useRestTimer } from "./use-rest-timer";
 
-/** Starts the set queue, the rest timer and the watch, and opens the app into my session. */
+/** Starts what runs behind every screen, and opens the app into my session. */
 export function ResumeSession() {
   useRestTimer();
   useWatch();
+  useBackgroundSync();
   const sessionId = useMySessionId();
   const pathname = usePathname();
   const hasDecided = useRef(false);

@@ -5,13 +5,14 @@ import type {
   ResponseOf,
   WriteEndpoint,
 } from "@samebar/core/contract/endpoint";
-import type { Refusal } from "@samebar/core/contract/refusal";
+import { isRefusal, type Refusal } from "@samebar/core/contract/refusal";
 import {
   useMutation,
   useQuery,
   type UseMutationOptions,
   type UseQueryOptions,
 } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useAccount, useAuth } from "./provider";
 
 type ReadOptions<E, Selected> = Pick<
@@ -56,4 +57,13 @@ export function useAction<E extends WriteEndpoint>(
       return answer;
     },
   });
+}
+
+/** If an action failed for want of a connection, calls `recover` once there is one again. */
+export function useBackOnline(error: unknown, recover: () => void): void {
+  const { connected } = useAccount().socket;
+  useEffect(() => {
+    if (!isRefusal(error, "offline")) return;
+    return connected.subscribe((isBack) => isBack && recover());
+  }, [connected, error, recover]);
 }

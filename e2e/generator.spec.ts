@@ -27,11 +27,16 @@ test("check 2: bench at 75% is 75 kg for a 1RM of 100 and 45 kg for one of 60", 
   await expect(phone).toHaveURL(/\/session\//);
   await button(phone, "Back").click();
   await expect(phone.getByRole("tab", { name: "Home" })).toBeVisible();
+
+  await button(phone, /^Iron Circle/).click();
+  await button(phone, "Generate").click();
+  await button(phone, "Go to that session").click();
+  await expect(button(phone, "Start lifting")).toBeVisible();
 });
 
 test("the Generator says what went wrong, and keeps every choice", async ({ world, openPhone }) => {
   const ada = await world.member("Ada");
-  const crewId = await world.crew(ada);
+  await world.crew(ada);
   const phone = await openPhone(ada, "/generate");
   const generate = () => button(phone, "Generate").click();
   const alert = (text: string) => phone.getByRole("alert").filter({ hasText: text }).first();
@@ -48,6 +53,7 @@ test("the Generator says what went wrong, and keeps every choice", async ({ worl
   await expect(alert("needs a connection")).toBeVisible();
 
   await phone.goOnline();
+  await expect(alert("needs a connection")).toBeHidden();
   world.model.replyNext({ status: 500 });
   await generate();
   await expect(alert("Couldn't build a workout, try again")).toBeVisible();
@@ -65,8 +71,10 @@ test("the Generator says what went wrong, and keeps every choice", async ({ worl
 
   const ben = await world.member("Ben");
   await enterOneRepMaxes(ben, { "machine-row": 80 });
-  const { code } = await ada.api(invitesApi.shareCode, { params: { crewId } });
+  await button(phone, "Invite someone").click();
+  const code = await phone.getByText(/^\w{4}-\w{4}$/).innerText();
   await ben.api(invitesApi.join, { body: { code } });
+  await button(phone, "Close").click();
   await expect(weightOf(phone, "Machine row", "Ben")).toContainText("60 kg");
   await expect(button(phone, "Start live")).toBeVisible();
 });
@@ -86,7 +94,6 @@ test("exercises are swapped and reordered before the session", async ({ world, o
   await button(phone, "Swap Barbell row").click();
   await expect(phone.getByRole("dialog")).toContainText("needs a connection");
   await phone.goOnline();
-  await button(phone, "Try again").click();
   const alternatives = phone.getByRole("group", { name: "Alternatives" }).getByRole("button");
   await expect(alternatives).toContainText([/Pendlay row.*60 kg/, "Back", "Back"]);
   await alternatives.first().click();

@@ -80,6 +80,7 @@ export function ReorderList<Item extends WorkoutItem>({
       activeItemScale={1.02}
       activeItemShadowOpacity={0}
       enableActiveItemSnap={false}
+      itemsLayoutTransitionMode="reorder"
       itemEntering={null}
       itemExiting={null}
       onDragStart={() => device.haptic("light")}
@@ -92,7 +93,7 @@ export function ReorderList<Item extends WorkoutItem>({
             </View>
           </Sortable.Handle>
           <View className="flex-1 flex-row flex-wrap items-center justify-end">
-            <View className="shrink grow basis-[8rem]">{renderItem(item, index)}</View>
+            <View className="max-w-full grow basis-[8rem]">{renderItem(item, index)}</View>
             <View className="flex-row">
               <IconButton
                 icon={ChevronUp}

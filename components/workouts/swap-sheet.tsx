@@ -2,7 +2,7 @@ import { weightParts } from "@samebar/core/weights/format";
 import { workoutsApi, type Alternative } from "@samebar/core/workouts/contract";
 import type { WorkoutItem } from "@samebar/core/workouts/workout";
 import Search from "lucide-react-native/icons/search";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { View } from "react-native";
 import { ExercisePicker } from "@/components/exercises/exercise-picker";
 import { ExerciseRow } from "@/components/exercises/exercise-row";
@@ -16,7 +16,7 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Spinner } from "@/components/ui/spinner";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
-import { useAction } from "@/data/requests";
+import { useAction, useBackOnline } from "@/data/requests";
 
 interface SwapSheetProps<Item = WorkoutItem> {
   workoutId: string;
@@ -33,8 +33,13 @@ export function SwapSheet({ item, ...props }: SwapSheetProps<WorkoutItem | null>
 function OpenSwapSheet({ workoutId, item, onClose, onChoose }: SwapSheetProps) {
   // Held, so that the title doesn't change in the moment between a swap and closing.
   const [{ id: itemId, exercise: replaced }] = useState(item);
-  const { mutate: ask, data: alternatives, error } = useAction(workoutsApi.alternatives);
-  useEffect(() => ask({ params: { workoutId, itemId } }), [ask, workoutId, itemId]);
+  const { mutate, data: alternatives, error } = useAction(workoutsApi.alternatives);
+  const ask = useCallback(
+    () => mutate({ params: { workoutId, itemId } }),
+    [mutate, workoutId, itemId],
+  );
+  useEffect(ask, [ask]);
+  useBackOnline(error, ask);
   const { choose, pendingId } = useChoice(onChoose, onClose);
   const [browsing, setBrowsing] = useState(false);
 
@@ -54,11 +59,7 @@ function OpenSwapSheet({ workoutId, item, onClose, onChoose }: SwapSheetProps) {
       }
     >
       {error ? (
-        <ErrorState
-          error={error}
-          onRetry={() => ask({ params: { workoutId, itemId } })}
-          className="py-0"
-        />
+        <ErrorState error={error} onRetry={ask} className="py-0" />
       ) : !alternatives ? (
         <SkeletonGroup className="gap-2">
           <Skeleton className="h-16 rounded-xl" />

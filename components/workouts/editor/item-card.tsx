@@ -20,7 +20,7 @@ export function ItemCard({ item, attendees, place, onSwap, onEdit }: ItemCardPro
   return (
     <Card role="group" aria-label={name} testID="workout-item">
       <Row className="flex-wrap justify-end gap-0">
-        <View className="shrink grow basis-[9rem] gap-0.5">
+        <View className="max-w-full grow basis-[9rem] gap-0.5">
           <Text level={2} variant="lead">
             <Text tone="accent">{`${place}  `}</Text>
             {name}

@@ -33,7 +33,7 @@ export function MemberWeights({ item: { exercise, targetsKg }, attendees }: Memb
                 key={id}
                 accessible
                 testID="member-weight"
-                className="shrink grow basis-[7rem] rounded-xl bg-inset px-3 py-2"
+                className="max-w-full grow basis-[7rem] rounded-xl bg-inset px-3 py-2"
               >
                 <Text variant="caption" tone="muted" numberOfLines={1}>
                   {name}
@@ -59,7 +59,7 @@ function MissingOneRepMax({ exercise }: { exercise: Exercise }) {
 
   return (
     <Row className="-my-2 flex-wrap gap-0">
-      <Text variant="caption" tone="muted" className="shrink grow basis-[8rem]">
+      <Text variant="caption" tone="muted" className="max-w-full grow basis-[8rem]">
         You pick a weight on your first set.
       </Text>
       <Button

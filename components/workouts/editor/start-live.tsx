@@ -1,25 +1,37 @@
 import type { Crew } from "@samebar/core/crews/contract";
 import { sessionsApi } from "@samebar/core/session/contract";
 import type { Workout } from "@samebar/core/workouts/workout";
-import { router } from "expo-router";
 import Play from "lucide-react-native/icons/play";
 import UserPlus from "lucide-react-native/icons/user-plus";
+import { useState } from "react";
+import { InviteSheet } from "@/components/invites/invite-sheet";
 import { showFailure } from "@/components/plans/show-failure";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { useAction, useRead } from "@/data/requests";
+import { useAction } from "@/data/requests";
 import { useChoices } from "@/data/workouts/choices";
+import { enterSession, useSessionInTheWay } from "../session-in-the-way";
 
-/** Back from a session leads Home, not to the Generator. */
-function enterSession(sessionId: string) {
-  router.dismissTo("/");
-  router.navigate(`/session/${sessionId}`);
+interface StartLiveProps {
+  workout: Workout;
+  crew: Crew;
 }
 
 /** Opens a lobby on the workout, or offers what has to happen first. */
-export function StartLive({ workout, crew }: { workout: Workout; crew: Crew }) {
+export function StartLive({ workout, crew }: StartLiveProps) {
+  // Held here, so that the code stays up for the others when the first has joined.
+  const [inviting, setInviting] = useState(false);
+  return (
+    <>
+      <NextStep workout={workout} crew={crew} onInvite={() => setInviting(true)} />
+      <InviteSheet crew={crew} open={inviting} onClose={() => setInviting(false)} />
+    </>
+  );
+}
+
+function NextStep({ workout, crew, onInvite }: StartLiveProps & { onInvite: () => void }) {
   const { chosen, reset } = useChoices(crew);
-  const alreadyOpen = useRead(sessionsApi.listOpen).data?.find(({ crewId }) => crewId === crew.id);
+  const inTheWay = useSessionInTheWay(crew.id);
   const openLobby = useAction(sessionsApi.openLobby, {
     waitsForTopics: false,
     onSuccess({ sessionId }) {
@@ -35,18 +47,12 @@ export function StartLive({ workout, crew }: { workout: Workout; crew: Crew }) {
         reason="A live session needs a second member."
         label="Invite someone"
         icon={UserPlus}
-        onPress={() => router.navigate(`/crews/${crew.id}`)}
+        onPress={onInvite}
       />
     );
   }
-  if (alreadyOpen && (openLobby.isIdle || openLobby.isError)) {
-    return (
-      <FirstStep
-        reason="Your crew already has a session open."
-        label="Go to that session"
-        onPress={() => enterSession(alreadyOpen.id)}
-      />
-    );
+  if (inTheWay && (openLobby.isIdle || openLobby.isError)) {
+    return <FirstStep reason={inTheWay.reason} {...inTheWay.button} />;
   }
   return (
     <Button

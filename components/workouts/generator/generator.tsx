@@ -8,7 +8,7 @@ import { suggestSplit, type Suggestion } from "@samebar/core/workouts/suggestion
 import { router } from "expo-router";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
-import { EQUIPMENT_OPTIONS, MUSCLE_OPTIONS } from "@/components/exercises/options";
+import { EQUIPMENT_OPTIONS } from "@/components/exercises/options";
 import { GenerationsLeft } from "@/components/plans/generations-left";
 import { OutOfSessions } from "@/components/plans/out-of-sessions";
 import { openUpgrade } from "@/components/plans/show-failure";
@@ -18,12 +18,14 @@ import { MultiChipGroup } from "@/components/ui/chip";
 import { Notice } from "@/components/ui/notice";
 import { Screen } from "@/components/ui/screen";
 import { toast } from "@/components/ui/toast";
-import { useAction, useRead } from "@/data/requests";
+import { useAction, useBackOnline, useRead } from "@/data/requests";
 import { useChoices } from "@/data/workouts/choices";
 import { useNow } from "@/hooks/use-now";
 import { formatAgo } from "@/lib/dates";
 import { errorMessage } from "@/lib/error-message";
 import { AttendeeChips } from "../attendee-chips";
+import { useSessionInTheWay } from "../session-in-the-way";
+import { MuscleChoice } from "./muscle-choice";
 import { SavedWorkouts } from "./saved-workouts";
 import { SplitPicker } from "./split-picker";
 
@@ -38,16 +40,23 @@ export function Generator({ crew }: { crew: Crew }) {
     equipment: habits?.equipment,
   });
 
-  const [tried, setTried] = useState(false);
+  const inTheWay = useSessionInTheWay(crew.id);
+
+  const [refusals, setRefusals] = useState(0);
   const problems = choices.safeParse(chosen).error?.issues ?? [];
   const errorAt = (field: keyof Choices) =>
-    tried ? problems.find(({ path }) => path[0] === field)?.message : undefined;
+    refusals > 0 ? problems.find(({ path }) => path[0] === field)?.message : undefined;
 
-  const { mutate, isPending, error } = useAction(workoutsApi.generate, { waitsForTopics: false });
+  const { mutate, reset, isPending, error } = useAction(workoutsApi.generate, {
+    waitsForTopics: false,
+  });
+  useBackOnline(error, reset);
   function generate() {
-    setTried(true);
-    // The field at fault may be scrolled out of sight.
-    if (problems[0]) return toast.error(problems[0].message);
+    if (problems[0]) {
+      setRefusals(refusals + 1);
+      // The field at fault may be scrolled out of sight.
+      return toast.error(problems[0].message);
+    }
     mutate(
       { params, body: chosen },
       {
@@ -72,6 +81,7 @@ export function Generator({ crew }: { crew: Crew }) {
             label={isPending ? "Building your workout" : "Generate"}
             icon={Sparkles}
             size="lg"
+            variant={inTheWay ? "secondary" : "primary"}
             loading={isPending}
             onPress={generate}
           />
@@ -79,6 +89,13 @@ export function Generator({ crew }: { crew: Crew }) {
         </>
       }
     >
+      {inTheWay && (
+        <Notice
+          tone="accent"
+          message={`${inTheWay.reason} A new workout has to wait until it is over.`}
+          action={<Button {...inTheWay.button} variant="secondary" size="sm" />}
+        />
+      )}
       <OutOfSessions />
       <SavedWorkouts crewId={crew.id} equipment={habits?.equipment} />
       <SplitPicker
@@ -86,16 +103,15 @@ export function Generator({ crew }: { crew: Crew }) {
         suggested={suggestion?.split}
         onChange={(split) => change({ split })}
       />
+      {chosen.split === "custom" && (
+        <MuscleChoice
+          error={errorAt("muscleGroups")}
+          refusals={refusals}
+          value={chosen.muscleGroups}
+          onChange={(muscleGroups) => change({ muscleGroups })}
+        />
+      )}
       <Card className="gap-5">
-        {chosen.split === "custom" && (
-          <MultiChipGroup
-            label="Muscle groups"
-            error={errorAt("muscleGroups")}
-            options={MUSCLE_OPTIONS}
-            value={chosen.muscleGroups}
-            onChange={(muscleGroups) => change({ muscleGroups })}
-          />
-        )}
         <AttendeeChips crew={crew} error={errorAt("attendeeIds")} />
         <MultiChipGroup
           label="Equipment"

@@ -42,7 +42,7 @@ export function SplitPicker({ value, suggested, onChange }: SplitPickerProps) {
             <Badge
               label="Suggested"
               tone="accent"
-              className="absolute -top-2.5 left-0 right-0 justify-center"
+              className="absolute -top-2.5 left-0 right-0 max-w-none justify-center"
             />
           )}
         </Pressable>

@@ -1,5 +1,7 @@
 import { recordsApi } from "@samebar/core/records/contract";
+import { DAY } from "@samebar/core/time/durations";
 import { BENCH } from "@samebar/dev/testing/lifters";
+import { addPastSessions } from "@samebar/dev/testing/past-sessions";
 import { button, field } from "./support/controls";
 import {
   crewRow,
@@ -94,6 +96,13 @@ test("equipment: dumbbells, a machine without a 1RM, and weighted and assisted l
     "chin-up",
   ];
   const { ana, path } = await startPair(world, items);
+  const tooLongForAnEstimate = { userId: ana.id, actualKg: 120, reps: 15 };
+  await addPastSessions(world.db, [
+    {
+      startedAt: world.clock.now() - DAY,
+      items: [{ exerciseId: "leg-press", lifted: [tooLongForAnEstimate] }],
+    },
+  ]);
   const phone = await openPhone(ana, path);
   const myRow = crewRow(phone, "Ana");
   await expect(myRow).toContainText("No weight yet");
@@ -107,9 +116,12 @@ test("equipment: dumbbells, a machine without a 1RM, and weighted and assisted l
 
   await expectExercise(phone, "Leg press");
   await logSet(phone);
-  await expect(mySet(phone).getByRole("alert")).toHaveText("Enter 0–500 kg.");
-  await logSet(phone, { weight: 120 });
+  await expect(mySet(phone).getByRole("alert")).toHaveText("Enter the weight you lifted.");
+  await expect(field(mySet(phone), "Weight")).toBeFocused();
+  await button(phone, "120 kg again").click();
+  await logSet(phone);
   await expect(mySet(phone)).toContainText("Target: 105 kg");
+  await expect(mySet(phone)).toContainText("worked out from your last set");
   await button(phone, "Skip exercise").click();
 
   // 80 + 20 kg for 5 estimates 116.7 kg, of which 80% is bodyweight and 13.3.

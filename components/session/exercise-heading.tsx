@@ -9,12 +9,13 @@ import { ExerciseNote } from "@/components/records/exercise-note";
 import { LastPerformance } from "@/components/records/last-performance";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
-import { Text } from "@/components/ui/text";
+import { useTitleVariant } from "@/components/ui/screen-header";
+import { CompactText, Text } from "@/components/ui/text";
 import { SwapSheet } from "@/components/workouts/swap-sheet";
 import { useSessions } from "@/data/session/hooks";
 import { useLive, useSessionId } from "./use-live";
 
-const LONGEST_LARGE_NAME = 20;
+const INFO_BUTTON_PX = 32;
 
 export function ExerciseHeading({ item }: { item: SessionItem }) {
   const sessionId = useSessionId();
@@ -22,16 +23,12 @@ export function ExerciseHeading({ item }: { item: SessionItem }) {
   const workoutId = useLive(({ state }) => state.workoutId);
   const [swapping, setSwapping] = useState<SessionItem | null>(null);
   const { exercise } = item;
+  const variant = useTitleVariant(exercise.name, INFO_BUTTON_PX);
 
   return (
     <View className="-mb-1.5">
       <View className="flex-row items-center">
-        <Text
-          level={1}
-          variant={exercise.name.length > LONGEST_LARGE_NAME ? "heading" : "title"}
-          growsLess
-          className="flex-1 font-extrabold"
-        >
+        <Text level={1} variant={variant} growsLess className="flex-1 font-extrabold">
           {exercise.name}
         </Text>
         <IconButton
@@ -42,20 +39,22 @@ export function ExerciseHeading({ item }: { item: SessionItem }) {
           onPress={() => router.navigate(`/exercises/${exercise.id}`)}
         />
       </View>
-      <View className="flex-row flex-wrap items-center gap-x-1">
-        <View className="shrink grow basis-[9rem]">
-          <LastPerformance exercise={exercise} reps={item.reps} />
+      <CompactText>
+        <View className="flex-row flex-wrap items-center gap-x-1">
+          <View className="max-w-full grow basis-[9rem]">
+            <LastPerformance exercise={exercise} reps={item.reps} />
+          </View>
+          <ExerciseNote exercise={exercise} />
+          <Button
+            label="Swap"
+            icon={ArrowLeftRight}
+            variant="link"
+            size="sm"
+            className="gap-1.5 px-0"
+            onPress={() => setSwapping(item)}
+          />
         </View>
-        <ExerciseNote exercise={exercise} />
-        <Button
-          label="Swap"
-          icon={ArrowLeftRight}
-          variant="link"
-          size="sm"
-          className="gap-1.5 px-0"
-          onPress={() => setSwapping(item)}
-        />
-      </View>
+      </CompactText>
       <SwapSheet
         workoutId={workoutId}
         item={swapping}

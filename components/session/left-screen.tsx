@@ -1,4 +1,4 @@
-import { formatSet, volumeParts } from "@samebar/core/weights/format";
+import { formatSets, volumeParts } from "@samebar/core/weights/format";
 import { volumeKg } from "@samebar/core/weights/load";
 import { router } from "expo-router";
 import Users from "lucide-react-native/icons/users";
@@ -29,10 +29,11 @@ export function LeftScreen() {
       [...swappedFrom, exercise].map((lifted) => ({
         key: id + lifted.id,
         title: lifted.name,
-        subtitle: mine
-          .filter((set) => set.itemId === id && set.exerciseId === lifted.id)
-          .map((set) => formatSet(set, unit, lifted.loading))
-          .join(" · "),
+        subtitle: formatSets(
+          mine.filter((set) => set.itemId === id && set.exerciseId === lifted.id),
+          unit,
+          lifted.loading,
+        ),
       })),
     )
     .filter(({ subtitle }) => subtitle);

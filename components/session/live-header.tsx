@@ -45,12 +45,7 @@ export function LiveHeader({ itemId, onShow }: LiveHeaderProps) {
           onPress={() => onShow(previous)}
         />
         <View className="shrink items-center">
-          <Text
-            variant="label"
-            tabular
-            maxFontSizeMultiplier={1.2}
-            className="text-[15px] leading-[20px]"
-          >{`${place + 1} of ${itemIds.length}`}</Text>
+          <Text variant="label" tabular growsLess>{`${place + 1} of ${itemIds.length}`}</Text>
           <Elapsed />
         </View>
         <IconButton
@@ -91,13 +86,7 @@ function Elapsed() {
   const now = useNow(20 * SECOND);
   const startedAt = useLive(({ state }) => state.startedAt) ?? now;
   return (
-    <Text
-      variant="caption"
-      tone="muted"
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.2}
-      className="text-[12px] leading-[16px]"
-    >
+    <Text variant="caption" tone="muted" numberOfLines={1} growsLess>
       {formatDuration(Math.max(now - startedAt, 0))}
     </Text>
   );

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
+import { useAccount } from "@/data/provider";
 import { useRead } from "@/data/requests";
 import { useMySessionId, useSession } from "@/data/session/hooks";
 import { listNames } from "./labels";
@@ -55,6 +56,10 @@ export function OpenSessions({ crewId }: { crewId?: string }) {
 
 function OpenSessionCard({ session }: { session: Glance }) {
   const { id, title, crewName, status, present, myPresence } = session;
+  const { userId: myId } = useAccount();
+  const others = present.filter(({ userId }) => userId !== myId);
+  const amIn = myPresence === "present";
+  const names = listNames(amIn ? [{ name: "You" }, ...others] : others);
   const open = () => router.navigate(`/session/${id}`);
   const join = useJoin(id, open);
 
@@ -73,18 +78,18 @@ function OpenSessionCard({ session }: { session: Glance }) {
         </Text>
       </View>
       {present.length > 0 && (
-        <Row className="gap-2">
+        <Row className="flex-wrap gap-2">
           <Row className="gap-1">
             {present.slice(0, MOST_FACES).map(({ userId, name }) => (
-              <Avatar key={userId} name={name} size={28} />
+              <Avatar key={userId} name={name} size={28} highlighted={userId === myId} />
             ))}
           </Row>
-          <Text tone="muted" className="flex-1">
-            {`${listNames(present)} ${present.length === 1 ? "is" : "are"} in`}
+          <Text tone="muted" className="max-w-full grow basis-[9rem]">
+            {`${names} ${amIn || others.length > 1 ? "are" : "is"} in`}
           </Text>
         </Row>
       )}
-      {myPresence === "present" ? (
+      {amIn ? (
         <Button label="Back to session" onPress={open} />
       ) : (
         <Button

@@ -15,9 +15,9 @@ export function plateChange(from: Stack, to: Stack): PlateChange {
 }
 
 /** "Take off 2.5, add 10". */
-export function changeText({ keep, takeOff, add }: PlateChange): string {
+export function changeText({ keep, takeOff, add }: PlateChange, thenAdd = ", add"): string {
   const [off, on] = [takeOff.join(" + "), add.join(" + ")];
-  if (off) return on ? `Take off ${off}, add ${on}` : `Take off ${off}`;
+  if (off) return on ? `Take off ${off}${thenAdd} ${on}` : `Take off ${off}`;
   if (on) return `Add ${on}`;
   return keep.length > 0 ? "Same plates" : "Empty bar";
 }

@@ -45,6 +45,18 @@ export function formatSet(
   return `${formatWeight(set.actualKg, unit, loading)} × ${set.reps}`;
 }
 
+/** "100 kg × 5, 5, 4 · 90 kg × 8". */
+export function formatSets(
+  sets: readonly { actualKg: number; reps: number }[],
+  unit: Unit,
+  loading?: Loading,
+): string {
+  return sets.reduce((text, set, index) => {
+    if (set.actualKg === sets[index - 1]?.actualKg) return `${text}, ${set.reps}`;
+    return `${text}${text && " · "}${formatSet(set, unit, loading)}`;
+  }, "");
+}
+
 /** An estimate is not known to the gram: "116.7", "kg". */
 export function estimateParts(kg: number, unit: Unit) {
   return { figure: formatNumber(toTenths(fromKg(kg, unit))), suffix: unit };

@@ -1,7 +1,7 @@
 import type { Loading } from "../catalogue/exercise";
 import { formatWeight } from "./format";
 import { FULL_PLATE, PLATES } from "./rack";
-import { fromKg, fromThousandths, toThousandths, type Rack } from "./units";
+import { fromKg, fromThousandths, toThousandths, type Rack, type Unit } from "./units";
 
 export interface PlateHint {
   /** In the member's unit, from the inside out. */
@@ -30,12 +30,26 @@ export function plateHint(kg: number, { unit, barKg, minPlateKg }: Rack): PlateH
   return { perSide, leftOverKg: fromThousandths(left, unit) };
 }
 
+/** Someone who lifts in pounds sees "kg" nowhere. */
+const PLATE_KINDS = { kg: "metric", lb: "lb" };
+
+/** Adds their kind to a line that ends in plates, for a reader who has the other kind. */
+export function withPlateKind(line: string, unit: Unit, readerUnit: Unit): string {
+  return unit !== readerUnit && /\d$/.test(line) ? `${line} ${PLATE_KINDS[unit]}` : line;
+}
+
 /** "per side: 20 + 20". Null for equipment that takes no plates. */
-export function plateHintText(kg: number, loading: Loading, rack: Rack): string | null {
+export function plateHintText(
+  kg: number,
+  loading: Loading,
+  rack: Rack,
+  readerUnit = rack.unit,
+): string | null {
   if (loading !== "bar") return null;
   const hint = plateHint(kg, rack);
   if (!hint) return "lighter than your bar";
-  const plates = hint.perSide.length > 0 ? `per side: ${hint.perSide.join(" + ")}` : "empty bar";
+  const perSide = withPlateKind(hint.perSide.join(" + "), rack.unit, readerUnit);
+  const plates = perSide ? `per side: ${perSide}` : "empty bar";
   if (fromKg(hint.leftOverKg, rack.unit) === 0) return plates;
-  return `${plates}, ${formatWeight(hint.leftOverKg, rack.unit)} left over`;
+  return `${plates}, ${formatWeight(hint.leftOverKg, readerUnit)} left over`;
 }

@@ -139,6 +139,14 @@ test.each([
   expect(plateHintText(kg, "bar", metric)).toBe(text);
 });
 
+test("units: a crewmate's hint names their plates, and never says kg to a reader in lb", () => {
+  expect(plateHintText(81, "bar", metric, "lb")).toBe("per side: 25 + 5 metric, 2.2 lb left over");
+  expect(plateHintText(20, "bar", metric, "lb")).toBe("empty bar");
+  expect(plateHintText(toKg(155, "lb"), "bar", lifterWith("lb", 45, 2.5), "kg")).toBe(
+    "per side: 45 + 10 lb",
+  );
+});
+
 test("a step lands on a loadable weight, meets the bar and stops at the limits", () => {
   expect([stepKg(61, 1, "bar", metric), stepKg(61, -1, "bar", metric)]).toEqual([62.5, 60]);
   expect(stepKg(10, 1, "bar", lifterWith("kg", 15, 5))).toBe(15);

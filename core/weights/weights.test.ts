@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { estimateKg } from "./estimate";
-import { formatEstimate, formatVolume, formatWeight, weightAsTyped } from "./format";
+import { formatEstimate, formatSets, formatVolume, formatWeight, weightAsTyped } from "./format";
 import { bodyweightLimit, oneRepMaxLimit, setWeightLimit, typedReps } from "./limits";
 import { needsConfirmation, volumeKg } from "./load";
 import { fromKg, toKg } from "./units";
@@ -50,6 +50,15 @@ test.each([
   [0.5, 2, 1],
 ])("%d kg × %d is a 1RM of %s", (kg, reps, estimate) => {
   expect(estimateKg(kg, reps)).toBe(estimate);
+});
+
+test("sets in a row at one weight name it once", () => {
+  const sets = [
+    { actualKg: 65, reps: 5 },
+    { actualKg: 65, reps: 4 },
+    { actualKg: 60, reps: 8 },
+  ];
+  expect(formatSets(sets, "kg")).toBe("65 kg × 5, 4 · 60 kg × 8");
 });
 
 test("volume leaves out warm-ups and assistance", () => {

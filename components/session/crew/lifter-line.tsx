@@ -1,7 +1,7 @@
 import type { SessionItem } from "@samebar/core/session/state";
 import type { LifterRow } from "@samebar/core/session/view";
 import { weightParts } from "@samebar/core/weights/format";
-import { plateHintText } from "@samebar/core/weights/plates";
+import { plateHintText, withPlateKind } from "@samebar/core/weights/plates";
 import type { Unit } from "@samebar/core/weights/units";
 import Trophy from "lucide-react-native/icons/trophy";
 import { memo } from "react";
@@ -17,8 +17,6 @@ import { useRecordSetNos } from "../my-records";
 import { NextUpMarker } from "./next-up-marker";
 import { SetTicks } from "./set-ticks";
 import { TickForButton } from "./tick-for-button";
-
-const PLATE_KINDS = { kg: "metric", lb: "pounds" };
 
 interface LifterLineProps {
   item: SessionItem;
@@ -37,9 +35,10 @@ function hintFor({ item, row, changeLine }: LifterLineProps, myUnit: Unit): stri
   if (!nextSet) return row.skipped ? "Skipped" : "Finished";
   if (nextSet.weightKg === null) return "No weight yet";
 
-  const plates = changeLine ?? plateHintText(nextSet.weightKg, item.exercise.loading, rack);
-  const kind = plates && /\d/.test(plates) && rack.unit !== myUnit && PLATE_KINDS[rack.unit];
-  return joinFacts(nextSet.warmUp && "Warm-up", plates, kind) || `Set ${nextSet.setNo}`;
+  const plates = changeLine
+    ? withPlateKind(changeLine, rack.unit, myUnit)
+    : plateHintText(nextSet.weightKg, item.exercise.loading, rack, myUnit);
+  return joinFacts(nextSet.warmUp && "Warm-up", plates) || `Set ${nextSet.setNo}`;
 }
 
 export const LifterLine = memo(function LifterLine(props: LifterLineProps) {
@@ -80,7 +79,7 @@ export const LifterLine = memo(function LifterLine(props: LifterLineProps) {
               variant={roomy ? "lead" : "label"}
               tone={isMe ? "accent" : "ink"}
               numberOfLines={1}
-              className="shrink grow basis-[4.5rem]"
+              className="max-w-full grow basis-[4.5rem]"
             >
               {row.name}
             </Text>
@@ -99,7 +98,7 @@ export const LifterLine = memo(function LifterLine(props: LifterLineProps) {
             <Text
               variant="caption"
               tone={isNext ? "ink" : "muted"}
-              className="shrink grow basis-[4.5rem]"
+              className="max-w-full grow basis-[4.5rem]"
             >
               {hintFor(props, me.unit)}
             </Text>

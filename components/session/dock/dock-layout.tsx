@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Button, type ButtonProps } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
+import { CompactText } from "@/components/ui/text";
 import { toast } from "@/components/ui/toast";
 import { useAccount } from "@/data/provider";
 import { useSessions } from "@/data/session/hooks";
@@ -23,7 +24,7 @@ interface DockLayoutProps {
 /** The fields and buttons keep their place. Where a keyboard leaves no room, the rest scrolls. */
 export function DockLayout({ restSec, action, settling, fields, children }: DockLayoutProps) {
   return (
-    <>
+    <CompactText>
       <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
         <RestBar restSec={restSec} />
         <View className="px-4 pt-2">{children}</View>
@@ -33,7 +34,7 @@ export function DockLayout({ restSec, action, settling, fields, children }: Dock
         <UndoButton disabled={settling} />
         <Button size="lg" className="flex-1" disabled={settling} {...action} />
       </View>
-    </>
+    </CompactText>
   );
 }
 

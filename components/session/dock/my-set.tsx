@@ -44,15 +44,16 @@ export function MySet({ item, row, set, settling }: MySetProps) {
   }
 
   return (
-    <DockLayout
-      restSec={item.restSec}
-      settling={settling}
-      fields={<SetFields draft={draft} />}
-      action={{ label: "Done", icon: Check, onPress: done }}
-    >
-      <SetGuide row={row} set={set} draft={draft} />
-
+    <>
+      <DockLayout
+        restSec={item.restSec}
+        settling={settling}
+        fields={<SetFields draft={draft} />}
+        action={{ label: "Done", icon: Check, onPress: done }}
+      >
+        <SetGuide row={row} set={set} draft={draft} />
+      </DockLayout>
       {question}
-    </DockLayout>
+    </>
   );
 }

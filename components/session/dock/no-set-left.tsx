@@ -27,27 +27,29 @@ export function NoSetLeft({ item, skipped, settling, onShow }: NoSetLeftProps) {
   });
 
   return (
-    <DockLayout
-      restSec={item.restSec}
-      settling={settling}
-      action={{
-        variant: lifting ? "secondary" : "primary",
-        ...(next
-          ? { label: "Next exercise", icon: ArrowRight, onPress: () => onShow(next.id) }
-          : { label: "Finish", icon: Flag, onPress: () => setFinishing(true) }),
-      }}
-    >
-      <View className="min-h-[112px] justify-center gap-1.5">
-        <Text variant="subheading" className="text-center">
-          {next ? `You ${skipped ? "skipped" : "finished"} this one` : "That was your last set"}
-        </Text>
-        <Text tone="muted" className="text-center">
-          {[lifting && `Still lifting: ${lifting}`, next && `Next: ${next.exercise.name}`]
-            .filter(Boolean)
-            .join("\n") || "Good work."}
-        </Text>
-      </View>
+    <>
+      <DockLayout
+        restSec={item.restSec}
+        settling={settling}
+        action={{
+          variant: lifting ? "secondary" : "primary",
+          ...(next
+            ? { label: "Next exercise", icon: ArrowRight, onPress: () => onShow(next.id) }
+            : { label: "Finish", icon: Flag, onPress: () => setFinishing(true) }),
+        }}
+      >
+        <View className="min-h-[112px] justify-center gap-1.5">
+          <Text variant="subheading" className="text-center">
+            {next ? `You ${skipped ? "skipped" : "finished"} this one` : "That was your last set"}
+          </Text>
+          <Text tone="muted" className="text-center">
+            {[lifting && `Still lifting: ${lifting}`, next && `Next: ${next.exercise.name}`]
+              .filter(Boolean)
+              .join("\n") || "Good work."}
+          </Text>
+        </View>
+      </DockLayout>
       <FinishSheet open={finishing} onClose={() => setFinishing(false)} />
-    </DockLayout>
+    </>
   );
 }

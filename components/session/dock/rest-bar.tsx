@@ -54,21 +54,16 @@ function Countdown({ rest }: { rest: Rest }) {
     <>
       <View className="flex-row items-center gap-2">
         <Icon as={Timer} size={18} tone={isOver ? "success" : "accent"} />
-        <Text
-          role="timer"
-          variant="title"
-          tone={isOver ? "success" : "ink"}
-          tabular
-          maxFontSizeMultiplier={1.3}
-          className="text-[28px] leading-[34px]"
-        >
+        <Text role="timer" variant="title" tone={isOver ? "success" : "ink"} tabular>
           {formatCountdown(leftMs)}
         </Text>
       </View>
-      <View
-        className="absolute -bottom-px left-0 h-0.5 bg-accent"
-        style={{ width: `${(100 * leftMs) / (rest.endsAt - rest.startedAt)}%` }}
-      />
+      <View className="absolute -bottom-px left-0 right-0">
+        <View
+          className="h-0.5 bg-accent"
+          style={{ width: `${(100 * leftMs) / (rest.endsAt - rest.startedAt)}%` }}
+        />
+      </View>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
-import { memo, useState } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
@@ -39,6 +39,13 @@ export const NumberPill = memo(function NumberPill({
   const [focused, setFocused] = useState(false);
   const [room, setRoom] = useState(Infinity);
   const fontSize = Math.max(Math.min(room / (DIGIT_WIDTH * text.length), LARGEST_FONT), 16);
+
+  const field = useRef<TextInput>(null);
+  const isAskedFor = Boolean(error) && text === "";
+  useEffect(() => {
+    if (isAskedFor) field.current?.focus();
+  }, [isAskedFor]);
+
   const step = (direction: 1 | -1) => (
     <IconButton
       icon={direction > 0 ? Plus : Minus}
@@ -63,6 +70,7 @@ export const NumberPill = memo(function NumberPill({
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || Infinity)}
       >
         <TextInput
+          ref={field}
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? unit}

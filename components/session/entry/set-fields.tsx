@@ -30,7 +30,7 @@ export function SetFields({ draft }: { draft: SetDraft }) {
           onChangeText={useStableHandler(draft.typeWeight)}
           onStep={useStableHandler(draft.stepWeight)}
           onBlur={useStableHandler(draft.settleWeight)}
-          className="flex-[3]"
+          className="flex-1"
         />
         <NumberPill
           label="Reps"
@@ -40,7 +40,7 @@ export function SetFields({ draft }: { draft: SetDraft }) {
           error={draft.repsError}
           onChangeText={useStableHandler(draft.typeReps)}
           onStep={useStableHandler(draft.stepReps)}
-          className="min-w-[134px] flex-[2]"
+          className="w-2/5 min-w-[134px]"
         />
       </View>
     </View>

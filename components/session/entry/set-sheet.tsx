@@ -24,7 +24,7 @@ interface SetSheetProps {
   onClose: () => void;
 }
 
-/** Corrects or undoes a logged set, or logs a planned one with more than one tap can say. */
+/** Corrects or deletes a logged set, or logs a planned one with more than one tap can say. */
 export function SetSheet({ onClose, ...opened }: SetSheetProps) {
   // Held, since the crew may move on to another exercise behind the sheet.
   const [{ item, row, set }] = useState(opened);
@@ -63,7 +63,7 @@ export function SetSheet({ onClose, ...opened }: SetSheetProps) {
           <Button label={isLogged ? "Save" : "Log set"} onPress={submit} />
           {isLogged && (
             <Button
-              label="Undo this set"
+              label="Delete this set"
               variant="ghost"
               tone="danger"
               onPress={() => {

@@ -53,14 +53,20 @@ export function useSetDraft(start: Start, onWeight?: (kg: number) => void) {
   const sizeKg = weightText === startText ? Math.abs(start.weightKg ?? 0) : (weight.data ?? 0);
   const weightKg = weight.success ? signed(sizeKg, assisted) : null;
 
+  function chooseWeight(kg: number) {
+    edit({ weightText: weightAsTyped(kg, rack.unit), assisted });
+    onWeight?.(signed(kg, assisted));
+  }
+
   /** − and + act on the number as it is shown, also when that is assistance. */
   function stepWeight(direction: 1 | -1) {
     const from = weightKg ?? start.weightKg;
     const stepped = stepKg(Math.abs(from ?? 0), direction, loading, rack);
-    const size = from === null && loading === "bar" ? rack.barKg : limit.clamp(stepped);
-    edit({ weightText: weightAsTyped(size, rack.unit), assisted });
-    onWeight?.(signed(size, assisted));
+    chooseWeight(from === null && loading === "bar" ? rack.barKg : limit.clamp(stepped));
   }
+
+  // A field that was just emptied is about to be typed in, so it is not yet wrong.
+  const whenMissing = (request: string) => (submitted ? request : undefined);
 
   return {
     unit: rack.unit,
@@ -70,14 +76,16 @@ export function useSetDraft(start: Start, onWeight?: (kg: number) => void) {
     assisted,
     weightKg,
     isChanged: weightKg !== start.weightKg || reps.data !== start.reps,
-    // A field that was just emptied is about to be typed in, so it is not yet wrong.
-    weightError: submitted || weightText ? weight.error?.issues[0]?.message : undefined,
-    repsError: submitted || repsText ? reps.error?.issues[0]?.message : undefined,
+    weightError: weightText
+      ? weight.error?.issues[0]?.message
+      : whenMissing("Enter the weight you lifted."),
+    repsError: repsText ? reps.error?.issues[0]?.message : whenMissing("Enter your reps."),
 
     typeWeight: (text: string) => edit({ weightText: text, assisted }),
     typeReps: (text: string) => edit({ repsText: text }),
     settleWeight: () => weightKg !== null && weightKg !== start.weightKg && onWeight?.(weightKg),
     setAssisted: (isAssisted: boolean) => edit({ assisted: isAssisted }),
+    chooseWeight,
     stepWeight,
     stepReps: (direction: 1 | -1) => {
       const next = (reps.data ?? start.reps) + direction;

@@ -117,10 +117,7 @@ function ExerciseLine({
   const me = useMe();
   const row = useLive(({ view }) => findRow(findExercise(view, item.id), me.id));
   const kg = row?.toCome.at(-1)?.weightKg ?? row?.targetKg ?? null;
-  const load =
-    kg === null
-      ? `${Math.round(item.pct1rm * 100)}%`
-      : formatWeight(kg, me.unit, item.exercise.loading);
+  const load = kg === null ? "no weight yet" : formatWeight(kg, me.unit, item.exercise.loading);
   const content = (
     <View className="min-h-14 flex-1 justify-center gap-0.5 py-2">
       <Text variant="label" tone={isShown ? "accent" : "ink"}>

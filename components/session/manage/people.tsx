@@ -32,6 +32,7 @@ export function People() {
           leading={
             <Avatar
               name={member.name}
+              highlighted={member.userId === userId && isPresent(member)}
               className={
                 isPresent(member)
                   ? "border-2 border-success"

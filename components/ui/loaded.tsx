@@ -1,14 +1,12 @@
 import { isRefusal } from "@samebar/core/contract/refusal";
-import type { FetchStatus } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { ErrorState, OfflineState } from "./error-state";
+import { ErrorState } from "./error-state";
 import { SkeletonGroup, SkeletonRows } from "./skeleton";
 
 interface LoadedProps<Data> {
   query: {
     data: Data | undefined;
     error: unknown;
-    fetchStatus: FetchStatus;
     refetch: () => unknown;
   };
   skeleton?: ReactNode;
@@ -22,6 +20,5 @@ export function Loaded<Data>({ query, skeleton = <SkeletonRows />, children }: L
   if (data !== undefined && !isRefusal(error, "not_found", "forbidden", "upgrade_needed"))
     return children(data);
   if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (query.fetchStatus === "paused") return <OfflineState />;
   return <SkeletonGroup>{skeleton}</SkeletonGroup>;
 }

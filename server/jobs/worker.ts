@@ -46,7 +46,10 @@ export async function startWorker(
     // Most of the pool stays free for requests.
     concurrency: Math.ceil(ctx.settings.database.poolSize / 4),
     noHandleSignals: true,
-    logger: new Logger(() => (level, message) => ctx.log.debug({ queueLevel: level }, message)),
+    logger: new Logger(() => (level, message, about) => {
+      // A failed task is logged above, with its cause.
+      if (["error", "warning"].includes(level) && !about?.failure) ctx.log.warn(message);
+    }),
     parsedCronItems: parseCronItems(
       sweeps.map(({ name, every }) => ({
         task: name,

@@ -1,9 +1,12 @@
 import type { Exercise } from "../catalogue/exercise";
 
-export const namesAssistance = (name: string) => /ass?ist|unterstützt/i.test(name);
-
-/** A band helps with these, also where the name has become an exercise of the member's own. */
 const HANGING_LIFT = /\b((pull|chin|muscle)[ -]?up|dip)s?\b/i;
+
+export function namesAssistance(name: string): boolean {
+  if (HANGING_LIFT.test(name) && /\b(band|assistance)/i.test(name)) return true;
+  // With any other lift, a band resists and "assistance" means accessory work.
+  return /\b(ass?ist(?!ance)|unterstützt)/i.test(name);
+}
 
 /** A file's weight as Samebar stores it. Other apps write assistance as a weight above zero. */
 export function storedKg(
@@ -12,7 +15,6 @@ export function storedKg(
   { loading, assistable }: Pick<Exercise, "loading" | "assistable">,
 ): number {
   if (loading !== "bodyweight") return Math.abs(weightKg);
-  const bandHelps = assistable ?? HANGING_LIFT.test(name);
-  const isAssisted = namesAssistance(name) || (bandHelps && /\bband/i.test(name));
+  const isAssisted = namesAssistance(name) || (assistable && /\bband/i.test(name));
   return isAssisted && weightKg > 0 ? -weightKg : weightKg;
 }

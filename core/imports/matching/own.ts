@@ -35,9 +35,11 @@ const EQUIPMENT_BY_RANK: Equipment[] = [
 const CATALOGUE_NAMES = new Set(CATALOGUE.map(({ name }) => fold(name)));
 
 function guessEquipment(name: string, hasWeights: boolean): Equipment {
-  if (namesAssistance(name)) return "bodyweight";
   const words = plainWords(name);
   const named = EQUIPMENT_BY_RANK.find((equipment) => words.includes(equipment));
+  // A machine or a cable can take weight off the body. A free weight is lifted, whoever helps.
+  const isFreeWeight = named === "barbell" || named === "dumbbell" || named === "kettlebell";
+  if (namesAssistance(name) && !isFreeWeight) return "bodyweight";
   if (named) return named;
   if (!hasWeights || /\b(weighted|pullup|chinup|pushup)\b/.test(words)) return "bodyweight";
   return "machine";

@@ -32,7 +32,8 @@ test.each([
   [["new york", "NYC", "New York, NY"], "New York City, New York, United States"],
   [["東京", "tokyo"], "Tokyo, Tokyo, Japan"],
   [["Paris, Texas", "paris tx", "Paris, USA"], "Paris, Texas, United States"],
-  [["Wien", "vienna"], "Vienna, Vienna, Austria"],
+  [["Ft. Worth"], "Fort Worth, Texas, United States"],
+  [["Wien", "vienna", "Wien, Österreich"], "Vienna, Vienna, Austria"],
   [["Bangalore"], "Bengaluru, Karnataka, India"],
 ])("%j lead first to %s", async (spellings, place) => {
   for (const typed of spellings) expect((await placesFor(typed))[0], typed).toBe(place);

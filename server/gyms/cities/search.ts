@@ -32,11 +32,10 @@ function leastProminence(beginning: string): number {
   return beginning.length <= 5 ? 10_000 : 0;
 }
 
-/** Whole names before beginnings, and the largest first. */
-export async function searchCities({ db, pool }: Context, typed: string): Promise<City[]> {
-  await loadCities(db);
+async function placesCalled({ pool }: Context, typed: string): Promise<City[]> {
   // Folding leaves only letters, digits and spaces, so nothing typed acts as a wildcard.
-  const words = spellingOf(typed).split(" ").filter(Boolean).slice(0, MAX_WORDS);
+  const spelling = spellingOf(typed).replace(/^ft /, "fort ").replace(/^mt /, "mount ");
+  const words = spelling.split(" ").filter(Boolean).slice(0, MAX_WORDS);
 
   // Words that are no part of any name may tell the region or country: "Paris, Texas".
   for (let inName = words.length; inName > 0; inName--) {
@@ -55,4 +54,13 @@ export async function searchCities({ db, pool }: Context, typed: string): Promis
     }));
   }
   return [];
+}
+
+/** Whole names before beginnings, and the largest first. */
+export async function searchCities(ctx: Context, typed: string): Promise<City[]> {
+  await loadCities(ctx.db);
+  const found = await placesCalled(ctx, typed);
+  // Regions and countries are known in English only: "München, Deutschland".
+  const name = typed.replace(/,.*/, "");
+  return found.length > 0 || name === typed ? found : placesCalled(ctx, name);
 }

@@ -41,6 +41,21 @@ test("a row that can't be used is explained, and spoils no other", () => {
   ]);
 });
 
+test("a broken id or letter in JSON costs at most its own row", () => {
+  const features = [
+    { id: "1\0", name: "Forge" },
+    { id: 2, name: "S\uFFFDhest" },
+    { id: 7, name: "Anvil", town: "\uFFFDrhus", note: "\uFFFD" },
+  ].map((properties) => ({ properties, geometry: { coordinates: [ANVIL.lon, ANVIL.lat] } }));
+  expect(read(JSON.stringify({ features }))).toMatchObject({
+    gyms: [{ ...ANVIL, address: null }],
+    skipped: [
+      { reason: "Its id won't do. Remove the invisible control characters." },
+      { reason: "Its name won't do. It isn't UTF-8 text." },
+    ],
+  });
+});
+
 test("an Overpass outline stands at the centre of its box, however it was exported", () => {
   const tags = { name: "Hall" };
   const corners = [
@@ -64,7 +79,7 @@ test("an Overpass outline stands at the centre of its box, however it was export
 });
 
 test.each([
-  ["", "no row names the columns"],
+  ["", "The list is empty"],
   ["Date,Exercise,Weight\n2027-01-01,Squat,100", "no row names the columns"],
   ["name,lat,lon", "The list is empty"],
   ["name,y,x\nAnvil,392100,378600", "line 2: The latitude must be"],

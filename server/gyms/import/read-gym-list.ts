@@ -1,6 +1,5 @@
 import { lineOfText } from "@samebar/core/contract/fields";
 import { Refusal } from "@samebar/core/contract/refusal";
-import { NOT_UTF8 } from "@samebar/core/csv/not-utf8";
 import { gymName } from "@samebar/core/gyms/contract";
 import { gymNameKey } from "@samebar/core/gyms/lookalike";
 import { formatPosition, position } from "@samebar/core/gyms/position";
@@ -33,17 +32,20 @@ const jsonList = z.object({
   remark: z.string().optional(),
 });
 
+// What decoding leaves of bytes that are no UTF-8 text.
+const isIntact = (text: string) => !text.includes("\uFFFD");
+
 const usableEntry = z.object({
-  name: z.string("It has no name.").pipe(gymName),
+  id: lineOfText(1, 200).optional(),
+  name: z.string("It has no name.").pipe(gymName.refine(isIntact, "It isn't UTF-8 text.")),
   position: z
     .object(position.shape, "It has no position.")
     .refine(({ lat, lon }) => lat !== 0 || lon !== 0, "Its position is 0, 0, which is open sea."),
-  address: lineOfText(1, 200).nullable().catch(null),
+  address: lineOfText(1, 200).refine(isIntact).nullable().catch(null),
   credit: lineOfText(1, 300).nullable().catch(null),
 });
 
 function parseJson(text: string): unknown {
-  if (text.includes("\uFFFD")) throw new Refusal("invalid", NOT_UTF8);
   try {
     return JSON.parse(text);
   } catch (error) {
@@ -52,6 +54,7 @@ function parseJson(text: string): unknown {
 }
 
 function entriesIn(text: string): Iterable<Entry> {
+  if (!/\S/.test(text)) return [];
   if (!/^\s*(\{|\[\s*[{\]])/.test(text)) return csvEntries(text);
   const json = parseJson(text.trim());
   const { type, features, elements, remark } = jsonList.safeParse(json).data ?? {};
@@ -65,8 +68,8 @@ function entriesIn(text: string): Iterable<Entry> {
   );
 }
 
-function toGym({ id, osmId }: Entry, usable: z.infer<typeof usableEntry>, origin: Origin) {
-  const { name, address, position, credit } = usable;
+function toGym({ osmId }: Entry, usable: z.infer<typeof usableEntry>, origin: Origin) {
+  const { id, name, address, position, credit } = usable;
   const nameKey = gymNameKey(name);
   const ownId = id ?? `${nameKey} at ${formatPosition(position)}`;
   return {
@@ -110,7 +113,9 @@ export function readGymList(text: string, origin: Origin) {
 }
 
 function reasonFor(error: z.ZodError | undefined): string {
-  const explain = ({ code, path, message }: z.core.$ZodIssue) =>
-    path[0] === "name" && code !== "invalid_type" ? `Its name won't do. ${message}` : message;
+  const explain = ({ code, path: [field], message }: z.core.$ZodIssue) =>
+    field === "position" || code === "invalid_type"
+      ? message
+      : `Its ${String(field)} won't do. ${message}`;
   return (error?.issues ?? []).map(explain).join(" ");
 }

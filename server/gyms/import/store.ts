@@ -54,13 +54,13 @@ const upsert = (listed: SQL, now: number) => sql`
     updated_at = excluded.updated_at, approximate = false, added_by = null`;
 
 /** Stores all of a list or none of it. Rows keep their ids, so members keep their gyms. */
-export function storeGyms(
+export async function storeGyms(
   db: Db,
   list: ImportedGym[],
   now: number,
   onProgress?: (stored: number) => void,
 ) {
-  return db.transaction(async (tx) => {
+  const added = await db.transaction(async (tx) => {
     await tx.execute(sql`select pg_advisory_xact_lock(hashtext('samebar:gym-import'))`);
     const before = await tx.$count(gyms);
     for (let stored = 0; stored < list.length; stored += GYMS_PER_BATCH) {
@@ -71,8 +71,9 @@ export function storeGyms(
       await tx.execute(upsert(listed, now));
       onProgress?.(stored + batch.length);
     }
-    await tx.execute(sql`analyze gyms`);
-    const added = (await tx.$count(gyms)) - before;
-    return { added, updated: list.length - added };
+    return (await tx.$count(gyms)) - before;
   });
+  // Until a vacuum, a search by name would have to look up every new row in the table.
+  await db.execute(sql`vacuum analyze gyms`);
+  return { added, updated: list.length - added };
 }

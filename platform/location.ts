@@ -16,6 +16,8 @@ export interface Locator {
 export interface MapViewProps {
   center: Position;
   radiusMeters: number;
+  /** Draws the circle that the radius makes. */
+  outlinesArea?: boolean;
   pins: (Position & { id: string; title: string; highlighted?: boolean })[];
   scheme: "dark" | "light";
   onPinPress?: (id: string) => void;

@@ -44,11 +44,14 @@ export function GymResults({ place }: { place: Place }) {
     { placeholderData: keepPreviousData },
   );
 
+  const advice = place.cityName
+    ? "Add yours, so that others can find it too."
+    : "Search by city to look farther out, or add yours.";
   const nothing = (
     <EmptyState
       icon={MapPinPlus}
       title={name ? "No gym by that name" : "No gyms listed here yet"}
-      message={`We know of none ${reachOf(place)}. Add yours, so that others can find it too.`}
+      message={`We know of none ${reachOf(place)}. ${advice}`}
       action={<Button label="Add a gym" onPress={() => setAdding(true)} />}
     />
   );
@@ -106,6 +109,7 @@ function FoundGyms({ gyms, hasMore, place }: GymList & { place: Place }) {
         center={place.center}
         radiusMeters={place.radiusMeters}
         pins={gyms.map((gym) => ({ ...gym, title: gym.name, highlighted: gym.id === myGym?.id }))}
+        outlinesArea
         onPinPress={openGym}
       />
       <Text level={2} variant="overline" tone="muted" className="-mb-2">

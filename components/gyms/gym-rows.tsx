@@ -7,11 +7,12 @@ import Users from "lucide-react-native/icons/users";
 import { Card } from "@/components/ui/card";
 import { IconDisc } from "@/components/ui/icon";
 import { List, ListRow } from "@/components/ui/list-row";
-import { joinFacts } from "@/lib/facts";
 import { useMyGym } from "./my-gym-card";
 
-const subtitleOf = ({ memberCount, address }: ListedGym) =>
-  joinFacts(memberCount === 0 ? "No members yet" : countOf(memberCount, "member"), address);
+function subtitleOf({ memberCount, address }: ListedGym): string {
+  const members = memberCount === 0 ? "No members yet" : countOf(memberCount, "member");
+  return address ? `${address}\n${members}` : members;
+}
 
 function discOf({ memberCount }: ListedGym, isMine: boolean) {
   if (isMine) return <IconDisc as={House} tone="success" />;
@@ -31,6 +32,7 @@ export function GymRows({ gyms, onOpen }: { gyms: ListedGym[]; onOpen: (gymId: s
             subtitle={subtitleOf(gym)}
             leading={discOf(gym, gym.id === myGym?.id)}
             value={`${gym.approximate ? "≈ " : ""}${formatDistance(gym.distanceMeters)}`}
+            chevron={false}
             onPress={() => onOpen(gym.id)}
           />
         ))}

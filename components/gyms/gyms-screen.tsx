@@ -1,5 +1,5 @@
-import Building from "lucide-react-native/icons/building";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import Search from "lucide-react-native/icons/search";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { Row } from "@/components/ui/row";
@@ -48,8 +48,9 @@ export function GymsScreen() {
               onPress={() => void findMe()}
             />
             <Chip
-              label={progress.place.cityName ? "Another city" : "Search by city"}
-              icon={Building}
+              label={progress.place.cityName ?? "Search by city"}
+              selected={Boolean(progress.place.cityName)}
+              icon={Search}
               onPress={searchByCity}
             />
           </Row>

@@ -10,7 +10,7 @@ export const GYMS_PER_PAGE = 40;
 export const MAX_GYMS_LISTED = 400;
 export const MAX_SEARCH_LENGTH = 80;
 
-export const gymName = lineOfText(1, 120).refine(
+export const gymName = lineOfText(0, 120).refine(
   (name) => fold(name) !== "",
   "A name needs a letter or a digit.",
 );

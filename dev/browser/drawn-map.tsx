@@ -15,6 +15,7 @@ const PIN = "M0 0C-3-5-8-9-8-14a8 8 0 0 1 16 0C8-9 3-5 0 0Z";
 export function DrawnMap({
   center,
   radiusMeters,
+  outlinesArea,
   pins,
   scheme,
   onPinPress,
@@ -48,14 +49,15 @@ export function DrawnMap({
         strokeOpacity={0.06}
         strokeWidth={3}
       />
-      <circle
-        r={RADIUS}
-        fill={colors.info}
-        fillOpacity={0.06}
-        stroke={colors.info}
-        strokeOpacity={0.3}
-      />
-      <circle r={5} fill={colors.info} stroke="#fff" strokeWidth={2} />
+      {outlinesArea && (
+        <circle
+          r={RADIUS}
+          fill={colors.info}
+          fillOpacity={0.06}
+          stroke={colors.info}
+          strokeOpacity={0.3}
+        />
+      )}
       {pins.map((pin) => (
         <g
           key={pin.id}

@@ -2,8 +2,8 @@ import { MINUTE } from "@samebar/core/time/durations";
 import * as Location from "expo-location";
 import type { Locator } from "../location";
 
-/** Good enough to list the gyms around, and there at once, also in a basement. */
-const RECENT_FIX = { maxAge: 2 * MINUTE, requiredAccuracy: 500 };
+/** There at once, also in a basement, and close enough to place a new gym by. */
+const RECENT_FIX = { maxAge: 2 * MINUTE, requiredAccuracy: 100 };
 
 const isAllowed = async () => (await Location.getForegroundPermissionsAsync()).granted;
 

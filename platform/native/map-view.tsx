@@ -1,7 +1,7 @@
 import type { Position } from "@samebar/core/gyms/position";
 import Constants from "expo-constants";
 import { Platform, StyleSheet } from "react-native";
-import NativeMap, { Marker, type LatLng } from "react-native-maps";
+import NativeMap, { Circle, Marker, type LatLng } from "react-native-maps";
 import { PALETTES } from "@/constants/theme";
 import type { MapViewProps } from "../location";
 
@@ -13,7 +13,15 @@ export const canDrawMap =
 
 const coordinateOf = ({ lat, lon }: Position): LatLng => ({ latitude: lat, longitude: lon });
 
-export function MapView({ center, radiusMeters, pins, scheme, onPinPress, onPress }: MapViewProps) {
+export function MapView({
+  center,
+  radiusMeters,
+  outlinesArea,
+  pins,
+  scheme,
+  onPinPress,
+  onPress,
+}: MapViewProps) {
   const span = (2 * radiusMeters) / METERS_PER_DEGREE;
   return (
     <NativeMap
@@ -30,6 +38,14 @@ export function MapView({ center, radiusMeters, pins, scheme, onPinPress, onPres
           onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude });
       }}
     >
+      {outlinesArea && (
+        <Circle
+          center={coordinateOf(center)}
+          radius={radiusMeters}
+          strokeColor={PALETTES[scheme].info}
+          fillColor={`${PALETTES[scheme].info}14`}
+        />
+      )}
       {pins.map((pin) => (
         <Marker
           key={`${pin.id} ${pin.highlighted}`}

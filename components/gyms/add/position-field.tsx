@@ -49,18 +49,18 @@ export function PositionField({ area, value, onChange, error }: PositionFieldPro
           chosen && setShown({ center: chosen, radiusMeters: CLOSE_UP_METERS })
         }
       />
-      <GymMap
-        center={shown.center}
-        radiusMeters={shown.radiusMeters}
-        pins={chosen ? [{ ...chosen, id: "new", title: "New gym" }] : []}
-        onPress={(position) => onChange(formatPosition(position))}
-      />
       <Button
         label="I'm at the gym now"
         icon={LocateFixed}
         variant="secondary"
         loading={locating}
         onPress={takeMyPosition}
+      />
+      <GymMap
+        center={shown.center}
+        radiusMeters={shown.radiusMeters}
+        pins={chosen ? [{ ...chosen, id: "new", title: "New gym" }] : []}
+        onPress={(position) => onChange(formatPosition(position))}
       />
     </>
   );

@@ -23,7 +23,7 @@ test("import: a Strong export sets the weights of the first generated workout", 
   world,
   openPhone,
 }) => {
-  world.clock.set("2026-03-20T10:00:00Z");
+  world.clock.set("2027-06-20T10:00:00Z");
   const ada = await world.member("Ada", { unit: "lb" });
   const crewId = await world.crew(ada, await world.member("Ben"));
   const phone = await openPhone(ada, "/setup/lifts");
@@ -33,14 +33,22 @@ test("import: a Strong export sets the weights of the first generated workout", 
   await expect(group(phone, "What comes in")).toContainText(
     /2Workouts8Sets.*2 Mar 2026 to 5 Mar 2026/,
   );
-  await expect(button(phone, "Import 2 workouts")).toBeDisabled();
-  await phone.getByRole("radio", { name: "Pounds" }).click();
+  for (const name of ["Pounds", "Use them"]) {
+    const answer = phone.getByRole("radio", { name });
+    await expect(answer).toBeEnabled();
+    await expect(button(phone, "Answer to continue")).toBeDisabled();
+    await answer.click();
+  }
   await expect(phone.getByText("Rest timers and notes")).toBeVisible();
   await expect(phone.getByRole("switch", { name: "Barbell bench press" })).toBeChecked();
 
   await tap(phone, /^Squat \(Barbell\)/);
   await tap(phone, "Choose another exercise");
   await pickExercise(phone, "Barbell front squat");
+  await world.ctx.pool.query("alter table set_logs add constraint broken check (false)");
+  await tap(phone, "Import 2 workouts");
+  await tap(phone, "Try again");
+  await world.ctx.pool.query("alter table set_logs drop constraint broken");
   await tap(phone, "Import 2 workouts");
   await expect(group(phone, "Imported")).toContainText("8Sets");
   await tap(phone, "Done");

@@ -2,6 +2,8 @@ export interface PickedFile {
   name: string;
   bytes: number;
   text: () => Promise<string>;
+  /** Removes the app's own copy, if picking made one. */
+  discard?: () => void;
 }
 
 export interface OutgoingFile {

@@ -8,7 +8,7 @@ import { ReviewStep } from "./review/review-step";
 import { usePickedExport } from "./use-picked-export";
 
 export function ImportScreen() {
-  const { picked, pick, answer, discard } = usePickedExport();
+  const { picked, pick, answer, choose, discard } = usePickedExport();
   const [followedId, setFollowedId] = useState<string>();
   const { data: imports } = useRead(importsApi.list);
   const followed = imports?.find(({ id, status }) => id === followedId || status === "running");
@@ -26,6 +26,7 @@ export function ImportScreen() {
       picked={picked}
       pendingAnswers={answer.isPending ? answer.variables : undefined}
       onAnswer={(answers) => answer.mutate(answers, { onError: toast.error })}
+      onChoose={choose}
       onStarted={setFollowedId}
       onDiscard={discard}
     />

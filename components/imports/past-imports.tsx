@@ -17,7 +17,7 @@ export function PastImports() {
   const [undoing, setUndoing] = useState<HistoryImport | null>(null);
   return (
     <>
-      <Loaded query={list}>
+      <Loaded query={list} skeleton={null}>
         {(imports) =>
           imports.length > 0 && (
             <Card title="Your imports" icon={FileDown} className="gap-1 pb-1">

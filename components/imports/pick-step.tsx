@@ -10,6 +10,9 @@ import { Text } from "@/components/ui/text";
 import { errorMessage } from "@/lib/error-message";
 import { PastImports } from "./past-imports";
 
+const PURPOSE =
+  "Bring your workouts, records and 1RMs from your old app. You see what comes in before anything is saved.";
+
 const WAYS_TO_EXPORT = {
   Strong: "Profile › Settings › Export Strong Data",
   Hevy: "Profile › Settings › Export & Import Data",
@@ -26,8 +29,10 @@ interface PickStepProps {
 export function PickStep({ onPick, loading, error }: PickStepProps) {
   return (
     <Screen
+      // An error puts the page back at its top, where the notice is.
+      key={String(error)}
       title="Import history"
-      subtitle="Bring your workouts, records and 1RMs from your old app. You see what comes in before anything is saved."
+      subtitle={error ? undefined : PURPOSE}
       back="/settings"
       footer={
         <Button label="Choose a file" icon={FileUp} size="lg" loading={loading} onPress={onPick} />

@@ -1,3 +1,4 @@
+import type { Exercise } from "@samebar/core/catalogue/exercise";
 import { Refusal } from "@samebar/core/contract/refusal";
 import { NOT_UTF8 } from "@samebar/core/csv/not-utf8";
 import { importsApi, type Answers, type Preview } from "@samebar/core/imports/contract";
@@ -6,12 +7,29 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useAccount } from "@/data/provider";
 import { useServices } from "@/hooks/use-services";
+import type { PickedFile } from "@/platform/files";
+
+/** What the member has changed in a preview. */
+export interface Choices {
+  /** By the file's names. Null is an exercise of their own. */
+  matches: Map<string, Exercise | null>;
+  /** Switched on or off, by the exercise's name. */
+  oneRepMaxes: Map<string, boolean>;
+  oldLifts?: "use" | "skip";
+}
 
 export interface PickedExport {
   fileName: string;
   text: string;
   answers: Answers;
   preview: Preview;
+  /** Kept with the file, so that they outlast an import that fails. */
+  choices: Choices;
+}
+
+async function textOf(file: PickedFile): Promise<string> {
+  if (file.bytes > MAX_FILE_BYTES) throw new Refusal("too_large", TOO_LARGE);
+  return file.text().catch(() => Promise.reject(new Refusal("invalid", NOT_UTF8)));
 }
 
 /** The file that the member has picked, with the server's preview of it under their answers. */
@@ -27,9 +45,10 @@ export function usePickedExport() {
     async mutationFn() {
       const file = await files.pick();
       if (!file) return;
-      if (file.bytes > MAX_FILE_BYTES) throw new Refusal("too_large", TOO_LARGE);
-      const text = await file.text().catch(() => Promise.reject(new Refusal("invalid", NOT_UTF8)));
-      setPicked({ fileName: file.name, text, answers: {}, preview: await previewOf(text, {}) });
+      const text = await textOf(file).finally(file.discard);
+      const preview = await previewOf(text, {});
+      const choices: Choices = { matches: new Map(), oneRepMaxes: new Map() };
+      setPicked({ fileName: file.name, text, answers: {}, preview, choices });
     },
   });
 
@@ -37,9 +56,14 @@ export function usePickedExport() {
     async mutationFn(answers: Answers) {
       if (!picked) return;
       const preview = await previewOf(picked.text, answers);
-      setPicked((current) => (current === picked ? { ...picked, answers, preview } : current));
+      setPicked((current) =>
+        current?.text === picked.text ? { ...current, answers, preview } : current,
+      );
     },
   });
 
-  return { picked, pick, answer, discard: () => setPicked(null) };
+  const choose = (change: Partial<Choices>) =>
+    setPicked((current) => current && { ...current, choices: { ...current.choices, ...change } });
+
+  return { picked, pick, answer, choose, discard: () => setPicked(null) };
 }

@@ -8,7 +8,7 @@ import { storedKg } from "./assistance";
 import type { Match } from "./contract";
 import { targetKey } from "./identity";
 
-const STALE_AFTER = 365 * DAY;
+const OUTDATED_AFTER = 365 * DAY;
 
 /** A 1RM that an import offers, with the set behind it. */
 export interface Proposal extends Best {
@@ -17,7 +17,6 @@ export interface Proposal extends Best {
   exercise: Pick<Exercise, "name" | "loading">;
   /** The 1RM that the member has now. */
   replacesKg: number | null;
-  isStale: boolean;
 }
 
 interface Member {
@@ -25,7 +24,7 @@ interface Member {
   oneRepMaxKg: (exerciseId: string) => number | undefined;
 }
 
-function estimatesOf(match: Match, { bodyweightKg, oneRepMaxKg }: Member, now: number): Proposal[] {
+function estimatesOf(match: Match, { bodyweightKg, oneRepMaxKg }: Member): Proposal[] {
   const { name, recent } = match;
   const exercise = match.exercise ?? match.own;
   const replacesKg = (match.exercise && oneRepMaxKg(match.exercise.id)) ?? null;
@@ -33,28 +32,22 @@ function estimatesOf(match: Match, { bodyweightKg, oneRepMaxKg }: Member, now: n
     const actualKg = storedKg(weightKg, name, exercise);
     const valueKg = estimateKg(loadKg(actualKg, exercise.loading, bodyweightKg), reps);
     if (valueKg === null) return [];
-    return {
-      name,
-      exercise,
-      valueKg,
-      actualKg,
-      reps,
-      at,
-      replacesKg,
-      isStale: now - at > STALE_AFTER,
-    };
+    return { name, exercise, valueKg, actualKg, reps, at, replacesKg };
   });
 }
 
 /** For each exercise, the best estimate among its recent sets. */
-export function proposeOneRepMaxes(matches: Match[], member: Member, now: number): Proposal[] {
+export function proposeOneRepMaxes(matches: Match[], member: Member): Proposal[] {
   return [...groupedBy(matches, targetKey).values()].flatMap((sameExercise) => {
-    const estimates = sameExercise.flatMap((match) => estimatesOf(match, member, now));
+    const estimates = sameExercise.flatMap((match) => estimatesOf(match, member));
     const [best] = estimates.sort((a, b) => b.valueKg - a.valueKg);
     return best && best.valueKg !== best.replacesKg ? [best] : [];
   });
 }
 
-/** One that would replace a 1RM, or that comes from long ago, waits for the member to choose it. */
-export const isTakenUnasked = ({ replacesKg, isStale }: Proposal) =>
-  replacesKg === null && !isStale;
+/** One that would replace a 1RM waits for the member to choose it. */
+export const isTakenUnasked = ({ replacesKg }: Proposal) => replacesKg === null;
+
+/** Whether even the latest is so old that the member may have lost that strength. */
+export const areOutdated = (proposals: Proposal[], now: number) =>
+  proposals.length > 0 && proposals.every(({ at }) => now - at > OUTDATED_AFTER);

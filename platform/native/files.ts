@@ -13,7 +13,12 @@ export const files: Files = {
     const picked = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
     if (!picked) return null;
     const file = new File(picked.uri);
-    return { name: picked.name, bytes: file.size, text: () => file.text() };
+    return {
+      name: picked.name,
+      bytes: file.size,
+      text: () => file.text(),
+      discard: () => file.delete(),
+    };
   },
   async share({ name, mimeType, write }) {
     const file = new File(outbox(), name);

@@ -5,7 +5,7 @@ import { exportApi } from "@samebar/core/export/contract";
 import { historyApi } from "@samebar/core/history/contract";
 import { importsApi } from "@samebar/core/imports/contract";
 import { MAX_FILE_BYTES } from "@samebar/core/imports/limits";
-import { isTakenUnasked, proposeOneRepMaxes } from "@samebar/core/imports/proposals";
+import { areOutdated, isTakenUnasked, proposeOneRepMaxes } from "@samebar/core/imports/proposals";
 import { recordsApi } from "@samebar/core/records/contract";
 import { sessionEvents } from "@samebar/core/session/events";
 import { DAY, MINUTE } from "@samebar/core/time/durations";
@@ -67,15 +67,16 @@ test("a preview stores nothing, and proposes 1RMs from recent working sets", asy
   };
   expect(shown).toMatchObject({ app: "Strong", workouts: 2, sets: 6, knownSets: 0, period });
   const member = { bodyweightKg: 80, oneRepMaxKg: (id) => (id === BENCH ? 110 : undefined) };
-  const proposals = proposeOneRepMaxes(shown.matches, member, period.to + DAY);
+  const proposals = proposeOneRepMaxes(shown.matches, member);
   expect(proposals).toMatchObject([
     { name: "Bench Press (Barbell)", valueKg: 105, replacesKg: 110 },
     { name: "Pull Up (Assisted)", valueKg: 72, replacesKg: null },
   ]);
   expect(proposals.map(isTakenUnasked)).toEqual([false, true]);
-  expect(
-    proposeOneRepMaxes(shown.matches, member, period.to + 400 * DAY).some(isTakenUnasked),
-  ).toBe(false);
+  expect([300, 400].map((days) => areOutdated(proposals, period.to + days * DAY))).toEqual([
+    false,
+    true,
+  ]);
 });
 
 test("imported workouts are history that can be opened, corrected and repeated, and touch nothing of a crew or plan", async () => {
@@ -193,10 +194,34 @@ test("a later export adds new workouts and the rest of an old one, and each impo
   expect(await preview(ada, { text: later })).toMatchObject({ sets: 6, knownSets: 2 });
 });
 
+test("an exercise that two imports share goes with the last of them", async () => {
+  const ada = await world.member("Ada");
+  const first = await importHistory(world, ada, { text });
+  const second = await importHistory(world, ada, {
+    text: strongExport([[FRIDAY, "Frog Hop", 0, 60]]),
+  });
+
+  await undo(ada, first);
+  expect(await ada.api(exercisesApi.listOwn)).toMatchObject([{ name: "Frog Hop" }]);
+  await undo(ada, second);
+  expect(await ada.api(exercisesApi.listOwn)).toEqual([]);
+});
+
 test("the same file sent twice at once comes in once", async () => {
   const ada = await world.member("Ada");
   await Promise.allSettled([1, 2].map(() => importHistory(world, ada, { text })));
   expect((await weightsOf(ada)).flat()).toHaveLength(6);
+});
+
+test("a member who sends many files at once keeps nobody else from importing", async () => {
+  const [ada, ben] = [await world.member("Ada"), await world.member("Ben")];
+  await world.db.transaction(async (tx) => {
+    await tx.execute(sql`lock table own_exercises`);
+    const hers = [1, 2, 3].map(() => preview(ada).catch((thrown) => thrown));
+    expect(await Promise.race(hers)).toMatchObject({ code: "conflict" });
+    expect(await ben.api(importsApi.start, { body: SMALL_EXPORT })).toHaveProperty("id");
+  });
+  await world.finishPendingWork();
 });
 
 test("Samebar's own export adds nothing to its account, and the same sets to another", async () => {

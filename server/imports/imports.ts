@@ -17,9 +17,10 @@ import { violatesUnique } from "../db/errors";
 import { imports, ONE_RUNNING_IMPORT } from "../db/tables/imports";
 import { requireUsableExercise } from "../exercises/lookup";
 import type { RateLimit } from "../rate-limiter";
+import { gentlePace } from "./pace";
 import { planImport } from "./plan";
 import { runImport, type Run } from "./run";
-import { gentlePace, takeTurn } from "./turns";
+import { takeTurn } from "./turns";
 
 const PREVIEWS: RateLimit = { name: "import-previews", times: 100, perMs: HOUR, of: "files" };
 const IMPORTS: RateLimit = { name: "imports", times: 50, perMs: DAY, of: "imports" };
@@ -38,7 +39,7 @@ export async function previewImport(
   upload: Upload,
 ): Promise<Preview> {
   await ctx.limiter.spend(PREVIEWS, userId);
-  const endTurn = takeTurn(ctx);
+  const endTurn = takeTurn(ctx, userId);
   try {
     const log = await readUpload(upload);
     const { additions, ...plan } = await planImport(ctx.db, { userId, log }, ctx.clock.now());
@@ -73,10 +74,10 @@ async function acceptOrder(ctx: Context, userId: string, order: ImportOrder): Pr
 /** Answers once the file is read. Storing it goes on without the phone. */
 export async function startImport(ctx: Context, userId: string, order: ImportOrder) {
   await ctx.limiter.spend(IMPORTS, userId);
-  const endTurn = takeTurn(ctx);
+  const endTurn = takeTurn(ctx, userId);
   try {
     const run = await acceptOrder(ctx, userId, order);
-    ctx.background.run("importing history", () => runImport(ctx, run).finally(endTurn));
+    ctx.background.run("importing history", () => runImport(ctx, run, endTurn));
     return { id: run.importId };
   } catch (thrown) {
     endTurn();

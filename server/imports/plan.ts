@@ -10,7 +10,7 @@ import { importedWorkouts, imports } from "../db/tables/imports";
 import { sessionMembers, sessions } from "../db/tables/session";
 import { lookUpExercises } from "../exercises/lookup";
 import { listOwnExercises } from "../exercises/own-exercises";
-import { gentlePace } from "./turns";
+import { gentlePace } from "./pace";
 
 function instantIn(timeZone: string, wallClock: number): number {
   const shown = new Date(wallClock);

@@ -11,10 +11,10 @@ import { oneRepMaxesOf } from "../records/one-rep-maxes";
 import { rebuildMember } from "../records/rebuild";
 import { lockMember } from "../records/standings";
 import { refreshInSessions } from "../session/crew-changes";
+import { GENTLE_STRIDE } from "./pace";
 import { planImport } from "./plan";
 import { storeExercises } from "./store-exercises";
 import { storeWorkouts } from "./store-workouts";
-import { GENTLE_STRIDE } from "./turns";
 
 export interface Run extends Decisions {
   importId: string;
@@ -84,7 +84,7 @@ async function store(ctx: Context, tx: Db, run: Run): Promise<void> {
 }
 
 /** Stores all of an import or none of it. */
-export async function runImport(ctx: Context, run: Run): Promise<void> {
+export async function runImport(ctx: Context, run: Run, endTurn: () => void): Promise<void> {
   try {
     await ctx.db.transaction((tx) => store(ctx, tx, run));
   } catch (thrown) {
@@ -92,6 +92,7 @@ export async function runImport(ctx: Context, run: Run): Promise<void> {
     await ctx.db.update(imports).set({ status: "failed" }).where(unfinished);
     throw thrown;
   } finally {
+    endTurn();
     ctx.realtime.refresh([run.userId], [...IMPORT_TOPICS]);
   }
   await refreshInSessions(ctx, run.userId);

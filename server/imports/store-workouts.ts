@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Exercise } from "@samebar/core/catalogue/exercise";
 import { setMark, type Addition } from "@samebar/core/imports/additions";
-import { layOut } from "@samebar/core/imports/lay-out";
+import { asWorkout } from "@samebar/core/imports/as-workout";
 import { eq } from "drizzle-orm";
 import { readMe } from "../account/me";
 import { onlyRow, type Db } from "../db/database";
@@ -10,7 +10,7 @@ import { importedWorkouts } from "../db/tables/imports";
 import { sessionMembers, sessions, setLogs } from "../db/tables/session";
 import { workoutItems, workouts } from "../db/tables/workouts";
 import { listWeighIns } from "../records/weigh-ins";
-import { gentlePace } from "./turns";
+import { gentlePace } from "./pace";
 
 const SETS_PER_BATCH = 100;
 
@@ -30,12 +30,12 @@ interface Place extends Destination {
 function rowsOf(addition: Addition, place: Place) {
   const { importId, userId, sessionId, workoutId } = place;
   const { key, title, startedAt, durationMs, unfinished, continues } = addition;
-  const { items: laidOut, ...workout } = layOut(addition, (name) => {
+  const { items: planned, ...workout } = asWorkout(addition, (name) => {
     const exercise = place.exercises.get(name);
     if (!exercise) throw new Error("A set's name was never matched");
     return exercise;
   });
-  const items = laidOut.map((item) => ({ ...item, id: randomUUID() }));
+  const items = planned.map((item) => ({ ...item, id: randomUUID() }));
   const status = unfinished ? ("abandoned" as const) : ("ended" as const);
   const endedAt = startedAt + durationMs;
   return {
@@ -126,16 +126,16 @@ export async function* storeWorkouts(tx: Db, destination: Destination, additions
   const weighIns = await listWeighIns(tx, destination.userId);
   const pace = gentlePace();
   const batch: ReturnType<typeof rowsOf>[] = [];
-  let [laidOut, stored] = [0, 0];
+  let [batched, stored] = [0, 0];
   for (const addition of additions) {
     const weighIn = weighIns.findLast(({ at }) => at <= addition.startedAt) ?? weighIns[0];
     const bodyweightKg = weighIn?.valueKg ?? me.bodyweightKg;
     batch.push(rowsOf(addition, { ...destination, ...(await idsFor(tx, addition)), bodyweightKg }));
-    laidOut += addition.sets.length;
+    batched += addition.sets.length;
     await pace();
-    if (laidOut - stored < SETS_PER_BATCH && addition !== additions.at(-1)) continue;
+    if (batched - stored < SETS_PER_BATCH && addition !== additions.at(-1)) continue;
     await insertBatch(tx, batch.splice(0));
-    stored = laidOut;
+    stored = batched;
     yield stored;
   }
 }

@@ -12,12 +12,13 @@ import { rebuildMember } from "../records/rebuild";
 import { lockMember } from "../records/standings";
 import { refreshInSessions } from "../session/crew-changes";
 import { listImports, stillRunning } from "./imports";
-import { GENTLE_STRIDE, takeTurn } from "./turns";
+import { GENTLE_STRIDE } from "./pace";
+import { takeTurn } from "./turns";
 
 const SESSIONS_PER_STEP = 100;
 
 /** A session that another import has added to becomes that one's, and stays. */
-async function handOverShared(tx: Db, importId: string): Promise<void> {
+async function handOverSessions(tx: Db, importId: string): Promise<void> {
   const { sessionId } = importedWorkouts;
   const touched = tx
     .select({ sessionId })
@@ -37,7 +38,7 @@ async function handOverShared(tx: Db, importId: string): Promise<void> {
 }
 
 async function removeWorkouts(tx: Db, importId: string): Promise<void> {
-  await handOverShared(tx, importId);
+  await handOverSessions(tx, importId);
   const { sessionId, itemIds } = importedWorkouts;
   const parts = await tx
     .select({ sessionId, itemIds, workoutId: sessions.workoutId, heldBy: sessions.importId })
@@ -76,6 +77,14 @@ async function archiveUnused(tx: Db, userId: string, exerciseIds: string[]): Pro
     .where(and(inArray(ownExercises.id, exerciseIds), unusedIn(setLogs), unusedIn(lifts)));
 }
 
+/** Those that another import's sets still use are then tried again when that one is undone. */
+async function handOverExercises(tx: Db, userId: string, exerciseIds: string[]): Promise<void> {
+  const heir = (await listImports(tx, userId)).find(({ status }) => status === "done");
+  if (!heir) return;
+  const createdExerciseIds = sql`${imports.createdExerciseIds} || ${JSON.stringify(exerciseIds)}::jsonb`;
+  await tx.update(imports).set({ createdExerciseIds }).where(eq(imports.id, heir.id));
+}
+
 async function remove(tx: Db, userId: string, importId: string): Promise<void> {
   await lockMember(tx, userId);
   await removeWorkouts(tx, importId);
@@ -84,6 +93,7 @@ async function remove(tx: Db, userId: string, importId: string): Promise<void> {
   await tx.delete(oneRepMaxEntries).where(inArray(oneRepMaxEntries.id, removed.oneRepMaxEntryIds));
   await rebuildMember(tx, userId, GENTLE_STRIDE);
   await archiveUnused(tx, userId, removed.createdExerciseIds);
+  await handOverExercises(tx, userId, removed.createdExerciseIds);
 }
 
 export async function undoImport(ctx: Context, userId: string, importId: string): Promise<void> {
@@ -92,7 +102,7 @@ export async function undoImport(ctx: Context, userId: string, importId: string)
     throw new Refusal("not_found", "That is not one of your imports.");
   }
   if (mine.some(({ status }) => status === "running")) throw stillRunning();
-  const endTurn = takeTurn(ctx);
+  const endTurn = takeTurn(ctx, userId);
   await ctx.db.transaction((tx) => remove(tx, userId, importId)).finally(endTurn);
   ctx.realtime.refresh([userId], [...IMPORT_TOPICS]);
   await refreshInSessions(ctx, userId);

@@ -38,9 +38,14 @@ export function MatchSheet({
         onClose={onClose}
         footer={
           <>
-            <Button label="Choose another exercise" onPress={() => setPicking(true)} />
+            <Button label="That's right" onPress={onClose} />
+            <Button
+              label="Choose another exercise"
+              variant="secondary"
+              onPress={() => setPicking(true)}
+            />
             {exercise && (
-              <Button label="Keep it as my own exercise" variant="secondary" onPress={keepAsOwn} />
+              <Button label="Keep it as my own exercise" variant="link" onPress={keepAsOwn} />
             )}
           </>
         }

@@ -1,9 +1,7 @@
 import type { Proposal } from "@samebar/core/imports/proposals";
 import { formatEstimate, formatSet } from "@samebar/core/weights/format";
 import Gauge from "lucide-react-native/icons/gauge";
-import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { Notice } from "@/components/ui/notice";
 import { SwitchRow } from "@/components/ui/switch-row";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
@@ -16,38 +14,23 @@ const NO_BREAK_SPACE = "\u00A0";
 interface ProposalsCardProps {
   proposals: Proposal[];
   isTaken: (proposal: Proposal) => boolean;
-  onTake: (proposals: Proposal[], on: boolean) => void;
+  onTake: (proposal: Proposal, on: boolean) => void;
 }
 
 export function ProposalsCard({ proposals, isTaken, onTake }: ProposalsCardProps) {
   if (proposals.length === 0) return null;
-  const stale = proposals.filter(({ isStale, replacesKg }) => isStale && replacesKg === null);
   return (
     <Card title="Your 1RMs" icon={Gauge} className="gap-2 pb-1">
       <Text tone="muted">
         From the last three months of this file. They set your weights in a crew workout.
       </Text>
-      {!stale.every(isTaken) && (
-        <Notice
-          message="Those from over a year ago are off, since your strength may have changed."
-          action={
-            <Button
-              label="Use them anyway"
-              variant="secondary"
-              size="sm"
-              className="bg-card"
-              onPress={() => onTake(stale, true)}
-            />
-          }
-        />
-      )}
       <ShortList items={proposals} of="1RMs">
         {(proposal) => (
           <ProposalRow
             key={proposal.name}
             proposal={proposal}
             value={isTaken(proposal)}
-            onChange={(on) => onTake([proposal], on)}
+            onChange={(on) => onTake(proposal, on)}
           />
         )}
       </ShortList>
@@ -67,7 +50,12 @@ function ProposalRow({ proposal, ...toggle }: ProposalRowProps) {
   const basis = joinFacts(formatSet(proposal, unit, exercise.loading), formatDate(at));
   const replaces = replacesKg === null ? "" : `\nReplaces your ${formatEstimate(replacesKg, unit)}`;
   const value = formatEstimate(valueKg, unit).replace(" ", NO_BREAK_SPACE);
+  const withBodyweight = exercise.loading === "bodyweight" ? ", bodyweight included" : "";
   return (
-    <SwitchRow {...toggle} title={joinFacts(exercise.name, value)} subtitle={basis + replaces} />
+    <SwitchRow
+      {...toggle}
+      title={`${exercise.name}: ${value}${withBodyweight}`}
+      subtitle={basis + replaces}
+    />
   );
 }

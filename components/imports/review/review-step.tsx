@@ -7,9 +7,10 @@ import { Screen } from "@/components/ui/screen";
 import { toast } from "@/components/ui/toast";
 import { useAction } from "@/data/requests";
 import { useAndroidBack } from "@/hooks/use-android-back";
-import type { PickedExport } from "../use-picked-export";
+import type { Choices, PickedExport } from "../use-picked-export";
 import { LeftOutCard } from "./left-out-card";
 import { MatchesCard } from "./matches-card";
+import { OldLiftsCard } from "./old-lifts-card";
 import { ProposalsCard } from "./proposals-card";
 import { QuestionsCard } from "./questions-card";
 import { SummaryCard } from "./summary-card";
@@ -20,6 +21,7 @@ interface ReviewStepProps {
   /** Given, and waiting for their preview. */
   pendingAnswers?: Answers;
   onAnswer: (answers: Answers) => void;
+  onChoose: (choices: Partial<Choices>) => void;
   onStarted: (importId: string) => void;
   onDiscard: () => void;
 }
@@ -28,11 +30,15 @@ export function ReviewStep({
   picked,
   pendingAnswers,
   onAnswer,
+  onChoose,
   onStarted,
   onDiscard,
 }: ReviewStepProps) {
-  const { fileName, text, answers, preview } = picked;
-  const { decisions, matches, changeMatch, proposals, isTaken, take } = useDecisions(preview);
+  const { fileName, text, answers, preview, choices } = picked;
+  const { decisions, matches, changeMatch, proposals, hasOldLifts, isTaken, take } = useDecisions(
+    picked,
+    onChoose,
+  );
   const start = useAction(importsApi.start, {
     onSuccess: ({ id }) => onStarted(id),
     onError: toast.error,
@@ -45,13 +51,14 @@ export function ReviewStep({
   // The unit can't make a set new, but the other reading of a date can.
   const addsNothing = preview.sets === 0 && !open.includes("dateOrder");
   const questions = addsNothing ? { dateOrder: preview.questions.dateOrder } : preview.questions;
+  const isUndecided = open.length > 0 || (hasOldLifts && !choices.oldLifts);
   const footer = addsNothing ? (
     <Button label="Choose another file" size="lg" onPress={onDiscard} />
   ) : (
     <Button
-      label={`Import ${countOf(preview.workouts, "workout")}`}
+      label={isUndecided ? "Answer to continue" : `Import ${countOf(preview.workouts, "workout")}`}
       size="lg"
-      disabled={open.length > 0}
+      disabled={isUndecided}
       loading={start.isPending || pendingAnswers !== undefined}
       onPress={() => start.mutate({ body: { fileName, text, ...answers, ...decisions } })}
     />
@@ -68,6 +75,12 @@ export function ReviewStep({
       />
       {(open.length === 0 || addsNothing) && (
         <>
+          {hasOldLifts && (
+            <OldLiftsCard
+              answer={choices.oldLifts}
+              onAnswer={(oldLifts) => onChoose({ oldLifts })}
+            />
+          )}
           <LeftOutCard leftOut={preview.leftOut} />
           <ProposalsCard proposals={proposals} isTaken={isTaken} onTake={take} />
           <MatchesCard suggested={preview.matches} matches={matches} onChange={changeMatch} />

@@ -60,7 +60,7 @@ function splitOf(lifted: Exercise[]): Split {
 }
 
 /** A file's workout in Samebar's terms: an item for each exercise, with numbered and timed sets. */
-export function layOut(addition: Addition, exerciseOf: (name: string) => Exercise) {
+export function asWorkout(addition: Addition, exerciseOf: (name: string) => Exercise) {
   const sets = timedSets(addition, exerciseOf);
   const lifted = sets.map(({ exercise }) => exercise);
   const byItem = groupedBy(sets, ({ item, exercise }) => item ?? exercise.id);

@@ -12,6 +12,7 @@ const world = useWorld({ LOG_LEVEL: "debug" });
 const AWKWARD_SPOTS = [
   [56.15, 10.2],
   [0, 0],
+  [0.1, 180],
   [-16.8, 180],
   [65, -179.99],
   [78.22, 15.6],

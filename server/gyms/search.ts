@@ -34,7 +34,7 @@ const nearestOfAll = nearestAmong(
   sql`${inBox} and point(lon, lat) <@ circle(${center}, coalesce(
     (select point(lon, lat) <-> ${center} from gyms where ${inBox} order by 1 offset ${pageSize} limit 1)
       / nullif(least(cosd(${south}), cosd(${north})), 0),
-    360))`,
+    'infinity'))`,
 );
 
 // A rare name fills no page, so every name in the area is tried, in an index that holds them.

@@ -15,6 +15,7 @@ import { Screen } from "@/components/ui/screen";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import { useFormAction } from "@/components/ui/use-form-action";
+import { useAuth } from "@/data/provider";
 import { CrewBars } from "./crew-bars";
 
 interface AddressStepProps {
@@ -22,8 +23,18 @@ interface AddressStepProps {
   onSent: (email: string) => void;
 }
 
-export function AddressStep({ email, onSent }: AddressStepProps) {
+function useWelcome(): string {
+  const { tokenRefused } = useAuth();
   const isInvited = useOpenedLink()?.startsWith("/join/");
+  if (tokenRefused)
+    return "You were signed out. Sign in again: any sets saved on this phone are still here.";
+  return isInvited
+    ? "You're invited to a crew. Sign in or sign up with your e-mail address to join it."
+    : "One workout for your crew, loaded for each of you and tracked live.";
+}
+
+export function AddressStep({ email, onSent }: AddressStepProps) {
+  const welcome = useWelcome();
   const form = useForm({
     resolver: zodResolver(authApi.requestCode.body),
     defaultValues: { email },
@@ -73,9 +84,7 @@ export function AddressStep({ email, onSent }: AddressStepProps) {
             <Text tone="accent">Your weight.</Text>
           </Text>
           <Text tone="muted" className="text-center">
-            {isInvited
-              ? "You're invited to a crew. Sign in or sign up with your e-mail address to join it."
-              : "One workout for your crew, loaded for each of you and tracked live."}
+            {welcome}
           </Text>
         </View>
       </View>

@@ -20,7 +20,7 @@ export function InviteLinkScreen() {
   const joined = invite.data?.isMember ? invite.data : join.data;
   if (joined) return <Redirect href={`/crews/${joined.crewId}`} />;
 
-  if (isRefusal(invite.error, "invalid", "not_found", "expired")) {
+  if (isRefusal(invite.error, "invalid", "not_found", "expired", "conflict")) {
     return (
       <Screen title="Crew invite">
         <EmptyState

@@ -23,7 +23,7 @@ export function lineOfText(min: number, max: number) {
   return z
     .string()
     .overwrite((text) => text.replace(/\s+/g, " ").trim())
-    .min(min, limit)
+    .min(min, min === 1 ? "Fill this in." : limit)
     .max(max, limit)
     .refine(storable, UNSTORABLE);
 }

@@ -38,7 +38,7 @@ test("a change touches only what it names, and never the address", async () => {
 });
 
 test.each([
-  ["name", " ", "Use 1–30 characters."],
+  ["name", " ", "Fill this in."],
   ["name", "x".repeat(31), "Use 1–30 characters."],
   ["bodyweightKg", 29.9, "Enter 30–300 kg."],
   ["bodyweightKg", 300.1, "Enter 30–300 kg."],

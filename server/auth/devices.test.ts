@@ -44,6 +44,19 @@ test("signing out everywhere closes the member's sockets on every server, and no
   await otherServer.stop();
 });
 
+test("a sign-out in the middle of a handshake still closes that socket", async () => {
+  const server = await world.addServer();
+  const ada = await world.member("Ada");
+  server.ctx.realtime.io.use((_socket, next) =>
+    signOutDevices(server.ctx, eq(devices.userId, ada.id)).then(() => next()),
+  );
+
+  const { connected } = await ada.connect(server.url);
+
+  await expect.poll(connected.getState).toBe(false);
+  await server.stop();
+});
+
 test("a fifty-first device signs out the one that was unused longest", async () => {
   const oldest = await world.member("Ada");
   world.clock.advance(1);

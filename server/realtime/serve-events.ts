@@ -72,6 +72,10 @@ export function serveEvents(ctx: Context, handlers: EventHandler[]) {
   ctx.realtime.io.on("connection", (socket) => {
     const { userId, deviceId } = socket.data as Caller;
     void socket.join([userRoom(userId), deviceRoom(deviceId)]);
+    // A sign-out may have passed while the socket was in no room.
+    answering.run("checking a token again", () =>
+      identify(ctx, tokenOf(socket)).catch(() => socket.conn.close()),
+    );
     socket.onAny((name: string, ...args: unknown[]) => {
       const acknowledge =
         typeof args.at(-1) === "function"

@@ -23,7 +23,9 @@ function describeRecord({ kind, valueKg }: PersonalRecord, unit: Unit): string {
 
 /** The one announcement that a set gets, however many kinds it beats. */
 export function recordMessage({ set, records }: RecordSet<Effort>, exercise: Exercise, unit: Unit) {
-  const beaten = records.map((record) => describeRecord(record, unit)).join(", ");
+  // A single's estimate and volume would only repeat its weight.
+  const told = set.reps === 1 ? records.slice(0, 1) : records;
+  const beaten = told.map((record) => describeRecord(record, unit)).join(", ");
   return {
     title: "New PR",
     body: `${exercise.name} ${formatSet(set, unit, exercise.loading)}: ${beaten}.`,

@@ -30,10 +30,11 @@ const standing = (entries: Entry[], sets: LedgerSet[]) => workOutStanding(entrie
 
 describe("records", () => {
   test("an entered 1RM is the best to beat, and one set gets one message", () => {
-    const { recordSets } = workOutStanding([entered(100)], daily([75, 4], [105, 3]));
+    const { recordSets } = workOutStanding([entered(100)], daily([75, 4], [105, 3], [120, 1]));
     const squat = catalogueExercise("barbell-back-squat");
     expect(recordSets.map((found) => recordMessage(found, squat, "kg").body)).toEqual([
       "Barbell back squat 105 kg × 3: your heaviest yet, estimated 1RM 115.5 kg, set volume 315 kg.",
+      "Barbell back squat 120 kg × 1: your heaviest yet.",
     ]);
   });
 

@@ -43,8 +43,9 @@ test("loss: killed offline, the app reopens in the session and can finish it", a
   world,
   openPhone,
 }) => {
-  const { session, ana, path } = await startPair(world, [BENCH]);
-  const phone = await openPhone(ana, path);
+  const { session, ana } = await startPair(world, [BENCH]);
+  const phone = await openPhone(ana);
+  await button(phone, "Back to session").click();
   await expect(mySet(phone)).toBeVisible();
   await phone.goOffline();
   await logSet(phone);
@@ -58,6 +59,9 @@ test("loss: killed offline, the app reopens in the session and can finish it", a
   await button(phone, "Finish").click();
   await button(phone, "End for everyone").click();
   await expect(phone.getByRole("heading", { name: "Session complete" })).toBeVisible();
+  await button(phone, "Done").click();
+  await expect(phone.getByRole("heading", { name: "Hey, Ana" })).toBeVisible();
+  await expect(phone.getByText("Live now")).toBeHidden();
 
   await phone.goOnline();
   await expect.poll(() => session.state()).toMatchObject({ status: "ended", sets: [{}, {}, {}] });

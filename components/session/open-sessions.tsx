@@ -1,5 +1,4 @@
-import { sessionsApi, type OpenSession } from "@samebar/core/session/contract";
-import { isPresent } from "@samebar/core/session/state";
+import type { OpenSession } from "@samebar/core/session/contract";
 import { router } from "expo-router";
 import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
@@ -8,39 +7,18 @@ import { Card } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { useAccount } from "@/data/provider";
-import { useRead } from "@/data/requests";
-import { useMySessionId, useSession } from "@/data/session/hooks";
+import { useMySessionId } from "@/data/session/hooks";
+import { useOpenSessions } from "@/data/session/open-sessions";
 import { listNames } from "./labels";
 import { RefusedSets } from "./refused-sets";
 import { useJoin } from "./use-join";
 
 const MOST_FACES = 4;
 
-type Glance = Pick<OpenSession, "id" | "title" | "present" | "myPresence"> & {
-  status: string;
-  crewName: string | null;
-};
-
-/** The lobbies and live sessions of my crews, or of one. Mine is there offline too. */
+/** The lobbies and live sessions of my crews, or of one. */
 export function OpenSessions({ crewId }: { crewId?: string }) {
-  const { data: listed = [] } = useRead(sessionsApi.listOpen);
-  const mine = useSession(
-    useMySessionId() ?? "",
-    ({ state: { id, crewId, crewName, title, status, members } }) => ({
-      id,
-      crewId,
-      crewName,
-      title,
-      status,
-      members,
-    }),
-  );
-  const sessions = [
-    ...(mine
-      ? [{ ...mine, present: mine.members.filter(isPresent), myPresence: "present" as const }]
-      : []),
-    ...listed.filter(({ id }) => id !== mine?.id),
-  ];
+  const sessions = useOpenSessions();
+  const mine = useMySessionId();
 
   return (
     <>
@@ -54,7 +32,7 @@ export function OpenSessions({ crewId }: { crewId?: string }) {
   );
 }
 
-function OpenSessionCard({ session }: { session: Glance }) {
+function OpenSessionCard({ session }: { session: OpenSession }) {
   const { id, title, crewName, status, present, myPresence } = session;
   const { userId: myId } = useAccount();
   const others = present.filter(({ userId }) => userId !== myId);
@@ -70,7 +48,7 @@ function OpenSessionCard({ session }: { session: Glance }) {
           <View className="h-2 w-2 rounded-full bg-accent" />
           <Text variant="overline" tone="accent" className="flex-1">
             {status === "live" ? "Live now" : "Lobby open"}
-            {crewName ? <Text tone="muted">{` · ${crewName}`}</Text> : null}
+            <Text tone="muted">{` · ${crewName}`}</Text>
           </Text>
         </Row>
         <Text level={2} variant="heading">

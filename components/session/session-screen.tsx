@@ -1,3 +1,4 @@
+import { isRefusal } from "@samebar/core/contract/refusal";
 import { findMember, isOpen } from "@samebar/core/session/state";
 import { Redirect, router } from "expo-router";
 import CalendarX from "lucide-react-native/icons/calendar-x";
@@ -19,7 +20,12 @@ const STAGES = {
   lobby: <LobbyScreen />,
   live: <LiveScreen />,
   left: <LeftScreen />,
-  calledOff: <CalledOffScreen />,
+  calledOff: (
+    <GoneScreen
+      title="This session was called off"
+      message="Anyone in the crew can start another."
+    />
+  ),
   summary: <ToSummary />,
 };
 
@@ -46,6 +52,14 @@ export function SessionScreen({ sessionId }: { sessionId: string }) {
     );
   }
   if (!error) return <LoadingScreen />;
+  if (isRefusal(error, "not_found")) {
+    return (
+      <GoneScreen
+        title="You are not in this session's crew"
+        message="Any sets you logged are kept, and are in your History once it is over."
+      />
+    );
+  }
   return (
     <Screen title="Session">
       <ErrorState error={error} onRetry={socket.reconnect} />
@@ -67,14 +81,13 @@ function LoadingScreen() {
   );
 }
 
-function CalledOffScreen() {
+function GoneScreen(words: { title: string; message: string }) {
   return (
     <Screen title="Session">
       <EmptyState
         icon={CalendarX}
         tone="muted"
-        title="This session was called off"
-        message="Anyone in the crew can start another."
+        {...words}
         action={<Button label="Go to Home" onPress={() => router.dismissTo("/")} />}
       />
     </Screen>

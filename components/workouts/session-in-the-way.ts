@@ -1,6 +1,5 @@
-import { sessionsApi } from "@samebar/core/session/contract";
 import { router } from "expo-router";
-import { useRead } from "@/data/requests";
+import { useOpenSessions } from "@/data/session/open-sessions";
 
 /** Back from a session leads Home, not to the Generator. */
 export function enterSession(sessionId: string): void {
@@ -10,7 +9,7 @@ export function enterSession(sessionId: string): void {
 
 /** The open session that keeps me from starting one with this crew, as a reason and a button. */
 export function useSessionInTheWay(crewId: string) {
-  const { data: open = [] } = useRead(sessionsApi.listOpen);
+  const open = useOpenSessions();
   const ofCrew = open.find((session) => session.crewId === crewId);
   const session = ofCrew ?? open.find(({ myPresence }) => myPresence === "present");
   return (

@@ -210,6 +210,19 @@ test("a set from History is corrected offline, through the same queue", async ()
   expect(await stored()).toMatchObject([{ actualKg: 70, doneAt: set.doneAt }]);
 });
 
+test("offline, Home follows a leave, a change of mind and an end", async () => {
+  const { session, phone, goOffline } = await training();
+  const listing = () => phone.shown.listings[session.id];
+  await goOffline();
+
+  phone.sessions.leave(session.id);
+  expect(listing()).toMatchObject({ myPresence: "left", present: [{ name: "Ben" }] });
+  await phone.sessions.join(session.id);
+  expect(listing()).toMatchObject({ myPresence: "present" });
+  phone.sessions.end(session.id);
+  expect(listing()).toBeNull();
+});
+
 test("a member who leaves the crew elsewhere loses sight of its session at once", async () => {
   const { crewId, session, phone, ada } = await training();
   phone.sessions.follow(session.id);

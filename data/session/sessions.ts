@@ -1,4 +1,5 @@
 import type { PayloadOf } from "@samebar/core/contract/event";
+import { isRefusal } from "@samebar/core/contract/refusal";
 import type { sessionEvents } from "@samebar/core/session/events";
 import { pendingKey } from "@samebar/core/session/pending";
 import { createStore } from "zustand/vanilla";
@@ -83,7 +84,13 @@ export const sessionsOf = perAccount((account) => {
       // A leave that is still queued would otherwise undo this.
       const leave = queue.find(pendingKey({ kind: "leave", payload: { sessionId, userId } }));
       if (leave) queue.remove(leave);
-      return mirror.join().finally(release);
+      return mirror
+        .join()
+        .catch((error: unknown) => {
+          // Taking back a leave that was never sent needs no connection.
+          if (!leave || !isRefusal(error, "offline")) throw error;
+        })
+        .finally(release);
     },
     /** For what needs a connection. The change itself arrives like any other. */
     send: async <E extends Command>(

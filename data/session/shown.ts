@@ -1,9 +1,10 @@
 import type { Refusal } from "@samebar/core/contract/refusal";
+import type { OpenSession } from "@samebar/core/session/contract";
 import type { SessionSnapshot } from "@samebar/core/session/events";
 import { seemsAbandoned } from "@samebar/core/session/lifecycle";
 import { applyPending, reportedSet } from "@samebar/core/session/pending";
 import type { LoggedSet } from "@samebar/core/session/set";
-import { takesPart } from "@samebar/core/session/state";
+import { findMember, isPresent, takesPart, type SessionState } from "@samebar/core/session/state";
 import { viewSession, type ViewedSession } from "@samebar/core/session/view";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import type { Mirror } from "./mirror";
@@ -33,6 +34,8 @@ export interface Shown {
   connected: boolean;
   storageFull: boolean;
   sessions: Record<string, ShownSession | undefined>;
+  /** Each session as Home lists it, or null once it is over. A set changes nothing here. */
+  listings: Record<string, OpenSession | null>;
   /** For each session that could not be loaded. */
   errors: Record<string, Refusal | undefined>;
   /** The open session that the member takes part in. */
@@ -74,12 +77,22 @@ function showSession(
   };
 }
 
+function listingOf(state: SessionState, myId: string): OpenSession | null {
+  const { id, crewId, crewName, title, status, hostId, startedAt } = state;
+  if ((status !== "lobby" && status !== "live") || crewId === null || crewName === null)
+    return null;
+  const present = state.members.filter(isPresent).map(({ userId, name }) => ({ userId, name }));
+  const myPresence = findMember(state, myId)?.presence ?? null;
+  return { id, crewId, crewName, title, status, hostId, startedAt, present, myPresence };
+}
+
 /** Whatever is as it was in `earlier` keeps its identity, so a selector re-renders only for its part. */
 export function show(sources: Sources, earlier?: Shown): Shown {
   const { userId, now, mirrors, entries, ...status } = sources;
   const shown: Shown = {
     ...status,
     sessions: {},
+    listings: {},
     errors: {},
     mySessionId: null,
     queued: [],
@@ -97,8 +110,9 @@ export function show(sources: Sources, earlier?: Shown): Shown {
     }
     const session = showSession(snapshot, sources, earlier?.sessions[sessionId]);
     shown.sessions[sessionId] = session;
-    const isStale = !hasLoaded && seemsAbandoned(session.state, now);
-    if (takesPart(session.state, userId) && !isStale) shown.mySessionId = sessionId;
+    if (!hasLoaded && seemsAbandoned(session.state, now)) continue;
+    shown.listings[sessionId] = listingOf(session.state, userId);
+    if (takesPart(session.state, userId)) shown.mySessionId = sessionId;
   }
 
   for (const { kind, key, payload, refusal } of entries) {

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { Segmented } from "@/components/ui/segmented";
 import { Text } from "@/components/ui/text";
 import { useUnsavedText } from "@/components/ui/unsaved-text";
+import { useSpokenAlert } from "@/hooks/use-spoken-alert";
 import { useStableHandler } from "@/hooks/use-stable-handler";
 import { NumberPill } from "./number-pill";
 import type { SetDraft } from "./use-set-draft";
@@ -13,10 +14,11 @@ function weightUnit({ unit, loading, assisted }: SetDraft): string {
 
 export function SetFields({ draft }: { draft: SetDraft }) {
   const error = [draft.weightError, draft.repsError].filter(Boolean).join(" ");
+  useSpokenAlert(error);
   return (
     <View className="gap-1">
       {error ? (
-        <Text role="alert" aria-live="polite" variant="label" tone="danger">
+        <Text role="alert" variant="label" tone="danger">
           {error}
         </Text>
       ) : null}

@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 // Ids name rooms and map keys, and PostgreSQL would take upper case for the same row.
-export const id = z.uuid().toLowerCase();
+export const id = z.uuid("This link or id is not valid.").toLowerCase();
 
 const YEAR_10000 = 253_402_300_800_000;
 

@@ -8,6 +8,8 @@ async function shootEveryLook(stop: string, page: Page): Promise<void> {
   for (const [sizeName, size] of Object.entries(SIZES)) {
     for (const scheme of SCHEMES) {
       await showAs(page, { scheme, size });
+      // Sortable rows slide to their new places.
+      await page.waitForTimeout(150);
       await page.screenshot({ path: fileFor(`${stop}.${sizeName}.${scheme}`) });
     }
   }

@@ -1,8 +1,10 @@
 import { accountApi } from "@samebar/core/account/contract";
 import { authApi } from "@samebar/core/auth/contract";
 import { useWorld } from "@samebar/dev/testing/use-world";
+import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
-import { admitDevice, issueToken } from "./devices";
+import { devices } from "../db/tables/auth";
+import { admitDevice, issueToken, signOutDevices } from "./devices";
 
 const world = useWorld();
 

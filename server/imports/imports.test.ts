@@ -22,7 +22,7 @@ import { expect, test } from "vitest";
 import { ownExercises } from "../db/tables/exercises";
 import { imports } from "../db/tables/imports";
 
-const world = useWorld();
+const world = useWorld({ LOG_LEVEL: "silent" });
 
 const [LONG_AGO, MONDAY, FRIDAY] = [
   "2021-06-07 18:00:00",

@@ -80,6 +80,7 @@ test("loss: sets queued when the token dies wait for their own account", async (
   await ben.api(authApi.signOut);
   await phone.goOnline();
   await expect(phone).toHaveURL(/sign-in/);
+  await expect(phone.getByText("You were signed out")).toBeVisible();
   expect((await session.state(ana)).sets).toEqual([]);
 
   await signIn(phone, world, ben.email);

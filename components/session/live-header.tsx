@@ -44,7 +44,8 @@ export function LiveHeader({ itemId, onShow }: LiveHeaderProps) {
           disabled={!previous}
           onPress={() => onShow(previous)}
         />
-        <View className="shrink items-center">
+        {/* It may reach into the blank edges of the arrows. */}
+        <View className="pointer-events-none -mx-3 min-w-[64px] shrink items-center">
           <Text variant="label" tabular growsLess>{`${place + 1} of ${itemIds.length}`}</Text>
           <Elapsed />
         </View>

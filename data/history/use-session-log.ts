@@ -14,12 +14,7 @@ import { useQueuedSets, useSession } from "../session/hooks";
 /** A session's log with all that this phone knows on top, so that changes show at once and offline. */
 export function useSessionLog(sessionId: string) {
   const me = useMe();
-  const {
-    data: stored,
-    error,
-    fetchStatus,
-    refetch,
-  } = useRead(historyApi.session, { params: { sessionId } });
+  const { data: stored, error, refetch } = useRead(historyApi.session, { params: { sessionId } });
   const followed = useSession(sessionId, ({ state }) => state);
   const queued = useQueuedSets(sessionId);
   const { data: lifts } = useLifts();
@@ -31,5 +26,5 @@ export function useSessionLog(sessionId: string) {
     const mySets = log.sets.filter((set) => set.userId === me.id);
     return withOwnRecords(log, sessionRecords(mySets, lifts, me.bodyweightKg));
   }, [followed, stored, queued, lifts, me]);
-  return { data, error, fetchStatus, refetch };
+  return { data, error, refetch };
 }

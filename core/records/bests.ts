@@ -1,6 +1,6 @@
 import { estimateKg } from "../weights/estimate";
 import { roundKg } from "../weights/units";
-import { recordKind, type Bests, type RecordKind, type WorkingSet } from "./lift";
+import { recordKind, type Best, type Bests, type RecordKind, type WorkingSet } from "./lift";
 
 /** 220.5 lb is 17 g more than 100 kg, and no lifter would call that heavier. */
 export const DUST_KG = 0.05;
@@ -39,15 +39,22 @@ export function marksToBeat(bests: Bests, entered: Marks): Marks {
   return marks;
 }
 
+function replaces(kind: RecordKind, set: Load, held: Best | undefined): boolean {
+  if (measure(kind, set) === undefined) return false;
+  if (!held) return true;
+  const sameWeightMoreReps =
+    kind === "weight" && set.loadKg >= held.valueKg && set.reps > held.reps;
+  return sameWeightMoreReps || beats(kind, set, held.valueKg);
+}
+
+export const improvesOn = (bests: Bests, set: Load): boolean =>
+  recordKind.options.some((kind) => replaces(kind, set, bests[kind]));
+
 export function bestsAfter(bests: Bests, set: WorkingSet): Bests {
   const after = { ...bests };
   for (const kind of recordKind.options) {
     const valueKg = measure(kind, set);
-    if (valueKg === undefined) continue;
-    const held = bests[kind];
-    const sameWeightMoreReps =
-      kind === "weight" && held && valueKg >= held.valueKg && set.reps > held.reps;
-    if (!held || sameWeightMoreReps || beats(kind, set, held.valueKg)) {
+    if (valueKg !== undefined && replaces(kind, set, bests[kind])) {
       after[kind] = { valueKg, actualKg: set.actualKg, reps: set.reps, at: set.doneAt };
     }
   }

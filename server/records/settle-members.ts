@@ -1,52 +1,13 @@
-import { groupedBy } from "@samebar/core/lists/grouped-by";
 import { recordMessage } from "@samebar/core/records/describe";
-import { and, eq, not, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { users } from "../db/tables/account";
-import { setLogs } from "../db/tables/session";
 import { announceTotals, rebuildTotals } from "../history/totals";
 import { notify } from "../notifications/notify";
 import { announceRecords } from "../session/record-sets";
-import { keyOf } from "./spans";
-import { updateStandings, type StaleLift } from "./standings";
-import { sessionOfSet } from "./working-sets";
-
-type TakenSet = Awaited<ReturnType<typeof takeUnsettled>>[number];
-
-/** A set that is being written is passed over, so that settling never waits while it holds locks. */
-function takeUnsettled(tx: Db, userIds: string[]) {
-  const { id, userId, sessionId, exerciseId, doneAt, warmUp } = setLogs;
-  const before = tx
-    .select({ id, exerciseId: setLogs.settledExerciseId, doneAt: setLogs.settledDoneAt })
-    .from(setLogs)
-    .where(and(not(setLogs.settled), sql`${userId} = any(${sql.param(userIds)})`))
-    .for("no key update", { skipLocked: true })
-    .as("before");
-  return tx
-    .update(setLogs)
-    .set({ settled: true, settledExerciseId: exerciseId, settledDoneAt: doneAt })
-    .from(before)
-    .where(eq(id, before.id))
-    .returning({
-      ...{ id, userId, sessionId, exerciseId, doneAt, warmUp },
-      session: sessionOfSet,
-      formerExerciseId: before.exerciseId,
-      formerDoneAt: before.doneAt,
-    });
-}
-
-/** A set that was logged anew has also left a gap where it stood before. */
-function staleLiftsOf(sets: TakenSet[]): StaleLift[] {
-  const places = sets
-    .filter((set) => !set.warmUp)
-    .flatMap(({ userId, exerciseId, doneAt, formerExerciseId, formerDoneAt }) => [
-      { userId, exerciseId, from: doneAt },
-      { userId, exerciseId: formerExerciseId ?? exerciseId, from: formerDoneAt ?? doneAt },
-    ])
-    .sort((a, b) => a.from - b.from);
-  return [...groupedBy(places, keyOf).values()].map(([earliest]) => earliest);
-}
+import { updateStandings } from "./standings";
+import { staleLiftsOf, takeUnsettled } from "./unsettled-sets";
 
 async function settle(tx: Db, userIds: string[]) {
   const members = await tx

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { accountApi } from "@samebar/core/account/contract";
 import { recordsApi } from "@samebar/core/records/contract";
 import { sessionEvents } from "@samebar/core/session/events";
+import { setKey } from "@samebar/core/session/set";
 import { toKg } from "@samebar/core/weights/units";
 import { BENCH, benchCrew } from "@samebar/dev/testing/lifters";
 import { addPastLifting } from "@samebar/dev/testing/past-lifting";
@@ -45,6 +46,29 @@ test("a record notifies once, and raises the 1RM only when the session is over",
     oneRepMax: { valueKg: 119, source: "estimated" },
     last: { actualKg: 105, reps: [4] },
   });
+});
+
+test("a set below last session's best is no record, until a correction lowers that best", async () => {
+  const { crewId, members } = await benchCrew(world, { Ada: null, Ben: 60 });
+  const [ada] = members;
+  const first = await startSession(world, crewId, members, [BENCH]);
+  const typo = await first.log(ada, { actualKg: 160 });
+  await first.end();
+  const second = await startSession(world, crewId, members, [BENCH]);
+  const recordSets = async () => {
+    await world.finishPendingWork();
+    return (await second.state()).members.flatMap((member) => member.recordSets);
+  };
+
+  const lighter = await second.log(ada, { actualKg: 65 });
+  expect(await recordSets()).toEqual([]);
+  await first.correct(ada, typo, { actualKg: 60 });
+  expect(await recordSets()).toEqual([setKey(lighter)]);
+
+  const heavier = await second.log(ada, { actualKg: 70 });
+  expect(await recordSets()).toHaveLength(2);
+  await second.correct(ada, heavier, { actualKg: 50 });
+  expect(await recordSets()).toEqual([setKey(lighter)]);
 });
 
 test("140 kg × 1 is a 1RM of 140, and a heavier warm-up counts for nothing", async () => {

@@ -56,6 +56,7 @@ export async function updateStandings(
   tx: Db,
   stale: readonly StaleLift[],
 ): Promise<RecordChanges & { updated: LiftKey[] }> {
+  if (stale.length === 0) return { updated: [], gained: [], changedIn: [] };
   const storedRows = await tx
     .select(getTableColumns(lifts))
     .from(lifts)

@@ -26,6 +26,18 @@ export const sessionOfSet = sql<LedgerSet["session"]>`(
 const isTakenIn = sql`(${setLogs.settled} or
   (${setLogs.settledExerciseId}, ${setLogs.settledDoneAt}) = (${setLogs.exerciseId}, ${setLogs.doneAt}))`;
 
+type Weighed = Pick<typeof setLogs.$inferSelect, "exerciseId" | "actualKg" | "bodyweightKg">;
+
+export async function withLoads<Row extends Weighed>(db: Db, sets: Row[]) {
+  const exerciseIds = sets.map((set) => set.exerciseId);
+  const exerciseOf = await lookUpExercises(db, exerciseIds);
+  return sets.map((set) => {
+    const exercise = exerciseOf(set.exerciseId);
+    const load = loadKg(set.actualKg, exercise.loading, set.bodyweightKg ?? 0);
+    return Object.assign(set, { exercise, loadKg: load });
+  });
+}
+
 export async function readWorkingSets(db: Db, spans: readonly Span[]): Promise<CountedSet[]> {
   const { id, userId, exerciseId, sessionId, actualKg, bodyweightKg, reps, doneAt } = setLogs;
   const columns = { id, userId, exerciseId, sessionId, actualKg, bodyweightKg, reps, doneAt };
@@ -34,11 +46,5 @@ export async function readWorkingSets(db: Db, spans: readonly Span[]): Promise<C
     .from(setLogs)
     .innerJoin(...within(spans, setLogs, doneAt))
     .where(and(isWorkingSet, isTakenIn));
-  const exerciseIds = spans.map((span) => span.exerciseId);
-  const exerciseOf = await lookUpExercises(db, exerciseIds);
-  return rows.map((set) => {
-    const exercise = exerciseOf(set.exerciseId);
-    const load = loadKg(set.actualKg, exercise.loading, set.bodyweightKg ?? 0);
-    return { ...set, exercise, loadKg: load };
-  });
+  return withLoads(db, rows);
 }

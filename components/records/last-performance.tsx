@@ -10,9 +10,14 @@ interface LastPerformanceProps {
   exercise: Exercise;
   /** Today's. */
   reps: number;
+  targetKg: number | null;
 }
 
-export function LastPerformance({ exercise: { id, loading }, reps }: LastPerformanceProps) {
+export function LastPerformance({
+  exercise: { id, loading },
+  reps,
+  targetKg,
+}: LastPerformanceProps) {
   const me = useMe();
   const lift = useLift(id);
   if (lift === undefined) return null;
@@ -26,15 +31,22 @@ export function LastPerformance({ exercise: { id, loading }, reps }: LastPerform
 
   const { actualKg, reps: lastReps } = lift.last;
   const toBeat = setToBeat({ actualKg, reps: Math.max(...lastReps) }, reps, loading, me);
+  const isOnCourse = targetKg !== null && targetKg >= toBeat.actualKg && reps >= toBeat.reps;
   return (
     <View className="flex-row flex-wrap gap-x-3">
       <Text variant="caption" tone="muted">
         Last time{" "}
         <Text tone="ink">{`${formatWeight(actualKg, me.unit, loading)} × ${lastReps.join(", ")}`}</Text>
       </Text>
-      <Text variant="caption" tone="muted">
-        Beat it with <Text tone="accent">{formatSet(toBeat, me.unit, loading)}</Text>
-      </Text>
+      {isOnCourse ? (
+        <Text variant="caption" tone="accent">
+          Today's target beats it
+        </Text>
+      ) : (
+        <Text variant="caption" tone="muted">
+          Beat it with <Text tone="accent">{formatSet(toBeat, me.unit, loading)}</Text>
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { sessionEvents } from "@samebar/core/session/events";
+import { findExercise, findRow } from "@samebar/core/session/focus";
 import type { SessionItem } from "@samebar/core/session/state";
 import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
@@ -12,6 +13,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useTitleVariant } from "@/components/ui/screen-header";
 import { CompactText, Text } from "@/components/ui/text";
 import { SwapSheet } from "@/components/workouts/swap-sheet";
+import { useAccount } from "@/data/provider";
 import { useSessions } from "@/data/session/hooks";
 import { useLive, useSessionId } from "./use-live";
 
@@ -21,6 +23,8 @@ export function ExerciseHeading({ item }: { item: SessionItem }) {
   const sessionId = useSessionId();
   const sessions = useSessions();
   const workoutId = useLive(({ state }) => state.workoutId);
+  const { userId } = useAccount();
+  const targetKg = useLive(({ view }) => findRow(findExercise(view, item.id), userId)?.targetKg);
   const [swapping, setSwapping] = useState<SessionItem | null>(null);
   const { exercise } = item;
   const variant = useTitleVariant(exercise.name, INFO_BUTTON_PX);
@@ -42,7 +46,7 @@ export function ExerciseHeading({ item }: { item: SessionItem }) {
       <CompactText>
         <View className="flex-row flex-wrap items-center gap-x-1">
           <View className="max-w-full grow basis-[9rem]">
-            <LastPerformance exercise={exercise} reps={item.reps} />
+            <LastPerformance exercise={exercise} reps={item.reps} targetKg={targetKg ?? null} />
           </View>
           <ExerciseNote exercise={exercise} />
           <Button

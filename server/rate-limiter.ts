@@ -1,9 +1,9 @@
 import { Refusal } from "@samebar/core/contract/refusal";
 import { countOf } from "@samebar/core/text/count";
 import { HOUR, MINUTE, SECOND } from "@samebar/core/time/durations";
+import ipaddr from "ipaddr.js";
 import type { Pool } from "pg";
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
-import { networkOf } from "./http/network";
 import { sha256 } from "./secrets";
 
 export interface RateLimit {
@@ -32,6 +32,12 @@ const refusePast =
   };
 
 const REQUESTS_PER_REPORT = 50;
+
+/** The /64 of an IPv6 address, since one phone can take any address in it. Anything else is unchanged. */
+function networkOf(who: string): string {
+  const isIPv6 = ipaddr.IPv6.isValid(who) && !ipaddr.IPv6.parse(who).isIPv4MappedAddress();
+  return isIPv6 ? ipaddr.IPv6.networkAddressFromCIDR(`${who}/64`).toString() : who;
+}
 
 /** Counts in PostgreSQL, so that a limit holds across servers. */
 export function createRateLimiter(pool: Pool, requestsPerMinute: number) {

@@ -30,8 +30,7 @@ export function HomeScreen() {
       <PlanStatus />
       <Loaded query={crews}>{(mine) => <CrewList crews={mine} />}</Loaded>
       <MonthAtAGlance />
-      {crews.data?.length ? <NotificationOffer /> : null}
-      <PasskeyOffer />
+      {crews.data?.length ? <NotificationOffer otherwise={<PasskeyOffer />} /> : <PasskeyOffer />}
     </Screen>
   );
 }

@@ -1,15 +1,16 @@
 import BellRing from "lucide-react-native/icons/bell-ring";
+import type { ReactNode } from "react";
 import { OfferCard } from "@/components/ui/offer-card";
 import { useDeclinable } from "@/data/declined-offers";
 import { useServices } from "@/hooks/use-services";
 import { usePermission } from "./use-permission";
 
 /** Says what notifications are for before the system asks, which it does only once. */
-export function NotificationOffer() {
+export function NotificationOffer({ otherwise }: { otherwise: ReactNode }) {
   const { notifier } = useServices();
   const { permission, request } = usePermission();
   const { mayOffer, decline } = useDeclinable("notification");
-  if (!notifier || permission !== "undetermined" || !mayOffer) return null;
+  if (!notifier || permission !== "undetermined" || !mayOffer) return otherwise;
 
   return (
     <OfferCard

@@ -5,14 +5,24 @@ import { useEffect } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
+import { useAuth } from "@/data/provider";
 
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const { account } = useAuth();
   useEffect(() => SplashScreen.hide(), []);
+
+  // An answer that the phone has kept could break the screen again.
+  async function startAfresh() {
+    account?.cache.client.removeQueries();
+    await account?.cache.dropStored();
+    await retry();
+  }
+
   return (
     <Screen
       title="Something broke"
       back={false}
-      footer={<Button label="Try again" size="lg" onPress={retry} />}
+      footer={<Button label="Try again" size="lg" onPress={startAfresh} />}
     >
       <EmptyState
         icon={TriangleAlert}

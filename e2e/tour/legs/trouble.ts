@@ -27,6 +27,15 @@ export const trouble: Leg = {
     await screen("upgrade-at-limit", "Generate", "Yearly");
     await press("Back");
 
+    // Until the reload, because React logs the crash.
+    await phone.evaluate("console.error = () => {}; undefined");
+    await phone.route(/leaderboard/, (request) => request.fulfill({ json: {} }));
+    await press(/^Sample Crew/);
+    await stop("crash", "Your sets are safe");
+    await press("Try again");
+    await expect(phone.getByText("left this month")).toBeVisible();
+    await phone.reload();
+
     await phone.route(/leaderboard/, (request) => request.fulfill({ status: 502 }));
     await screen("crew-failed", /^Sample Crew/, "Can't reach Samebar");
     await phone.unrouteAll();

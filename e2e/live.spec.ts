@@ -18,6 +18,8 @@ import {
 import { expect, test } from "./support/test";
 import { dragExercise, pickExercise } from "./support/workouts";
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 test("check 4: a crewmate sees my set within 2 seconds, and the marker moves", async ({
   world,
   openPhone,

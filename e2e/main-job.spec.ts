@@ -18,6 +18,8 @@ async function enterBench(phone: Page, kg: number) {
   await tap(phone, "Continue");
 }
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 test("main job: two newcomers form a crew, generate a Push workout, train it live and see the Summary", async ({
   world,
   openPhone,

@@ -3,6 +3,8 @@ import { button, field, heading, tap } from "./support/controls";
 import { signIn, signUp } from "./support/sign-up";
 import { expect, test } from "./support/test";
 
+test.use({ contextOptions: { reducedMotion: "no-preference" } });
+
 test("an invite link outlasts sign-up and restarts, and Back from it leads Home", async ({
   world,
   openPhone,

@@ -1,15 +1,20 @@
 import { readFile } from "node:fs/promises";
-import { expect, test } from "vitest";
+import { beforeAll, expect, test } from "vitest";
 import { MINUTE } from "@samebar/core/time/durations";
-import { exportBundle } from "./expo";
+import { exportBundles } from "./expo";
 
 const HERMES_MAGIC = 0x1f1903c103bc1fc6n;
+const PLATFORMS = ["ios", "android"];
 
-test.for(["ios", "android"])(
+let bundleOf;
+beforeAll(async () => {
+  bundleOf = await exportBundles(PLATFORMS, { sourceMaps: true });
+}, 15 * MINUTE);
+
+test.for(PLATFORMS)(
   "the %s bundle is Hermes bytecode, with the real services and no stand-in",
-  { timeout: 10 * MINUTE },
   async (platform) => {
-    const bundle = await exportBundle(platform, { sourceMap: true });
+    const bundle = bundleOf(platform);
     expect((await readFile(bundle)).readBigUInt64LE()).toBe(HERMES_MAGIC);
     expect((await readFile(bundle)).includes("https://api.samebar.test")).toBe(true);
 
@@ -25,7 +30,7 @@ test.for([
   ["", "Set EXPO_PUBLIC_API_URL to your server's address"],
   ["http://api.samebar.test", "EXPO_PUBLIC_API_URL must be an https:// address"],
 ])("a build for the address '%s' fails and says why", async ([EXPO_PUBLIC_API_URL, message]) => {
-  await expect(exportBundle("android", { settings: { EXPO_PUBLIC_API_URL } })).rejects.toThrow(
+  await expect(exportBundles(["android"], { settings: { EXPO_PUBLIC_API_URL } })).rejects.toThrow(
     message,
   );
 });

@@ -22,27 +22,19 @@ function expo(args: string[], settings: Settings = {}, cwd = ROOT) {
   return promisify(execFile)(process.execPath, [EXPO_CLI, ...args], { cwd, env });
 }
 
-/** Compiles the production entry to Hermes bytecode. Resolves to the bundle's path. */
-export async function exportBundle(
-  platform: PhonePlatform,
-  { sourceMap = false, settings }: { sourceMap?: boolean; settings?: Settings } = {},
-): Promise<string> {
-  const folder = join(ROOT, "dist", platform);
-  await expo(
-    [
-      "export",
-      "--platform",
-      platform,
-      "--output-dir",
-      folder,
-      ...(sourceMap ? ["--source-maps"] : []),
-    ],
-    settings,
-  );
+/** Compiles the production entry to Hermes bytecode. Resolves to a look-up of the bundles' paths. */
+export async function exportBundles(
+  platforms: PhonePlatform[],
+  { sourceMaps = false, settings }: { sourceMaps?: boolean; settings?: Settings } = {},
+): Promise<(platform: PhonePlatform) => string> {
+  const folder = join(ROOT, "dist", platforms.join("-"));
+  const chosen = platforms.flatMap((platform) => ["--platform", platform]);
+  const maps = sourceMaps ? ["--source-maps"] : [];
+  await expo(["export", ...chosen, "--output-dir", folder, ...maps], settings);
   const { fileMetadata } = JSON.parse(await readFile(join(folder, "metadata.json"), "utf8")) as {
     fileMetadata: Record<PhonePlatform, { bundle: string }>;
   };
-  return join(folder, fileMetadata[platform].bundle);
+  return (platform) => join(folder, fileMetadata[platform].bundle);
 }
 
 /** Generates the Xcode and Gradle projects in a temporary folder, leaving the checkout as it is. */

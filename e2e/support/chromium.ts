@@ -1,7 +1,8 @@
 import type { LaunchOptions } from "@playwright/test";
 import which from "which";
 
-const USUAL_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+/** The headless shell is Chromium without its window, and takes a fifth less time. */
+const USUAL_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 const FEATURES_OFF = [
   // Each window preloads these address-bar pages, which costs about a second of CPU per phone.

@@ -1,8 +1,7 @@
 import { serveApp } from "./serve-app";
 
 export default async function globalSetup() {
-  // Minifying would be a third of the time that the export takes.
-  const app = await serveApp("--no-minify");
+  const app = await serveApp();
   process.env.E2E_APP_URL = app.url;
   return app.close;
 }

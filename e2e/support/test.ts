@@ -42,7 +42,7 @@ export const test = base.extend<Fixtures>({
     await world.close();
   },
 
-  openPhone: async ({ browser, world }, provide) => {
+  openPhone: async ({ browser, contextOptions, world }, provide) => {
     const complaints: string[] = [];
     const cleanUps: (() => unknown)[] = [];
 
@@ -53,6 +53,8 @@ export const test = base.extend<Fixtures>({
         appUrl: appUrl(),
         apiUrl,
         signedIn: member ?? undefined,
+        reducedMotion: "reduce",
+        ...contextOptions,
         ...options,
       });
       cleanUps.push(

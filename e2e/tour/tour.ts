@@ -41,8 +41,7 @@ export async function walk(
     world,
     unit,
     async open(member, path, options) {
-      const still = { reducedMotion: "reduce", ...options } as const;
-      return createGuide(await openPhone(member, path, still), async (name, page) => {
+      return createGuide(await openPhone(member, path, options), async (name, page) => {
         visited.add(routeAt(page.url()));
         await test.step(name, () => atStop(name, page));
         await showAs(page);

@@ -1,0 +1,3 @@
+import { exportApp } from "./support/export-app";
+
+await exportApp();

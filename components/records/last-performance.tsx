@@ -1,6 +1,6 @@
 import type { Exercise } from "@samebar/core/catalogue/exercise";
 import { setToBeat } from "@samebar/core/records/last-performance";
-import { formatSet, formatWeight } from "@samebar/core/weights/format";
+import { formatSet, formatSets } from "@samebar/core/weights/format";
 import { View } from "react-native";
 import { Text } from "@/components/ui/text";
 import { useMe } from "@/data/provider";
@@ -30,13 +30,13 @@ export function LastPerformance({
   }
 
   const { actualKg, reps: lastReps } = lift.last;
+  const lastSets = lastReps.map((reps) => ({ actualKg, reps }));
   const toBeat = setToBeat({ actualKg, reps: Math.max(...lastReps) }, reps, loading, me);
   const isOnCourse = targetKg !== null && targetKg >= toBeat.actualKg && reps >= toBeat.reps;
   return (
     <View className="flex-row flex-wrap gap-x-3">
       <Text variant="caption" tone="muted">
-        Last time{" "}
-        <Text tone="ink">{`${formatWeight(actualKg, me.unit, loading)} × ${lastReps.join(", ")}`}</Text>
+        Last time <Text tone="ink">{formatSets(lastSets, me.unit, loading)}</Text>
       </Text>
       {isOnCourse ? (
         <Text variant="caption" tone="accent">
